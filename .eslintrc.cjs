@@ -1,0 +1,89 @@
+const from = (target, sources, except) =>
+  sources.map(source => ({ target, from: source, except }));
+
+const nativeLibraries = [
+  '@dr.pogodin/*',
+  '@react-native-async-storage/*',
+  '@react-native-clipboard/*',
+  '@react-native-community/*',
+  '@react-native-firebase/*',
+  'react-native-contacts',
+  'react-native-device-info',
+  'react-native-keychain',
+  'react-native-nfc-manager',
+  'react-native-permissions',
+  'react-native-quick-actions',
+  'react-native-screen-brightness',
+  'react-native-share',
+];
+const drawingLibraries = [
+  '@react-native-vector-icons/*',
+  'react-native-barcode-creator',
+  'react-native-linear-gradient',
+];
+const react = ['react', 'react-*', '@react-*/*'];
+const banning = patterns => ({
+  'no-restricted-imports': ['error', { patterns }],
+});
+const tests = ['*.test.js', '**/testing/**'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['preview/dist/', 'build/', '/data/', '!.*.cjs'],
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    // Imports run one way: screens → store and flows → api and device → core.
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          ...from('./core', ['./src', './server', './preview']),
+          ...from('./server', ['./src', './preview']),
+          ...from('./src', ['./server', './core/simulator', './preview']),
+          ...from(
+            ['./src/api', './src/device'],
+            ['./src/flows', './src/store', './src/components', './src/screens'],
+          ),
+          ...from('./src/flows', ['./src/device', './src/store']),
+          ...from(
+            ['./src/flows', './src/store'],
+            ['./src/components', './src/screens'],
+          ),
+          ...from('./src/components', ['./src/screens']),
+          ...from('./src/screens', ['./src/api']),
+        ],
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['src/**'],
+      excludedFiles: ['src/device/**', 'src/components/**'],
+      rules: banning([...nativeLibraries, ...drawingLibraries]),
+    },
+    { files: ['src/components/**'], rules: banning(nativeLibraries) },
+    { files: ['src/api/**', 'src/flows/**'], rules: banning(react) },
+    {
+      files: ['core/**'],
+      rules: { ...banning([...react, 'node:*']), 'no-bitwise': 'off' },
+    },
+    {
+      files: ['*.web.js', 'preview/**', 'e2e/**'],
+      env: { browser: true },
+    },
+    {
+      files: ['{bench,cli,e2e,scripts,server,simulation}/**', '*.cjs', ...tests],
+      env: { node: true },
+    },
+    {
+      files: tests,
+      rules: {
+        'import/no-restricted-paths': 'off',
+        'no-restricted-imports': 'off',
+      },
+    },
+  ],
+};

@@ -1,0 +1,21 @@
+const shippedUncompiled = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@dr.pogodin',
+  'uuid',
+];
+
+// Jest runs what needs React Native. Plain-Node code runs under `node --test`.
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src'],
+  testPathIgnorePatterns: ['<rootDir>/src/(api|flows)/'],
+  transformIgnorePatterns: [`node_modules/(?!${shippedUncompiled.join('|')})`],
+  testTimeout: 60000,
+};
