@@ -32,6 +32,7 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   env: { es2022: true },
+  parserOptions: { ecmaVersion: 2022 },
   ignorePatterns: ['preview/dist/', 'build/', '/data/', '!.*.cjs'],
   rules: {
     'react/react-in-jsx-scope': 'off',
@@ -75,7 +76,11 @@ module.exports = {
       env: { browser: true },
     },
     {
-      files: ['{bench,cli,e2e,scripts,server,simulation}/**', '*.cjs', ...tests],
+      files: [
+        '{bench,cli,e2e,scripts,server,simulation}/**',
+        '*.cjs',
+        ...tests,
+      ],
       env: { node: true },
     },
     {
