@@ -1,0 +1,2 @@
+export const codedError = (code, cause) =>
+  Object.assign(new Error(code), { code, cause });
