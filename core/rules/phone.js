@@ -1,0 +1,41 @@
+import {
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+} from 'libphonenumber-js/mobile';
+import { Refusal } from './refusal.js';
+import { plain } from './typed.js';
+
+const HOME = 'KR';
+
+/** A mobile number in E.164. Codes and links arrive by text, so a landline is refused. */
+export function parsePhone(input) {
+  const text = plain(input).replace(/^tel:/i, '');
+  if (!/^[\d\s()+./-]+$/.test(text)) {
+    throw new Refusal('DIGITS_ONLY');
+  }
+  const dialled = text.replace(/[^\d+]/g, '');
+  const phone = parsePhoneNumberFromString(dialled, HOME);
+  // 010 numbers have had eleven digits since they began; ten is a slip of the thumb.
+  const lostADigit = /^\+8210\d{0,7}$/.test(phone?.number);
+  if (phone?.isValid() && !lostADigit) {
+    return phone.number;
+  }
+  const length = validatePhoneNumberLength(dialled, HOME);
+  if (lostADigit || length === 'TOO_SHORT') {
+    throw new Refusal('PHONE_TOO_SHORT');
+  }
+  throw new Refusal(
+    length === 'TOO_LONG' || /^010\d{9}/.test(dialled)
+      ? 'PHONE_TOO_LONG'
+      : 'PHONE_NOT_MOBILE',
+  );
+}
+
+export const isKoreanPhone = e164 => e164.startsWith('+82');
+
+export function formatPhone(e164) {
+  const phone = parsePhoneNumberFromString(e164);
+  return isKoreanPhone(e164)
+    ? phone.formatNational()
+    : phone.formatInternational();
+}
