@@ -19,8 +19,12 @@ function crashlyticsWithoutItsHandler() {
 
 /** Takes a scrubbed error. A build without the Firebase files has no app, and sends nothing. */
 export function reportError(error, where) {
-  if (getApps().length > 0) {
-    recordError(crashlyticsWithoutItsHandler(), error, where);
+  try {
+    if (getApps().length > 0) {
+      recordError(crashlyticsWithoutItsHandler(), error, where);
+    }
+  } catch {
+    // If this threw inside the decorator below, React Native would use the unscrubbed report.
   }
 }
 

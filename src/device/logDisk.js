@@ -6,10 +6,15 @@ import {
   readDir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import DeviceInfo from 'react-native-device-info';
 
 const FILE_BYTES = 256 * 1024;
 const FILES_KEPT = 4;
 const folder = () => `${CachesDirectoryPath}/logs`;
+
+// Whether a card reads depends on the phone model, so each file starts with it.
+const heading = () =>
+  `${DeviceInfo.getModel()}, ${DeviceInfo.getSystemName()} ${DeviceInfo.getSystemVersion()}, app ${DeviceInfo.getReadableVersion()}\n`;
 
 /** Oldest first. A file is named after its creation time, which Android does not keep. */
 export async function listLogFiles() {
@@ -39,7 +44,7 @@ export async function appendToLog(text) {
     Date.now(),
     newest ? Date.parse(newest.createdAt) + 1 : 0,
   );
-  return appendFile(`${folder()}/${createdAt}.log`, text);
+  return appendFile(`${folder()}/${createdAt}.log`, heading() + text);
 }
 
 export async function deleteLogFiles() {

@@ -33,7 +33,9 @@ let scan = null;
 let lingerTimer;
 let quietUntil = 0;
 
-const speaksIsoDep = tag => tag.techTypes.includes('android.nfc.tech.IsoDep');
+// The library lists no technologies for a tag that also holds NDEF data.
+const speaksIsoDep = tag =>
+  tag.techTypes?.includes('android.nfc.tech.IsoDep') ?? true;
 
 function handleTag(tag) {
   if (scan) {

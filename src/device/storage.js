@@ -1,1 +1,4 @@
-export { default as storage } from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+// The name is the database's file: changing it would lose what users have stored.
+export const storage = createAsyncStorage('transit-card');

@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">TransitCard</string>
+    <string name="app_name">Transit Card Balance</string>
+    <string name="app_short_name">Transit Card</string>
 </resources>
