@@ -1,9 +1,11 @@
-// The preview sends nothing anywhere: its errors go to the log alone.
-export function reportError() {}
+import { phone } from './previewPhone';
+
+export const reportError = (error, where) =>
+  phone.record('crashReport', `${where}: ${error.message}`);
 
 export function catchUnhandledErrors(onError) {
   window.addEventListener('error', event =>
-    onError(event.error ?? event.message, 'uncaught'),
+    onError(event.error ?? event, 'uncaught'),
   );
   window.addEventListener('unhandledrejection', event =>
     onError(event.reason, 'unhandled rejection'),

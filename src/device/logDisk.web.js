@@ -1,21 +1,21 @@
-// A browser has no files, so the preview keeps one bounded log for the page's life.
-const FILE_BYTES = 256 * 1024;
+import { phone } from './previewPhone';
 
-let file = null;
+const PATH = 'logs/preview.log';
+const CHARACTERS_KEPT = 64 * 1024;
+
+const readLog = () => JSON.parse(phone.storage.getItem(PATH));
 
 export async function listLogFiles() {
-  if (!file) {
-    return [];
-  }
-  const sizeBytes = new Blob([file.text]).size;
-  return [{ path: 'preview.log', sizeBytes, createdAt: file.createdAt }];
+  const log = readLog();
+  return log
+    ? [{ path: PATH, sizeBytes: new Blob([log.text]).size, createdAt: log.at }]
+    : [];
 }
 
-export async function appendToLog(text) {
-  file ??= { text: '', createdAt: new Date().toISOString() };
-  file.text = (file.text + text).slice(-FILE_BYTES);
+export async function appendToLog(lines) {
+  const { at, text } = readLog() ?? { at: new Date(), text: '' };
+  const log = { at, text: (text + lines).slice(-CHARACTERS_KEPT) };
+  phone.storage.setItem(PATH, JSON.stringify(log));
 }
 
-export async function deleteLogFiles() {
-  file = null;
-}
+export const deleteLogFiles = async () => phone.storage.removeItem(PATH);

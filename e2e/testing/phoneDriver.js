@@ -1,0 +1,90 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** Works the page's phone A and its cards, as the tray's controls do. */
+export function drivePhone(page) {
+  const frameSelector = 'iframe[title="Phone A"]';
+  const app = page.frameLocator(frameSelector);
+  const onPhone =
+    method =>
+    (...args) =>
+      page.evaluate(
+        ([name, values]) => window.workbench.phones.A[name](...values),
+        [method, args],
+      );
+  const onCards =
+    method =>
+    (...args) =>
+      page.evaluate(
+        ([name, values]) => window.workbench.cards[name](...values),
+        [method, args],
+      );
+  const state = () => page.evaluate(() => window.workbench.phones.A.state);
+  const describeCard = card => onCards('describe')(card.id);
+
+  return {
+    page,
+    app,
+    state,
+    ...Object.fromEntries(
+      [
+        'setNetwork',
+        'setNfc',
+        'setPermission',
+        'reconfigure',
+        'restart',
+        'close',
+        'reinstall',
+        'background',
+        'foreground',
+        'back',
+        'openShortcut',
+        'openLink',
+      ].map(method => [method, onPhone(method)]),
+    ),
+    events: async () => (await state()).events,
+
+    addCard: (options = {}) => onCards('add')(options),
+    loadImage: image =>
+      onCards('addImage')(
+        typeof image === 'string' ? image : JSON.stringify(image),
+      ),
+    ride: (card, ride) => onCards('ride')(card.id, ride),
+    topUp: (card, amount) => onCards('topUp')(card.id, amount),
+    cardBalance: async card => (await describeCard(card)).balance,
+    copyCardFrom: async (otherPhone, card) =>
+      onCards('copyIn')(
+        await otherPhone.page.evaluate(
+          id => window.workbench.cards.copyOut(id),
+          card.id,
+        ),
+      ),
+    tap: (card, pull = {}) =>
+      page.evaluate(
+        ([id, when]) => window.workbench.tap(id, when),
+        [card.id, pull === 'write' ? { leaveAfter: 'write' } : pull],
+      ),
+    lastCommands: () =>
+      page.evaluate(() => window.workbench.saved.get().lastTap.commands),
+
+    async screenshot(path) {
+      await app.locator('html').evaluate(() => document.fonts.ready);
+      return page.getByTestId('phone-screen').screenshot({ path });
+    },
+
+    async expectAccessible() {
+      const { violations } = await new AxeBuilder({ page })
+        .include([frameSelector, 'body'])
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        // A phone scrolls by touch, so its lists need no keyboard focus.
+        .disableRules('scrollable-region-focusable')
+        .analyze();
+      expect(describeViolations(violations)).toEqual([]);
+    },
+  };
+}
+
+export const describeViolations = violations =>
+  violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+  );

@@ -1,0 +1,4 @@
+import { onPhoneEvent } from './previewPhone';
+
+export const onForegroundChange = listener =>
+  onPhoneEvent('foreground', listener);

@@ -1,0 +1,3 @@
+import { phone } from './previewPhone';
+
+export const copyText = async text => phone.record('copy', text);

@@ -1,0 +1,3 @@
+import { phone } from './previewPhone';
+
+export const phoneLanguage = () => phone.state.language;

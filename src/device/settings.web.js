@@ -1,0 +1,3 @@
+// The sandbox server serves the preview.
+export const API_URL = window.location.origin;
+export const SUPPORT_PHONE = '02-0000-0000';

@@ -1,0 +1,3 @@
+import { phone } from './previewPhone';
+
+export const shareText = async text => phone.record('share', text);
