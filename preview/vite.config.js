@@ -49,6 +49,8 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: [here('index.html'), here('app.html')],
       moduleTypes: { '.js': 'jsx' },
+      // Libraries' "use client" lines mean nothing here.
+      checks: { moduleLevelDirective: false },
     },
   },
 }));
