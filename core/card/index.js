@@ -1,0 +1,3 @@
+export { capabilityOf } from './cardTypes.js';
+export { operatorName } from './operators.js';
+export { initialise, relay, selectPurse } from './write.js';
