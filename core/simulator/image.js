@@ -1,4 +1,4 @@
-const MAX_IMAGE_LENGTH = 1_000_000;
+export const MAX_IMAGE_LENGTH = 1_000_000;
 const MAX_RECORDS = 254;
 
 const badImage = cause =>

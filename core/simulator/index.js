@@ -5,5 +5,5 @@ export {
   isWriteCommand,
   restoreCard,
 } from './card.js';
-export { parseCardImage } from './image.js';
+export { MAX_IMAGE_LENGTH, parseCardImage } from './image.js';
 export { SIMULATED_TYPES } from './profiles.js';

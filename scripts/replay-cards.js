@@ -1,0 +1,41 @@
+// Reads every card image in a folder and compares it with its "expected" field.
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { program } from 'commander';
+import { readImageFile } from '../cli/card.js';
+
+/** Leaves out the fields that `expected` does not speak of. */
+function shapedLike(expected, actual) {
+  if (Array.isArray(expected) && Array.isArray(actual)) {
+    return actual.map((row, index) => shapedLike(expected[index], row));
+  }
+  if (expected && actual && typeof expected === 'object') {
+    const keys = Object.keys(expected);
+    return Object.fromEntries(
+      keys.map(key => [key, shapedLike(expected[key], actual[key])]),
+    );
+  }
+  return actual;
+}
+
+async function replay(file) {
+  const { image, result } = await readImageFile(file);
+  assert.ok(image.expected, 'the image has no "expected" field');
+  assert.deepEqual(shapedLike(image.expected, result), image.expected);
+}
+
+const [folder] = program.argument('<folder>').parse().args;
+const names = (await readdir(folder)).filter(name => name.endsWith('.json'));
+let failed = 0;
+for (const name of names.sort()) {
+  try {
+    await replay(join(folder, name));
+    console.log(`ok    ${name}`);
+  } catch (error) {
+    failed++;
+    console.log(`FAIL  ${name}\n${error.message}`);
+  }
+}
+console.log(`${names.length - failed} passed, ${failed} failed`);
+process.exitCode = failed > 0 || names.length === 0 ? 1 : 0;
