@@ -29,12 +29,12 @@ export const workbench = {
 
   /** `leaveBefore` and `leaveAfter` take a command's number, or 'write'. */
   async tap(id, pull = saved.get().pull) {
-    saved.set({ pull: null });
+    saved.set({ pull: null, lastTap: null });
     const commands = await workbench.phone.holdCard(cards.get(id), {
       pull: toLeavingRule(pull),
       onCommand: () => cards.save(id),
     });
-    saved.set({ lastTap: { id, commands } });
+    saved.set({ lastTap: { commands } });
     return commands;
   },
 };

@@ -19,6 +19,8 @@
  * phone.loadImage(json)       the same from a card image
  * phone.tap(card, pull)       resolves, once the card has left, with the commands
  *                             sent (hex). pull: { leaveBefore | leaveAfter: n | 'write' }
+ * phone.waitForScan()         a card that the app ignores leaves after 3 s, so wait
+ *                             for this, or for the prompt, before a tap
  * phone.ride(card, options), topUp(card, amount), cardBalance(card),
  *   lastCommands(), copyCardFrom(otherPhone, card) → the card, as it is now
  * phone.setNetwork(bool), setNfc(state), setPermission(name, answer),

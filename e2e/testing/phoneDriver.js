@@ -64,6 +64,8 @@ export function drivePhone(page) {
         ([id, when]) => window.workbench.tap(id, when),
         [card.id, pull === 'write' ? { leaveAfter: 'write' } : pull],
       ),
+    waitForScan: () =>
+      page.waitForFunction(() => window.workbench.phones.A.state.isScanning),
     lastCommands: () =>
       page.evaluate(() => window.workbench.saved.get().lastTap.commands),
 

@@ -12,7 +12,7 @@ const RIDE_MS = 1000;
 
 /** The simulated cards in the tray. Each is saved whenever it may have changed. */
 export function createCardBox() {
-  const saved = createSavedState('cards', { ids: [], nextId: 1 });
+  const saved = createSavedState('cards', { ids: [] });
   const disk = createDisk('cards');
   const thaw = entry => ({ ...entry, card: restoreCard(entry.card) });
   const entries = new Map(
@@ -21,7 +21,8 @@ export function createCardBox() {
 
   function save(id) {
     disk.setItem(id, JSON.stringify(entries.get(id)));
-    saved.set({ ids: [...entries.keys()] });
+    // The tray draws the balance again.
+    saved.set({});
   }
 
   function describe(id) {
@@ -31,10 +32,11 @@ export function createCardBox() {
   }
 
   function keep(entry) {
-    const id = saved.get().nextId;
-    saved.set({ nextId: id + 1 });
+    const { ids } = saved.get();
+    const id = ids.length + 1;
     entries.set(id, entry);
     save(id);
+    saved.set({ ids: [id, ...ids] });
     return describe(id);
   }
 
@@ -46,7 +48,7 @@ export function createCardBox() {
   }
 
   if (entries.size === 0) {
-    sampleCards().forEach(entry => keep(entry));
+    sampleCards().reverse().forEach(keep);
   }
 
   return {

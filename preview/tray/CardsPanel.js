@@ -64,6 +64,17 @@ function CardRow({ id, canTap }) {
   );
 }
 
+function LastTap() {
+  const { lastTap } = useSavedState(workbench.saved);
+  const count = lastTap?.commands.length;
+  return (
+    <span className="hint" role="status">
+      {count === 0 && 'The app did not read the card on that screen.'}
+      {count > 0 && `Commands in the last tap: ${count}`}
+    </span>
+  );
+}
+
 function ImagePicker() {
   const [problem, setProblem] = useState(null);
 
@@ -90,6 +101,7 @@ function ImagePicker() {
           Load a card image
           <input type="file" accept=".json,application/json" onChange={load} />
         </label>
+        <LastTap />
       </div>
       <Problem>{problem}</Problem>
     </>

@@ -112,10 +112,7 @@ export default function PhonePanel({ phone }) {
         </Button>
       </div>
       <LinkForm phone={phone} />
-      <p className="hint">
-        For a cold start, close the app first. Reinstalling wipes what it
-        stored.
-      </p>
+      <p className="hint">For a cold start, close the app first.</p>
     </Panel>
   );
 }

@@ -16,7 +16,7 @@ const PULLS = {
 };
 
 export default function PullAway() {
-  const { pull, lastTap } = useSavedState(workbench.saved);
+  const { pull } = useSavedState(workbench.saved);
   return (
     <div className="row ruled">
       <label className="field">
@@ -32,11 +32,6 @@ export default function PullAway() {
           ))}
         </select>
       </label>
-      {lastTap && (
-        <span className="hint">
-          Commands in the last tap: {lastTap.commands.length}
-        </span>
-      )}
     </div>
   );
 }

@@ -25,7 +25,8 @@ dd {
   padding: 16px 24px 16px 36px;
   background: var(--page);
   color: var(--text);
-  font: 500 13px/1.4 system-ui, sans-serif;
+  font: 500 13px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif;
 }
 
 .tray {

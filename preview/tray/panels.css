@@ -54,6 +54,14 @@ h2 {
   gap: 4px;
 }
 
+/* Leaves the controls under the list in view on a laptop. */
+.card-rows {
+  max-height: max(246px, 100vh - 356px);
+  overflow-y: auto;
+  scrollbar-color: var(--gold) transparent;
+  scrollbar-width: thin;
+}
+
 .card-rows li,
 .entries li {
   padding: 5px 8px;
