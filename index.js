@@ -1,0 +1,8 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import { startCrashReports } from './src/device/log';
+
+startCrashReports();
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants';
+import Icon from '../Icon';
+import IconWell from '../IconWell';
+import Panel from '../Panel';
+import Sheet from '../Sheet';
+import Text from '../Text';
+
+/**
+ * Pick one of `options`: [{value, label, hint, icon, leading, disabled}].
+ * A disabled option's `hint` is its reason, and stays readable.
+ */
+export default function ChoiceSheet({ options, value, onChoose, ...sheet }) {
+  return (
+    <Sheet {...sheet}>
+      <View role="radiogroup" aria-label={sheet.title} style={styles.options}>
+        {options.map(option => (
+          <Choice
+            key={option.value}
+            option={option}
+            chosen={option.value === value}
+            onPress={() => {
+              sheet.onClose();
+              onChoose(option.value);
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+function Choice({ option, chosen, onPress }) {
+  const { label, hint, icon, leading, disabled } = option;
+  return (
+    <Panel
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, chosen && styles.chosen, disabled && styles.greyed]}
+    >
+      {leading}
+      {icon && (
+        <IconWell icon={icon} size={38} tone={disabled ? 'neutral' : 'gold'} />
+      )}
+      <View style={styles.words}>
+        <Text variant="strong" color={disabled ? colors.textSoft : colors.text}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color={colors.textSoft}>
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {chosen && <Icon name="check-circle" color={colors.goldText} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: space.sm },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
+  chosen: { borderColor: colors.fieldEdge, backgroundColor: colors.card },
+  greyed: {
+    opacity: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.clear,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+/** Spread on a bottom-tabs Navigator under a `flush` Header. */
+export const topTabs = {
+  backBehavior: 'none',
+  tabBar: props => <TabBar {...props} />,
+  screenOptions: {
+    headerShown: false,
+    tabBarPosition: 'top',
+    sceneStyle: { backgroundColor: colors.page },
+  },
+};
+
+/** Reads each screen's `title` and `tabBarBadge` options. */
+export default function TabBar({ state, descriptors, navigation }) {
+  return (
+    <View role="tablist" style={styles.bar}>
+      {state.routes.map((route, index) => {
+        const { title, tabBarBadge } = descriptors[route.key].options;
+        const selected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}
+          >
+            <Text
+              variant="heading"
+              color={selected ? colors.gold : colors.textSoftOnDark}
+              maxFontSizeMultiplier={1.4}
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {tabBarBadge ? (
+              <Text variant="label" color={colors.navy} style={styles.badge}>
+                {tabBarBadge}
+              </Text>
+            ) : null}
+            {selected && <View style={styles.underline} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    // Overlaps the header, so that no seam shows at fractional heights.
+    marginTop: -1,
+    paddingHorizontal: space.lg,
+    borderBottomLeftRadius: 18,
+    borderBottomRightRadius: 18,
+    backgroundColor: colors.navy,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '35%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  title: { flexShrink: 1 },
+  badge: {
+    paddingHorizontal: 6,
+    borderRadius: 9,
+    overflow: 'hidden',
+    backgroundColor: colors.gold,
+  },
+  underline: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: 0,
+    height: 4,
+    borderTopLeftRadius: 4,
+    borderTopRightRadius: 4,
+    backgroundColor: colors.gold,
+  },
+});

@@ -1,0 +1,50 @@
+export default {
+  title: '카드 조회',
+  done: '카드를 읽었어요',
+  notSaved: '이용 내역을 끝까지 읽지 못해 저장하지 않았어요.',
+  noBalance: '표시할 잔액이 없어요',
+  paused: {
+    OFF: {
+      title: 'NFC를 켜면 바로 시작해요',
+      message: '설정에서 NFC를 켜고 돌아와 주세요.',
+    },
+    UNSUPPORTED: {
+      title: 'NFC가 있는 휴대폰이 필요해요',
+      message: '카드 번호만으로는 조회할 수 없어요.',
+    },
+  },
+  errors: {
+    CARD_MOVED: {
+      title: '카드가 움직였어요. 다시 대 주세요',
+      hint: '다 읽을 때까지 카드를 떼지 말아 주세요.',
+    },
+    CARD_UNSUPPORTED: {
+      title: '지원하지 않는 카드예요',
+      hint: '교통카드 한 장만 대 주세요. 구형 카드와 일부 후불 카드는 읽을 수 없어요.',
+    },
+    NFC_TIMEOUT: {
+      title: '카드를 찾지 못했어요',
+      hint: '두꺼운 케이스나 케이스 안의 다른 카드를 빼 보세요. 인식 위치는 휴대폰마다 달라요.',
+    },
+    NFC_CANCELLED: {
+      title: '읽기를 멈췄어요',
+      hint: '카드가 준비되면 다시 시도해 주세요.',
+    },
+    NFC_BUSY: {
+      title: '다른 앱이 NFC를 쓰고 있어요',
+      hint: '결제 앱을 닫고 다시 시도해 주세요.',
+    },
+    NFC_OFF: {
+      title: 'NFC가 꺼져 있어요',
+      hint: '카드를 읽으려면 NFC를 켜 주세요.',
+    },
+    NFC_UNSUPPORTED: {
+      title: '카드를 읽을 수 없는 휴대폰이에요',
+      hint: 'NFC가 있는 휴대폰에서 이용해 주세요.',
+    },
+    UNKNOWN: {
+      title: '카드를 읽지 못했어요',
+      hint: '카드에는 아무 영향이 없어요. 다시 시도해 주세요.',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'react-native';
+import { useSelector } from 'react-redux';
+import { colors } from '../constants';
+import { selectOnboarded } from '../store/settings';
+import { navigationRef } from './navigationRef';
+import routes from './routes';
+import useArrivals from './useArrivals';
+
+const Stack = createNativeStackNavigator();
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+export default function Navigator() {
+  const onboarded = useSelector(selectOnboarded);
+  const start = useArrivals();
+  if (start === undefined) {
+    return null;
+  }
+  const stack = onboarded
+    ? [{ name: 'Home' }, start].filter(Boolean)
+    : [{ name: 'Onboarding' }];
+  return (
+    <NavigationContainer
+      key={onboarded}
+      ref={navigationRef}
+      theme={theme}
+      initialState={{ routes: stack }}
+    >
+      <StatusBar barStyle={onboarded ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, getComponent, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

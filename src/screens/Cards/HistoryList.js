@@ -1,0 +1,104 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HISTORY_LIMIT } from '../../../core/card/index.js';
+import { List, Notice, StateView, StorageNotice, Text } from '../../components';
+import { colors, space } from '../../constants';
+import RideRow from './RideRow';
+import Spending from './Spending';
+import TransactionRow from './TransactionRow';
+
+const RENDER = {
+  txns: ({ item }) => <TransactionRow txn={item} />,
+  rides: ({ item }) => <RideRow ride={item} />,
+};
+const EMPTY_ICONS = { txns: 'swap-vertical', rides: 'train-bus' };
+const FOLD_AFTER = 40;
+// Folding lengthens the list's window. With less than this left to scroll, the
+// list would spring back to its top and unfold again.
+const ROOM_TO_FOLD = 320;
+
+/** One tab of Card detail. `rows` is 'txns' or 'rides'. */
+export default function HistoryList({
+  card,
+  rows,
+  history,
+  failed,
+  onRetry,
+  onFold,
+}) {
+  const { t } = useTranslation();
+  const folded = useRef(false);
+  useFocusEffect(useCallback(() => onFold(folded.current), [onFold]));
+
+  function follow({ nativeEvent }) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const room = contentSize.height - layoutMeasurement.height;
+    folded.current = folded.current
+      ? contentOffset.y > 0
+      : contentOffset.y > FOLD_AFTER && room > ROOM_TO_FOLD;
+    onFold(folded.current);
+  }
+
+  const data = history?.[rows] ?? [];
+  const limit = HISTORY_LIMIT[rows].toLocaleString('en');
+  const empty = failed ? (
+    <StateView
+      state="error"
+      title={t('cards.historyFailed.title')}
+      message={t('cards.historyFailed.message')}
+      onRetry={onRetry}
+    />
+  ) : (
+    <StateView
+      state={history === undefined ? 'loading' : 'empty'}
+      icon={EMPTY_ICONS[rows]}
+      title={t(`cards.empty.${rows}.title`)}
+      message={t(`cards.empty.${rows}.message`)}
+    />
+  );
+
+  return (
+    <List
+      testID={`${rows}-list`}
+      data={data}
+      renderItem={RENDER[rows]}
+      initialNumToRender={7}
+      onScroll={follow}
+      scrollEventThrottle={32}
+      ListHeaderComponent={rows === 'txns' ? <Notes card={card} /> : null}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        data.length > 0 ? (
+          <Text
+            center
+            variant="caption"
+            color={colors.textSoft}
+            style={styles.limit}
+          >
+            {t(`cards.limit.${rows}`, { limit })}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+function Notes({ card }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.notes}>
+      <StorageNotice />
+      {card.capability === 'READ_ONLY' && (
+        <Notice tone="dark" icon="eye-outline" title={t('cards.readOnly')} />
+      )}
+      <Spending spending={card.spending} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: space.sm },
+  limit: { padding: space.md },
+});

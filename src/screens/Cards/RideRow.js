@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeStop, operatorName } from '../../../core/card/index.js';
+import { formatWon, seoulTime } from '../../../core/rules/index.js';
+import { ActivityRow, Text } from '../../components';
+import { colors, space } from '../../constants';
+import { formatDateTime } from '../../utils/dates';
+
+const ICONS = { BUS: 'bus', SUBWAY: 'subway-variant', OTHER: 'train-bus' };
+
+function RideRow({ ride }) {
+  const { t, i18n } = useTranslation();
+  const { mode, boardAt, boardStop, alightAt, alightStop, fare } = ride;
+  const { transportCode, balanceAfter = null } = ride;
+  const at = boardAt ?? alightAt;
+  const modeName = t(`cards.modes.${mode}`);
+  const operator = operatorName(transportCode, i18n.language);
+  return (
+    <ActivityRow
+      testID="ride"
+      icon={ICONS[mode]}
+      tone={mode === 'SUBWAY' ? 'info' : 'gold'}
+      title={operator ? `${modeName} · ${operator}` : modeName}
+      subtitle={at ? formatDateTime(at) : t('cards.noDate')}
+      amount={fare !== null && formatWon(-fare)}
+      note={
+        fare === null
+          ? t('cards.noFare')
+          : balanceAfter !== null &&
+            t('cards.balanceAfter', { amount: formatWon(balanceAfter) })
+      }
+    >
+      <View style={styles.stops}>
+        <Stop stop={boardStop} at={boardAt} boarding />
+        <Stop stop={alightStop} at={alightAt} />
+      </View>
+    </ActivityRow>
+  );
+}
+
+export default memo(RideRow);
+
+function Stop({ stop, at, boarding = false }) {
+  const { t, i18n } = useTranslation();
+  const { name, line, number } = stop ? describeStop(stop, i18n.language) : {};
+  const untapped = boarding ? 'cards.noBoarding' : 'cards.noAlighting';
+  const unnamed = stop
+    ? t('cards.stopNumber', { number })
+    : t(at ? 'cards.noStop' : untapped);
+  return (
+    <View style={styles.stop}>
+      <View style={styles.track}>
+        <View style={[styles.rail, !boarding && styles.laid]} />
+        <View style={[styles.dot, !boarding && styles.filledDot]} />
+        <View style={[styles.rail, boarding && styles.laid]} />
+      </View>
+      <Text
+        variant={name ? 'strong' : 'small'}
+        color={stop ? colors.text : colors.textSoft}
+        style={styles.name}
+      >
+        {name ?? unnamed}
+        {line ? (
+          <Text variant="caption" color={colors.goldText}>{`  ${line}`}</Text>
+        ) : null}
+      </Text>
+      {at ? (
+        <Text
+          variant="caption"
+          color={colors.textSoft}
+          maxFontSizeMultiplier={1.4}
+        >
+          {t(boarding ? 'cards.boarded' : 'cards.alighted', {
+            time: seoulTime(at),
+          })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stops: { marginTop: space.sm, marginBottom: -space.xs },
+  stop: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  track: { width: 42, alignSelf: 'stretch', alignItems: 'center' },
+  rail: { flex: 1, width: 2 },
+  laid: { backgroundColor: colors.gold },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    borderWidth: 2,
+    borderColor: colors.goldText,
+  },
+  filledDot: { backgroundColor: colors.goldText },
+  name: { flex: 1, paddingVertical: 3 },
+});

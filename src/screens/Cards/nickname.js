@@ -1,0 +1,3 @@
+import { parseWords } from '../../../core/rules/index.js';
+
+export const parseNickname = input => parseWords(input, 20);

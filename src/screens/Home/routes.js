@@ -1,0 +1,3 @@
+export default [
+  { name: 'Home', getComponent: () => require('./Home').default },
+];

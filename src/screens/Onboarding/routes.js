@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'Onboarding',
+    getComponent: () => require('./Onboarding').default,
+    ownsCard: true,
+  },
+];

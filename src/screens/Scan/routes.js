@@ -1,0 +1,3 @@
+export default [
+  { name: 'Scan', getComponent: () => require('./Scan').default },
+];

@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { logError } from '../../device/log';
+import { scan } from '../../store/cards';
+import { selectNfc } from '../../store/device';
+
+const WAITING = { state: 'waiting' };
+
+/**
+ * Scans while `active` and NFC is on, and cancels when either ends. `card` is
+ * set as soon as the balance is known. A new `presentedAt` starts afresh, on
+ * the card that the phone already holds.
+ */
+export default function useScan({ active, presentedAt, onRead }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const nfc = useSelector(selectNfc);
+  const [progress, setProgress] = useState(WAITING);
+  const [retried, setRetried] = useState();
+  const canScan = active && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
+  const finish = useEffectEvent(onRead);
+
+  const start = useEffectEvent(signal => {
+    const update = changes =>
+      !signal.aborted && setProgress(before => ({ ...before, ...changes }));
+    setProgress({ ...WAITING, startedAt: Date.now() });
+    dispatch(
+      scan({
+        signal,
+        prompt: t('common.hold.TOP.title'),
+        presented: Boolean(presentedAt) && retried?.presentedAt !== presentedAt,
+        onBalance: card => update({ state: 'reading', card }),
+      }),
+    ).then(
+      result => {
+        update({ state: 'done' });
+        return !signal.aborted && finish(result);
+      },
+      error => {
+        if (!error.code) {
+          logError(error, 'scan');
+        }
+        update({ state: 'failed', errorCode: error.code });
+      },
+    );
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (canScan) {
+      start(controller.signal);
+    }
+    return () => controller.abort();
+  }, [canScan, presentedAt, retried]);
+
+  return { ...progress, nfc, retry: () => setRetried({ presentedAt }) };
+}

@@ -1,0 +1,52 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const slice = createSlice({
+  name: 'device',
+  // Null until the phone has answered; nothing waits for that.
+  initialState: { nfc: null, permissions: null, language: null, online: true },
+  reducers: {
+    deviceChanged: (state, { payload }) => ({ ...state, ...payload }),
+  },
+});
+
+const { deviceChanged } = slice.actions;
+export default slice.reducer;
+
+export const connectionChanged = online => deviceChanged({ online });
+
+export const selectNfc = state => state.device.nfc;
+export const selectOnline = state => state.device.online;
+export const selectPermissions = state => state.device.permissions;
+export const selectRefused = (state, permission) =>
+  (state.device.permissions?.[permission] ?? 'granted') !== 'granted';
+
+const updatePermissions = how => async (dispatch, _getState, parts) => {
+  const permissions = await parts[how]();
+  parts.setLogStorage(permissions.storage === 'granted');
+  dispatch(deviceChanged({ permissions }));
+  return permissions;
+};
+
+export const askPermissions = () => updatePermissions('requestPermissions');
+
+/** Keeps the slice true to the phone. Returns the function that stops. */
+export const watchDevice = () => (dispatch, _getState, parts) => {
+  const nfcChanged = nfc => dispatch(deviceChanged({ nfc }));
+
+  // Any of these may have been changed in the system's settings meanwhile.
+  function look() {
+    dispatch(deviceChanged({ language: parts.phoneLanguage() }));
+    Promise.all([
+      parts.getNfcStatus().then(nfcChanged),
+      dispatch(updatePermissions('checkPermissions')),
+    ]).catch(error => parts.logError(error, 'device status'));
+  }
+
+  look();
+  const watches = [
+    parts.onNfcStatusChange(nfcChanged),
+    parts.onConnectionChange(online => dispatch(connectionChanged(online))),
+    parts.onForegroundChange(inFront => inFront && look()),
+  ];
+  return () => watches.forEach(stop => stop());
+};

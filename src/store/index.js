@@ -1,0 +1,34 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+import cards from './cards';
+import device from './device';
+import { createDisk } from './disk';
+import histories from './histories';
+import { attachDisk } from './persistence';
+import settings from './settings';
+import storageTrouble, { troubleChanged } from './storageTrouble';
+
+const reducers = { cards, device, histories, settings, storageTrouble };
+
+// Development's checks would walk thousands of rides on every action.
+const ignoredPaths = ['histories'];
+
+/** Thunks receive `parts`, plus `disk`, as their third argument. */
+export function createStore(parts) {
+  const disk = createDisk(parts, trouble =>
+    store.dispatch(troubleChanged(trouble)),
+  );
+  const store = configureStore({
+    reducer: attachDisk(reducers, disk),
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: { ...parts, disk } },
+        immutableCheck: { ignoredPaths },
+        serializableCheck: {
+          ignoredPaths,
+          ignoredActions: [PERSIST, REHYDRATE],
+        },
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}
