@@ -92,9 +92,14 @@ function switchOn({ permissions, ...settings }) {
 }
 
 async function passOnboarding({ app }) {
-  const next = app.getByTestId('onboarding-continue');
-  await next.click();
-  await expect(app.getByTestId('home')).toBeVisible();
+  const home = app.getByTestId('home');
+  const goOnWithout = app.getByTestId('onboarding-skip');
+  await app.getByTestId('onboarding-continue').click();
+  await expect(home.or(goOnWithout)).toBeVisible();
+  if (await goOnWithout.isVisible()) {
+    await goOnWithout.click();
+  }
+  await expect(home).toBeVisible();
 }
 
 export { expect };
