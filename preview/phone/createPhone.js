@@ -141,6 +141,8 @@ export function createPhone(name) {
 
     openLink(url) {
       if (phone.state.isRunning) {
+        // An app that is still starting finds it there instead.
+        saved.set({ launchUrl: url });
         setInFront(true);
         tellApp('url', url);
       } else {
