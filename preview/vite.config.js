@@ -43,7 +43,6 @@ export default defineConfig(({ mode }) => ({
     ],
   },
   build: {
-    emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {

@@ -12,6 +12,7 @@ export default async function buildPreview() {
   await build({
     root: resolve(projectDir, 'preview'),
     logLevel: 'warn',
-    build: { outDir: previewDir },
+    // PREVIEW_DIR may name any folder, so nothing in it is deleted.
+    build: { outDir: previewDir, emptyOutDir: false },
   });
 }
