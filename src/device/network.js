@@ -3,6 +3,7 @@ import { onForegroundChange } from './appState';
 import { API_URL } from './settings';
 
 // Online means that our server answers. The default probe calls a Google host.
+// The last option works on Android only with our patch to the library.
 NetInfo.configure({
   reachabilityUrl: `${API_URL}/health`,
   reachabilityTest: async response => response.status < 500,
