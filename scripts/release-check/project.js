@@ -1,0 +1,54 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const OUTPUT = join(ROOT, 'build/release-check');
+export const PLATFORMS = ['android', 'ios'];
+
+export const read = path => readFileSync(join(ROOT, path), 'utf8');
+export const packageJson = JSON.parse(read('package.json'));
+
+/** A command's output. If it fails, the error's message holds what it printed. */
+export const run = (command, args, env) =>
+  execFileSync(command, args, {
+    cwd: ROOT,
+    env: { ...process.env, ...env },
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: Infinity,
+  });
+
+export const reactNative = (args, env) =>
+  run(process.execPath, ['node_modules/react-native/cli.js', ...args], env);
+
+const appSource = readdirSync(join(ROOT, 'src'), { recursive: true })
+  .filter(path => /(?<!\.web|\.test)\.js$/.test(path))
+  .filter(path => !path.includes('testing'))
+  .map(path => read(join('src', path)))
+  .join('\n');
+
+/** Each distinct first group of `pattern` in the phone's source. Finding none is an error. */
+export function usedInApp(pattern) {
+  const found = [...appSource.matchAll(pattern)].map(match => match[1]);
+  if (found.length === 0) {
+    throw new Error(`Nothing in src/ matches ${pattern} any more`);
+  }
+  return [...new Set(found)];
+}
+
+export function assertNone(offenders, what) {
+  if (offenders.length > 0) {
+    throw new Error(`${what}:\n${[...new Set(offenders)].join('\n')}`);
+  }
+}
+
+export const assertHolds = (list, wanted, where) =>
+  assertNone(
+    wanted.filter(item => !list.includes(item)),
+    `Missing from ${where}`,
+  );
+
+export const appSchemes = () => usedInApp(/['"`](?!https?:)([a-z]+):\/\//g);
+export const shortcutIcons = () => usedInApp(/icon: '(shortcut_\w+)'/g);
