@@ -85,14 +85,13 @@ const FOREIGN_ISSUERS = ['01', '02'];
 /**
  * Cards abroad reuse T-money's application id and count another currency.
  * Wellington's Snapper has issuer 01 or 02. Bogotá's TuLlave has T-money's own
- * issuer byte, but a maximum of 10,000,000. A card with the national config DF
- * has shown that it is Korean.
+ * issuer byte, but a maximum of 10,000,000. Neither has a Korean user code, so
+ * one of those together with the national config DF clears a card.
  */
-export function isForeign({ aid, issuer, purse, statedMax }, hasConfig) {
-  const holdsTooMuch = purse === 'PREPAID' && statedMax > LEGAL_MAX_BALANCE;
-  return (
-    aid === AIDS.TMONEY &&
-    !hasConfig &&
-    (FOREIGN_ISSUERS.includes(issuer) || holdsTooMuch)
-  );
+export function isForeign(info, hasConfig) {
+  const looksForeign =
+    FOREIGN_ISSUERS.includes(info.issuer) ||
+    (info.purse === 'PREPAID' && info.statedMax > LEGAL_MAX_BALANCE);
+  const isPlainlyKorean = hasConfig && info.fareClass !== null;
+  return info.aid === AIDS.TMONEY && looksForeign && !isPlainlyKorean;
 }

@@ -51,7 +51,10 @@ export function continueHistory(newer, older) {
   const rides = interleave(newer.rides, older.rides, betterRide);
   return {
     txns: numbered(interleave(newer.txns, older.txns, betterTxn)),
-    rides: joinHalves(rides).slice(0, HISTORY_LIMIT.rides),
+    rides: withoutStrayAlightings(joinHalves(rides)).slice(
+      0,
+      HISTORY_LIMIT.rides,
+    ),
   };
 }
 
@@ -63,10 +66,10 @@ export function earlierResult(results, number) {
   const [oldest, ...later] = results
     .filter(result => result?.number === number && result.cursor)
     .sort(byAge);
-  return later.reduce((older, newer) => {
-    const { txns, rides } = continueHistory(newer, older);
-    return { ...newer, txns, rides: withoutStrayAlightings(rides) };
-  }, oldest);
+  return later.reduce(
+    (older, newer) => ({ ...newer, ...continueHistory(newer, older) }),
+    oldest,
+  );
 }
 
 /**

@@ -1,7 +1,7 @@
+import { DAY, HOUR } from '../rules/dates.js';
 import { hexAt, uintAt } from './bytes.js';
 
-export const SEOUL_OFFSET_MS = 9 * 3_600_000;
-const DAY_MS = 86_400_000;
+export const SEOUL_OFFSET_MS = 9 * HOUR;
 
 export const daysInMonth = (year, month) =>
   new Date(Date.UTC(year, month, 0)).getUTCDate();
@@ -60,7 +60,7 @@ export function busanTime(bytes, offset) {
   if (BUSAN_NO_TIME.includes(bits)) {
     return null;
   }
-  const date = new Date(BUSAN_EPOCH_MS + (bits >> 11) * DAY_MS);
+  const date = new Date(BUSAN_EPOCH_MS + (bits >> 11) * DAY);
   return instant(
     date.getUTCFullYear(),
     date.getUTCMonth() + 1,

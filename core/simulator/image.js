@@ -73,7 +73,7 @@ export function checkImage(json) {
     balance: optionalHex(json.balance, 'balance', [4, 4]),
     records: checkRecords(json.records ?? {}),
   };
-  if (image.balance && !image.balanceCommand) {
+  if (image.balance && json.balanceCommand === undefined) {
     throw badImage('it has a "balance" but no "balanceCommand"');
   }
   return image;

@@ -82,7 +82,7 @@ export function blankImage({ type, ...holder }) {
     aid: card.aid,
     fci: card.aid && purseReply(card),
     balanceCommand: card.balanceCommand,
-    balance: uintHex(0, 4),
+    balance: card.balanceCommand && uintHex(0, 4),
     records: card.files,
   };
 }

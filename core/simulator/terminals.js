@@ -1,10 +1,9 @@
 import { uintHex } from '../card/bytes.js';
 import { isCapitalArea, timeFormOf } from '../card/operators.js';
 import { BUSAN_EPOCH_MS, SEOUL_OFFSET_MS } from '../card/times.js';
+import { DAY, MINUTE } from '../rules/dates.js';
 import { append, moveMoney, obstacleTo, RIDE_LOG } from './files.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const STREET_SAM = '0720090020009999';
 
 const USUAL_TRIPS = {
@@ -15,7 +14,7 @@ const USUAL_TRIPS = {
 
 /** Moves the card's clock to `at`, or on by some minutes, and gives that instant. */
 function advance(state, at, minutes) {
-  const ms = new Date(at ?? state.clock + minutes * MINUTE_MS).getTime();
+  const ms = new Date(at ?? state.clock + minutes * MINUTE).getTime();
   state.clock = ms - (ms % 1000);
   return new Date(state.clock).toISOString();
 }
@@ -29,7 +28,7 @@ function tapTime(at, code, isAlighting) {
   const minutes = (clock.getUTCHours() << 6) | clock.getUTCMinutes();
   const form = timeFormOf(code);
   if (form === 'BUSAN') {
-    const days = Math.floor((clock - BUSAN_EPOCH_MS) / DAY_MS);
+    const days = Math.floor((clock - BUSAN_EPOCH_MS) / DAY);
     return (isAlighting ? '000000' : '') + uintHex((days << 11) | minutes, 3);
   }
   if (form === 'UNKNOWN' || !isCapitalArea(code) || code >= 810) {

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { newCard, read, repeat, ridesOf } from './testing/cards.js';
+
+const ALIGHT = { end: '01', stop: '00000290', time: '20260105083000' };
+
+describe('times', () => {
+  const boardAt = async tap => (await ridesOf(tap))[0].boardAt;
+
+  it('decodes BCD, as Seoul time', async () => {
+    const time = '20270101001930';
+    assert.equal(await boardAt({ time }), '2026-12-31T15:19:30.000Z');
+  });
+
+  it('decodes the packed form, with its 33rd bit', async () => {
+    // 0011010 0011 01111 10111 111011 111011: 2026-03-15 23:59:59
+    const time = '346FBF7D800000';
+    assert.equal(await boardAt({ time }), '2026-03-15T14:59:59.000Z');
+  });
+
+  it("decodes Busan's form at each end", async () => {
+    // Day 5,000 after 2011-11-12, at 08:05 and at 08:40.
+    const [ride] = await ridesOf(
+      { ...ALIGHT, code: 870, time: '9C42059C422800' },
+      { code: 870, time: '9C4205FBF00000' },
+    );
+    assert.deepEqual(
+      [ride.boardAt, ride.alightAt],
+      ['2025-07-20T23:05:00.000Z', '2025-07-20T23:40:00.000Z'],
+    );
+  });
+
+  it('gives null for what is not a time', async () => {
+    for (const tap of [
+      { time: '00000000000000' },
+      { time: 'FFFFFFFFFFFFFF' },
+      { time: '345E4000000000' }, // 30 February
+      { code: 601, time: 'FBF00000000000' },
+      { code: 621, time: '346FBF7D800000' }, // Ulsan's form is not known
+    ]) {
+      assert.equal(await boardAt(tap), null);
+    }
+  });
+});
+
+describe('pairing taps', () => {
+  it('makes one ride of two taps, across operators, and adds their fares', async () => {
+    const [ride, ...others] = await ridesOf(
+      { ...ALIGHT, code: 203, amount: 200 },
+      { amount: 1550 },
+    );
+    assert.deepEqual(
+      [ride.boardStop, ride.alightStop, ride.fare, ride.transportCode, others],
+      ['201-0000095', '203-0000029', 1750, 201, []],
+    );
+  });
+
+  for (const [difference, change] of Object.entries({
+    journey: { journey: 2 },
+    'transfer count': { transfers: 1 },
+    mode: { code: 115 },
+    month: { time: '20260305083000' },
+  })) {
+    it(`leaves taps of another ${difference} apart`, async () => {
+      const [later, earlier] = await ridesOf({ ...ALIGHT, ...change }, {});
+      assert.deepEqual([later.boardAt, later.boardStop], [null, null]);
+      assert.deepEqual([earlier.alightAt, earlier.alightStop], [null, null]);
+    });
+  }
+
+  it('makes no ride of a tap that is neither end', async () => {
+    assert.deepEqual(await ridesOf({ end: '07' }), []);
+  });
+
+  it('invents no stop and no free fare', async () => {
+    const [ride] = await ridesOf({ code: 601, stop: '00000000', amount: 0 });
+    assert.deepEqual([ride.boardStop, ride.fare], [null, null]);
+  });
+});
+
+describe('dating money records', () => {
+  const BUS = { mode: 'BUS', fare: 1500 };
+  const dates = ({ txns }) =>
+    txns.filter(txn => txn.kind === 'PAYMENT').map(txn => txn.at);
+  const boardings = ({ rides }) => rides.map(ride => ride.boardAt);
+
+  it('dates identical fares in order, also once the logs are full', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    for (let day = 0; day < 14; day++) {
+      card.ride(BUS);
+      card.topUp(1000);
+      const result = await read(card);
+      assert.deepEqual(
+        dates(result),
+        boardings(result).slice(0, dates(result).length),
+      );
+    }
+  });
+
+  it('leaves two records undated when either could be the tap', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    card.ride(BUS);
+    card.pay(1500);
+    assert.deepEqual(dates(await read(card)), [null, null]);
+  });
+
+  it('is not shifted by a shop payment of exactly one fare', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    repeat(9, () => card.ride(BUS));
+    card.pay(1500);
+    repeat(2, () => card.ride(BUS));
+    const result = await read(card);
+    const [first, second, ...older] = dates(result);
+    assert.deepEqual([first, second], boardings(result).slice(0, 2));
+    assert.deepEqual(new Set(older), new Set([null]));
+  });
+
+  it('never gives a tap to a record that has its own date', async () => {
+    const card = newCard();
+    card.ride(BUS);
+    card.pay(1500);
+    const truth = card.books().map(movement => movement.at);
+    assert.deepEqual(dates(await read(card)), [truth[2], truth[1]]);
+  });
+});

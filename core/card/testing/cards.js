@@ -1,0 +1,78 @@
+import {
+  cardFromImage,
+  createSimulatedCard,
+  imageOf,
+} from '../../simulator/index.js';
+import { toHex, uintHex } from '../bytes.js';
+import { readCard } from '../index.js';
+
+/** One tap. The result has been through JSON, as a stored one has. */
+export async function scan(card, { field, ...options } = {}) {
+  const { transceive, commands } = card.enterField(field);
+  const seen = {};
+  const onBalance = shown => {
+    seen.shown = shown;
+    seen.commandsToBalance = commands.length;
+  };
+  const result = await readCard(transceive, { onBalance, ...options });
+  return {
+    ...seen,
+    result: JSON.parse(JSON.stringify(result)),
+    commands: commands.map(toHex),
+  };
+}
+
+export const read = async (card, ...known) =>
+  (await scan(card, { known })).result;
+
+export const newCard = options =>
+  createSimulatedCard({ balance: 100_000, ...options });
+
+export function repeat(times, action) {
+  for (let i = 0; i < times; i++) {
+    action(i);
+  }
+}
+
+/** A simulated card with some fields of its image changed by `edit(image)`. */
+export function editedCard(edit, card = newCard()) {
+  const image = imageOf(card);
+  return cardFromImage({ ...image, ...edit(image) });
+}
+
+/** Overwrites bytes of a hex string, from a byte offset. */
+export const patch = (hex, offset, bytes) =>
+  hex.slice(0, offset * 2) + bytes + hex.slice(offset * 2 + bytes.length);
+
+/** Replaces the reply to each command that begins with `prefix`. */
+export const answering = (prefix, reply) => ({
+  script: command => (toHex(command).startsWith(prefix) ? reply : undefined),
+});
+
+export function tapRecord({
+  end = '00',
+  transfers = 0,
+  journey = 1,
+  stop = '00000950',
+  code = 201,
+  time = '20260105080000',
+  amount = 1550,
+}) {
+  const head = ['0132', end, uintHex(transfers, 1), uintHex(journey, 1), stop];
+  return (
+    `${head.join('')}${uintHex(code, 2)}${time}`.padEnd(34 * 2, '0') +
+    uintHex(amount / 10, 2)
+  ).padEnd(52 * 2, '0');
+}
+
+/** The rides of a card that holds just these taps, newest first. */
+export async function ridesOf(...taps) {
+  const records = { 3: taps.map(tapRecord) };
+  return (await read(editedCard(() => ({ records })))).rides;
+}
+
+export const movements = rows =>
+  rows.map(({ kind, amount, balanceAfter }) => [kind, amount, balanceAfter]);
+
+/** What a complete history of the card lists, newest first. */
+export const booked = card => movements(card.books().reverse());
