@@ -33,7 +33,7 @@ let scan = null;
 let lingerTimer;
 let quietUntil = 0;
 
-// The library lists no technologies for a tag that also holds NDEF data.
+// The library can omit the technologies of a tag that holds NDEF data.
 const speaksIsoDep = tag =>
   tag.techTypes?.includes('android.nfc.tech.IsoDep') ?? true;
 
