@@ -95,7 +95,8 @@ export function parseCardImage(text) {
   try {
     json = JSON.parse(trimmed);
   } catch (error) {
-    throw badImage(`the file is not valid JSON (${error.message})`);
+    const where = error.message.replace(/\s+/g, ' ');
+    throw badImage(`the file is not valid JSON (${where})`);
   }
   return { ...json, ...checkImage(json) };
 }
