@@ -6,14 +6,14 @@ import {
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { DialogHost, ToastHost } from './src/components';
-import { followLanguage } from './src/i18n';
+import { keepTextsCurrent } from './src/i18n';
 import Navigator from './src/navigation/Navigator';
 import { createStore } from './src/store';
 import { watchDevice } from './src/store/device';
 import { parts } from './src/store/parts';
 
 const { store, persistor } = createStore(parts);
-followLanguage(store);
+keepTextsCurrent(store);
 
 export default function App() {
   useEffect(() => store.dispatch(watchDevice()), []);

@@ -13,7 +13,7 @@ export function scanCard(
 ) {
   async function readAndSave(transceive) {
     const result = await readCard(transceive, {
-      known: async number => (await loadKnown(number)) ?? undefined,
+      known: loadKnown,
       onBalance,
       cardTypes,
     });

@@ -11,15 +11,24 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   resources: { en: { translation: { ...en } }, ko: { translation: { ...ko } } },
+  react: { bindI18n: 'languageChanged returnedToFront' },
   interpolation: { escapeValue: false },
 });
 
 export default i18n;
 
-export const followLanguage = store =>
-  store.subscribe(() => {
-    const language = selectLanguage(store.getState());
+/** Keeps every text in the chosen language, and "today" true after a night away. */
+export function keepTextsCurrent(store) {
+  let frontSince;
+  return store.subscribe(() => {
+    const state = store.getState();
+    const language = selectLanguage(state);
     if (language && language !== i18n.language) {
       i18n.changeLanguage(language);
     }
+    if (frontSince !== state.device.frontSince) {
+      frontSince = state.device.frontSince;
+      i18n.emit('returnedToFront');
+    }
   });
+}

@@ -1,6 +1,7 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import { noteOwnWrite, spendingByMonth } from '../../core/card/index.js';
 import { scanCard } from '../flows/scan.js';
+import { withTapAmong } from '../utils/fares';
 import {
   historyToContinue,
   removeHistory,
@@ -44,7 +45,7 @@ export const isRechargeable = card =>
   card.capability === 'FULL' && card.lastBalance !== null;
 
 const digestOf = history => ({
-  recent: history.txns.slice(0, RECENT_ROWS),
+  recent: history.txns.slice(0, RECENT_ROWS).map(withTapAmong(history.rides)),
   spending: spendingByMonth(history),
 });
 

@@ -3,7 +3,13 @@ import { createSlice } from '@reduxjs/toolkit';
 const slice = createSlice({
   name: 'device',
   // Null until the phone has answered; nothing waits for that.
-  initialState: { nfc: null, permissions: null, language: null, online: true },
+  initialState: {
+    nfc: null,
+    permissions: null,
+    language: null,
+    frontSince: null,
+    online: true,
+  },
   reducers: {
     deviceChanged: (state, { payload }) => ({ ...state, ...payload }),
   },
@@ -35,7 +41,12 @@ export const watchDevice = () => (dispatch, _getState, parts) => {
 
   // Any of these may have been changed in the system's settings meanwhile.
   function look() {
-    dispatch(deviceChanged({ language: parts.phoneLanguage() }));
+    dispatch(
+      deviceChanged({
+        language: parts.phoneLanguage(),
+        frontSince: parts.now().toISOString(),
+      }),
+    );
     Promise.all([
       parts.getNfcStatus().then(nfcChanged),
       dispatch(updatePermissions('checkPermissions')),

@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import IconWell from '../IconWell';
 import Panel from '../Panel';
 import Text from '../Text';
 
 /**
- * Icon, title over subtitle, amount over note. `badge` is a node under the
- * amount, and `children` continue beneath the row.
+ * Title and amount over subtitle and note, beside an icon. `badge` is a node
+ * that ends the second line, and `children` continue beneath the row.
  */
 export default function ActivityRow({
   icon,
@@ -20,21 +20,26 @@ export default function ActivityRow({
   children,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
+  const stacked = fontScale > LARGE_TEXT;
+  const line = stacked ? styles.stack : styles.line;
   return (
     <Panel accessible {...props}>
       <View style={styles.row}>
         <IconWell icon={icon} tone={tone} />
-        <View style={styles.columns}>
-          <View style={styles.words}>
-            <Text variant="strong">{title}</Text>
-            <Caption>{subtitle}</Caption>
-          </View>
-          <View style={styles.figures}>
+        <View style={styles.lines}>
+          <View style={line}>
+            <Text variant="strong" style={!stacked && styles.title}>
+              {title}
+            </Text>
             {amount ? (
               <Text variant="amount" color={amountColor}>
                 {amount}
               </Text>
             ) : null}
+          </View>
+          <View style={[line, !stacked && styles.wrap]}>
+            <Caption>{subtitle}</Caption>
             <Caption>{note}</Caption>
             {badge}
           </View>
@@ -47,7 +52,7 @@ export default function ActivityRow({
 
 function Caption({ children }) {
   return children ? (
-    <Text variant="caption" color={colors.textSoft}>
+    <Text variant="caption" color={colors.textSoft} style={styles.caption}>
       {children}
     </Text>
   ) : null;
@@ -55,14 +60,14 @@ function Caption({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  // With large text the figures drop under the words.
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', columnGap: space.sm },
+  wrap: {
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: space.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
-  words: { flex: 1, minWidth: '48%', gap: 2 },
-  figures: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+  stack: { alignItems: 'flex-start' },
+  title: { flex: 1 },
+  caption: { maxWidth: '100%' },
 });

@@ -20,7 +20,12 @@ export default function BandedCard({
     <Frame style={[styles.card, dark && styles.dark, style]} {...props}>
       <View style={styles.band}>
         {icon && <Icon name={icon} color={colors.gold} size={18} />}
-        <Text variant="label" color={colors.gold} style={styles.title}>
+        <Text
+          variant="label"
+          color={colors.gold}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         {badge}

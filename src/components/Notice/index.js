@@ -52,7 +52,6 @@ export default function Notice({
           </Text>
         )}
       </View>
-      {action && <Icon name="chevron-right" color={color} />}
     </Frame>
   );
 }

@@ -5,9 +5,20 @@ import Text from '../Text';
 export default function StatusBadge({ label, tone = 'neutral', style }) {
   const { color, tint } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tint }, style]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: tint, borderColor: `${color}33` },
+        style,
+      ]}
+    >
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <Text variant="label" color={color} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -21,7 +32,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 5,
     paddingHorizontal: space.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
+    borderWidth: 1,
     borderRadius: radius.badge,
   },
   dot: { width: 6, height: 6, borderRadius: 3 },

@@ -29,7 +29,7 @@ export default {
     },
     OFF: {
       title: 'NFC is off',
-      message: 'Turn it on, in read/write mode, to check a card.',
+      message: 'Turn it on to check a card.',
       action: 'Open NFC settings',
     },
   },

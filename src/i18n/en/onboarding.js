@@ -11,7 +11,7 @@ export default {
   },
   contacts: {
     name: 'Contacts',
-    purpose: 'To pick who pays for a recharge or gets a gift',
+    purpose: 'To pick who pays, or who gets a gift',
     without: 'You will type numbers by hand.',
   },
   storage: {

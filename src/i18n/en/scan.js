@@ -34,11 +34,6 @@ export default {
       title: 'NFC is busy',
       hint: 'Close any payment app that is using it, then try again.',
     },
-    NFC_OFF: { title: 'NFC is off', hint: 'Turn it on to read the card.' },
-    NFC_UNSUPPORTED: {
-      title: 'This phone cannot read cards',
-      hint: 'Use a phone that has NFC.',
-    },
     UNKNOWN: {
       title: 'The card could not be read',
       hint: 'Nothing on it was changed. Try again.',

@@ -34,14 +34,6 @@ export default {
       title: '다른 앱이 NFC를 쓰고 있어요',
       hint: '결제 앱을 닫고 다시 시도해 주세요.',
     },
-    NFC_OFF: {
-      title: 'NFC가 꺼져 있어요',
-      hint: '카드를 읽으려면 NFC를 켜 주세요.',
-    },
-    NFC_UNSUPPORTED: {
-      title: '카드를 읽을 수 없는 휴대폰이에요',
-      hint: 'NFC가 있는 휴대폰에서 이용해 주세요.',
-    },
     UNKNOWN: {
       title: '카드를 읽지 못했어요',
       hint: '카드에는 아무 영향이 없어요. 다시 시도해 주세요.',

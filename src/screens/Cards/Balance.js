@@ -8,10 +8,11 @@ import { formatAsOf } from '../../utils/dates';
 /** A card's last balance, never without its "as of". */
 export default function Balance({ card, dark = true }) {
   const { t } = useTranslation();
+  const figure = dark ? 'money' : 'title';
   return (
     <View accessible style={styles.balance}>
       <Text
-        variant={card.lastBalance === null ? 'heading' : 'money'}
+        variant={card.lastBalance === null ? 'heading' : figure}
         color={dark ? colors.white : colors.navy}
         maxFontSizeMultiplier={1.3}
         testID="balance"
@@ -34,5 +35,5 @@ export default function Balance({ card, dark = true }) {
 
 const styles = StyleSheet.create({
   balance: { flexGrow: 1, maxWidth: '100%' },
-  low: { alignSelf: 'flex-start', marginTop: space.sm },
+  low: { alignSelf: 'flex-start', marginTop: space.xs },
 });

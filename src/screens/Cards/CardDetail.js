@@ -61,7 +61,10 @@ function SavedCard({ card, onScan }) {
 
   return (
     <Screen header={header} scroll={false} testID="card-detail">
-      <Tabs.Navigator {...topTabs}>
+      <Tabs.Navigator
+        {...topTabs}
+        initialRouteName={card.purse === 'PASS' ? 'Rides' : 'Transactions'}
+      >
         {Object.entries(ROWS_OF_TAB).map(([name, rows]) => (
           <Tabs.Screen
             key={name}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { seoulDay } from '../../../core/rules/index.js';
 import { Button, CardFace, Text } from '../../components';
-import { colors, motion, space } from '../../constants';
+import { colors, LARGE_TEXT, motion, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { isRechargeable } from '../../store/cards';
 import { formatMonthOfYear } from '../../utils/dates';
@@ -14,6 +14,7 @@ import NicknameInput from './NicknameInput';
 export default function CardSummary({ card, folded }) {
   const { t } = useTranslation();
   const open = useMoneyAction();
+  const { fontScale } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const [fullHeight, setFullHeight] = useState();
   const { number, type, fareClass, expiresOn } = card;
@@ -59,6 +60,7 @@ export default function CardSummary({ card, folded }) {
           {isRechargeable(card) && (
             <Button
               compact
+              style={fontScale > LARGE_TEXT && styles.wide}
               kind="gold"
               icon="plus"
               label={t('cards.recharge')}
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   measured: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 14 },
   wrap: { flexWrap: 'wrap', rowGap: space.sm },
+  wide: { width: '100%' },
   words: { flex: 1 },
   facts: { marginTop: -10, marginBottom: 10, pointerEvents: 'none' },
 });

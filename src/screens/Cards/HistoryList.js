@@ -1,19 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HISTORY_LIMIT } from '../../../core/card/index.js';
 import { List, Notice, StateView, StorageNotice, Text } from '../../components';
 import { colors, space } from '../../constants';
+import { withBalanceAmong, withTapAmong } from '../../utils/fares';
 import RideRow from './RideRow';
 import Spending from './Spending';
 import TransactionRow from './TransactionRow';
 
-const RENDER = {
-  txns: ({ item }) => <TransactionRow txn={item} />,
-  rides: ({ item }) => <RideRow ride={item} />,
+const LISTS = {
+  txns: {
+    Row: TransactionRow,
+    emptyIcon: 'swap-vertical',
+    completer: history => withTapAmong(history.rides),
+  },
+  rides: {
+    Row: RideRow,
+    emptyIcon: 'train-bus',
+    completer: history => withBalanceAmong(history.txns),
+  },
 };
-const EMPTY_ICONS = { txns: 'swap-vertical', rides: 'train-bus' };
 const FOLD_AFTER = 40;
 // Folding lengthens the list's window. With less than this left to scroll, the
 // list would spring back to its top and unfold again.
@@ -41,6 +49,12 @@ export default function HistoryList({
     onFold(folded.current);
   }
 
+  const renderItem = useMemo(() => {
+    const { Row, completer } = LISTS[rows];
+    const complete = history && completer(history);
+    return ({ item }) => <Row {...complete(item)} />;
+  }, [rows, history]);
+
   const data = history?.[rows] ?? [];
   const limit = HISTORY_LIMIT[rows].toLocaleString('en');
   const empty = failed ? (
@@ -53,7 +67,7 @@ export default function HistoryList({
   ) : (
     <StateView
       state={history === undefined ? 'loading' : 'empty'}
-      icon={EMPTY_ICONS[rows]}
+      icon={LISTS[rows].emptyIcon}
       title={t(`cards.empty.${rows}.title`)}
       message={t(`cards.empty.${rows}.message`)}
     />
@@ -63,7 +77,7 @@ export default function HistoryList({
     <List
       testID={`${rows}-list`}
       data={data}
-      renderItem={RENDER[rows]}
+      renderItem={renderItem}
       initialNumToRender={7}
       onScroll={follow}
       scrollEventThrottle={32}
@@ -91,7 +105,12 @@ function Notes({ card }) {
     <View style={styles.notes}>
       <StorageNotice />
       {card.capability === 'READ_ONLY' && (
-        <Notice tone="dark" icon="eye-outline" title={t('cards.readOnly')} />
+        <Notice
+          icon="eye-outline"
+          title={t(
+            card.lastBalance === null ? 'cards.viewOnly' : 'cards.readOnly',
+          )}
+        />
       )}
       <Spending spending={card.spending} />
     </View>

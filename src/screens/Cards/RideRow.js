@@ -6,22 +6,25 @@ import { formatWon, seoulTime } from '../../../core/rules/index.js';
 import { ActivityRow, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
+import { MODE_LOOKS } from './modeLooks';
 
-const ICONS = { BUS: 'bus', SUBWAY: 'subway-variant', OTHER: 'train-bus' };
-
-function RideRow({ ride }) {
+function RideRow(ride) {
   const { t, i18n } = useTranslation();
   const { mode, boardAt, boardStop, alightAt, alightStop, fare } = ride;
-  const { transportCode, balanceAfter = null } = ride;
+  const { transportCode, balanceAfter } = ride;
   const at = boardAt ?? alightAt;
-  const modeName = t(`cards.modes.${mode}`);
+
+  // Other operators' names already say what they run.
   const operator = operatorName(transportCode, i18n.language);
   return (
     <ActivityRow
       testID="ride"
-      icon={ICONS[mode]}
-      tone={mode === 'SUBWAY' ? 'info' : 'gold'}
-      title={operator ? `${modeName} · ${operator}` : modeName}
+      {...MODE_LOOKS[mode]}
+      title={
+        mode === 'SUBWAY'
+          ? `${t('cards.modes.SUBWAY')} · ${operator}`
+          : operator
+      }
       subtitle={at ? formatDateTime(at) : t('cards.noDate')}
       amount={fare !== null && formatWon(-fare)}
       note={
@@ -55,27 +58,27 @@ function Stop({ stop, at, boarding = false }) {
         <View style={[styles.dot, !boarding && styles.filledDot]} />
         <View style={[styles.rail, boarding && styles.laid]} />
       </View>
-      <Text
-        variant={name ? 'strong' : 'small'}
-        color={stop ? colors.text : colors.textSoft}
-        style={styles.name}
-      >
-        {name ?? unnamed}
-        {line ? (
-          <Text variant="caption" color={colors.goldText}>{`  ${line}`}</Text>
-        ) : null}
-      </Text>
-      {at ? (
+      <View style={styles.words}>
         <Text
-          variant="caption"
-          color={colors.textSoft}
-          maxFontSizeMultiplier={1.4}
+          variant={name ? 'strong' : 'small'}
+          color={stop ? colors.text : colors.textSoft}
+          style={styles.name}
         >
-          {t(boarding ? 'cards.boarded' : 'cards.alighted', {
-            time: seoulTime(at),
-          })}
+          {name ?? unnamed}
         </Text>
-      ) : null}
+        {line ? (
+          <Text variant="caption" color={colors.goldText}>
+            {line}
+          </Text>
+        ) : null}
+        {at ? (
+          <Text variant="caption" color={colors.textSoft} style={styles.time}>
+            {t(boarding ? 'cards.boarded' : 'cards.alighted', {
+              time: seoulTime(at),
+            })}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -94,5 +97,14 @@ const styles = StyleSheet.create({
     borderColor: colors.goldText,
   },
   filledDot: { backgroundColor: colors.goldText },
-  name: { flex: 1, paddingVertical: 3 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingVertical: 3,
+  },
+  name: { maxWidth: '100%' },
+  time: { marginLeft: 'auto' },
 });

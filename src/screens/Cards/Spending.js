@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatWon } from '../../../core/rules/index.js';
 import { Panel, Text } from '../../components';
-import { colors, space } from '../../constants';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import { formatMonth } from '../../utils/dates';
 import { lastMonths } from '../../utils/spending';
 
@@ -23,7 +23,7 @@ export default function Spending({ spending }) {
     .join(', ');
   return (
     <Panel testID="spending" style={styles.panel}>
-      <View style={fontScale <= 1.25 && styles.row}>
+      <View style={fontScale <= LARGE_TEXT && styles.row}>
         <View accessible style={styles.total}>
           <Text variant="caption" color={colors.textSoft}>
             {t('cards.spending.thisMonth')}

@@ -1,20 +1,24 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { stopName } from '../../../core/card/index.js';
 import { formatWon } from '../../../core/rules/index.js';
 import { ActivityRow } from '../../components';
 import { colors } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
+import { MODE_LOOKS } from './modeLooks';
 
-function TransactionRow({ txn }) {
-  const { t } = useTranslation();
-  const { kind, amount, balanceAfter, at } = txn;
+function TransactionRow({ kind, amount, balanceAfter, at, mode, stop }) {
+  const { t, i18n } = useTranslation();
+  const place = stop && stopName(stop, i18n.language);
+  const fareFor = place ?? (mode && t(`cards.modes.${mode}`));
   const recharge = kind === 'RECHARGE';
   return (
     <ActivityRow
       testID="transaction"
       icon={recharge ? 'plus' : 'contactless-payment'}
       tone={recharge ? 'success' : 'gold'}
-      title={t(`cards.kinds.${kind}`)}
+      {...MODE_LOOKS[mode]}
+      title={[t(`cards.kinds.${kind}`), fareFor].filter(Boolean).join(' · ')}
       subtitle={at ? formatDateTime(at) : t('cards.noDate')}
       amount={recharge ? `+${formatWon(amount)}` : formatWon(-amount)}
       amountColor={recharge ? colors.success : colors.text}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import { Icon, Panel, Text } from '../../components';
-import { colors, space } from '../../constants';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectLastCard } from '../../store/cards';
 import { lastMonths } from '../../utils/spending';
@@ -17,12 +17,12 @@ export default function Figures() {
   const profile = useSelector(state => state.session?.profile);
   const card = useSelector(selectLastCard);
   return (
-    <View style={[styles.figures, fontScale <= 1.25 && styles.row]}>
+    <View style={[styles.figures, fontScale <= LARGE_TEXT && styles.row]}>
       <Figure
         icon="star-four-points-circle-outline"
         caption={t(profile ? 'home.rewardCash' : 'home.signInHint')}
         value={profile ? formatWon(profile.rewardCash) : t('home.signIn')}
-        onPress={() => open(profile ? 'Rewards' : 'Home')}
+        onPress={() => open('Rewards')}
         testID="reward-cash"
       />
       {card?.spending.months.length > 0 && (

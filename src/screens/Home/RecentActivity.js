@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SectionTitle } from '../../components';
-import { space } from '../../constants';
+import { SectionTitle, Text } from '../../components';
+import { colors, radius, space } from '../../constants';
 import { selectLastCard } from '../../store/cards';
 import TransactionRow from '../Cards/TransactionRow';
 
@@ -11,7 +11,22 @@ export default function RecentActivity() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const card = useSelector(selectLastCard);
-  if (!card?.recent.length) {
+  if (!card) {
+    return (
+      <View style={styles.rows}>
+        <SectionTitle title={t('home.recent')} style={styles.emptyTitle} />
+        <Text
+          center
+          variant="small"
+          color={colors.textSoft}
+          style={styles.empty}
+        >
+          {t('home.noActivity')}
+        </Text>
+      </View>
+    );
+  }
+  if (card.recent.length === 0) {
     return null;
   }
   const seeAll = () =>
@@ -24,11 +39,21 @@ export default function RecentActivity() {
       />
       <View style={styles.rows}>
         {card.recent.map(txn => (
-          <TransactionRow key={txn.id} txn={txn} />
+          <TransactionRow key={txn.id} {...txn} />
         ))}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm } });
+const styles = StyleSheet.create({
+  rows: { gap: space.sm },
+  emptyTitle: { marginTop: space.sm },
+  empty: {
+    padding: space.xl,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.gold,
+  },
+});

@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { colors, gradients, radius, space } from '../../constants';
+import { colors, gradients, LARGE_TEXT, radius, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectNfc } from '../../store/device';
 
@@ -66,7 +66,7 @@ function Tile({ name, icon, badge, onOpen }) {
     <Touchable
       aria-label={badge ? t('home.badge', { label, badge }) : label}
       onPress={() => onOpen(name)}
-      style={[styles.tile, fontScale > 1.25 && styles.wideTile]}
+      style={[styles.tile, fontScale > LARGE_TEXT && styles.wideTile]}
     >
       <View>
         <IconWell icon={icon} size={46} />

@@ -11,9 +11,9 @@ const FAN = [
 const REST_OF_PAGE = 540;
 
 export default function CardFan() {
-  const { height: windowHeight } = useWindowDimensions();
-  const height = Math.min(240, Math.max(104, windowHeight - REST_OF_PAGE));
-  const width = 70 + height * 0.42;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const height = Math.min(210, Math.max(104, windowHeight - REST_OF_PAGE));
+  const width = Math.min(windowWidth * 0.42, 70 + height * 0.42);
   return (
     <Gradient
       colors={gradients.welcome}
@@ -22,7 +22,7 @@ export default function CardFan() {
     >
       {FAN.map(({ type, side }) => {
         const transform = [
-          { translateX: side * width * 0.52 },
+          { translateX: side * width * 0.48 },
           { translateY: side ? 8 : -2 },
           { rotate: `${side * 12}deg` },
           { scale: side ? 0.86 : 1 },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { logError } from '../../device/log';
@@ -17,19 +17,23 @@ export default function useScan({ active, presentedAt, onRead }) {
   const dispatch = useDispatch();
   const nfc = useSelector(selectNfc);
   const [progress, setProgress] = useState(WAITING);
-  const [retried, setRetried] = useState();
+  const [attempt, setAttempt] = useState(0);
+  const answeredAt = useRef();
   const canScan = active && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
   const finish = useEffectEvent(onRead);
 
   const start = useEffectEvent(signal => {
     const update = changes =>
       !signal.aborted && setProgress(before => ({ ...before, ...changes }));
+    const presented =
+      Boolean(presentedAt) && answeredAt.current !== presentedAt;
+    answeredAt.current = presentedAt;
     setProgress({ ...WAITING, startedAt: Date.now() });
     dispatch(
       scan({
         signal,
         prompt: t('common.hold.TOP.title'),
-        presented: Boolean(presentedAt) && retried?.presentedAt !== presentedAt,
+        presented,
         onBalance: card => update({ state: 'reading', card }),
       }),
     ).then(
@@ -52,7 +56,7 @@ export default function useScan({ active, presentedAt, onRead }) {
       start(controller.signal);
     }
     return () => controller.abort();
-  }, [canScan, presentedAt, retried]);
+  }, [canScan, presentedAt, attempt]);
 
-  return { ...progress, nfc, retry: () => setRetried({ presentedAt }) };
+  return { ...progress, nfc, retry: () => setAttempt(attempt + 1) };
 }
