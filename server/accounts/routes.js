@@ -1,0 +1,65 @@
+import { parseWords, TEXT_LIMITS } from '../../core/rules/index.js';
+import { signOut } from '../auth/sessions.js';
+import { updateById } from '../db/queries.js';
+import * as s from '../http/schemas.js';
+import { listOpenRecharges, rechargeSchema } from '../recharges/view.js';
+import { countWaiting } from '../requests/view.js';
+import { listOpenOrders, orderSchema } from '../shop/view.js';
+import { deleteAccount } from './deletion.js';
+import { lockCaller, profileSchema } from './users.js';
+
+const summary = s.object({
+  profile: profileSchema,
+  recharges: s.listOf(rechargeSchema),
+  orders: s.listOf(orderSchema),
+  requestsWaiting: s.integer,
+});
+
+export default async function accountRoutes(app, { ctx }) {
+  const emptyReply = text => ({
+    schema: { summary: text, response: { 200: s.nothing } },
+  });
+
+  app.get(
+    '/account',
+    {
+      schema: {
+        summary: 'The profile, and everything that is waiting on this user',
+        response: { 200: summary },
+      },
+    },
+    async request => ({
+      profile: request.user,
+      recharges: await listOpenRecharges(ctx, request),
+      orders: await listOpenOrders(ctx, request),
+      requestsWaiting: await countWaiting(ctx, request.user),
+    }),
+  );
+
+  app.patch(
+    '/account',
+    {
+      schema: {
+        summary: 'Set the name that payers see beside the phone number',
+        body: s.object({ displayName: s.orNull(s.typed) }),
+        response: { 200: profileSchema },
+      },
+    },
+    ({ user, body }) =>
+      ctx.transaction(async trx => {
+        const displayName = parseWords(body.displayName, TEXT_LIMITS.name);
+        await lockCaller(trx, user);
+        return updateById(trx, 'users', user.id, { displayName });
+      }),
+  );
+
+  app.delete(
+    '/account',
+    emptyReply('Delete the account; what is paid and not loaded is refunded'),
+    ({ user }) => deleteAccount(ctx, user).then(() => ({})),
+  );
+
+  app.post('/auth/sign-out', emptyReply('End this token'), ({ token }) =>
+    signOut(ctx, token).then(() => ({})),
+  );
+}

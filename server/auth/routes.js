@@ -1,0 +1,38 @@
+import { profileSchema } from '../accounts/users.js';
+import { integer, object, string, typed } from '../http/schemas.js';
+import { sendCode } from './codes.js';
+import { signIn } from './sessions.js';
+
+export default async function signInRoutes(app, { ctx }) {
+  app.post(
+    '/auth/otp',
+    {
+      schema: {
+        summary: 'Text a one-time code to a phone number',
+        body: object({ phone: typed }),
+        response: {
+          200: object({ expiresInSeconds: integer, resendInSeconds: integer }),
+        },
+      },
+    },
+    ({ body, ip, lang }) =>
+      sendCode(ctx, { phone: body.phone, address: ip, language: lang }),
+  );
+
+  app.post(
+    '/auth/verify',
+    {
+      schema: {
+        summary: 'Trade the code for an access token',
+        body: object({ phone: typed, code: typed }),
+        response: {
+          200: object({ accessToken: string, profile: profileSchema }),
+        },
+      },
+    },
+    async ({ body, lang }) => {
+      const { token, user } = await signIn(ctx, { ...body, language: lang });
+      return { accessToken: token, profile: user };
+    },
+  );
+}

@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+import { after, DAY, Refusal } from '../../core/rules/index.js';
+import { updateById } from '../db/queries.js';
+import { redeemCode } from './codes.js';
+
+const IDLE_LIFETIME = 90 * DAY;
+
+const hashOf = token => createHash('sha256').update(token).digest('base64url');
+
+/** Trades a one-time code for a token, making the account if there is none. */
+export async function signIn(ctx, { phone: typed, code, language }) {
+  const phone = await redeemCode(ctx, { phone: typed, code });
+  const token = ctx.random.hex(32);
+  const user = await ctx.transaction(async trx => {
+    const account = await trx
+      .insertInto('users')
+      .values({ id: ctx.random.uuid(), phone, language, createdAt: ctx.now() })
+      .onConflict(conflict =>
+        conflict.column('phone').doUpdateSet({ language }),
+      )
+      .returningAll()
+      .executeTakeFirst();
+    await trx
+      .insertInto('sessions')
+      .values({
+        tokenHash: hashOf(token),
+        userId: account.id,
+        expiresAt: after(ctx.now(), IDLE_LIFETIME),
+      })
+      .execute();
+    return account;
+  });
+  return { token, user };
+}
+
+/** The token's user. Their `language` is noted for the texts that we send later. */
+export async function requireSession(ctx, token, language) {
+  const tokenHash = hashOf(token ?? '');
+  const user = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('sessions.expiresAt as sessionExpiresAt')
+    .where('tokenHash', '=', tokenHash)
+    .where('sessions.expiresAt', '>', ctx.now())
+    .executeTakeFirst();
+  if (!user) {
+    throw new Refusal('SIGNED_OUT');
+  }
+  const expiresAt = after(ctx.now(), IDLE_LIFETIME);
+  if (expiresAt - user.sessionExpiresAt > DAY) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ expiresAt })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return user.language === language
+    ? user
+    : updateById(ctx.db, 'users', user.id, { language });
+}
+
+export const signOut = (ctx, token) =>
+  ctx.db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', hashOf(token))
+    .execute();

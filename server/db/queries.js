@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+import { after } from '../../core/rules/index.js';
+
+export const PAGE_SIZE = 50;
+export const JOB_BATCH = 50;
+
+export const findById = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+export const insertRow = (db, table, values) =>
+  db.insertInto(table).values(values).returningAll().executeTakeFirst();
+
+export const updateById = (db, table, id, changes) =>
+  db
+    .updateTable(table)
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** Newest first, starting below the row whose id is `before`. */
+export function newestFirst(query, table, before) {
+  const ordered = query.orderBy(`${table}.seq`, 'desc').limit(PAGE_SIZE + 1);
+  return before
+    ? ordered.where(`${table}.seq`, '<', eb =>
+        eb.selectFrom(table).select('seq').where('id', '=', before),
+      )
+    : ordered;
+}
+
+export function toPage(rows, present) {
+  const shown = rows.slice(0, PAGE_SIZE);
+  return {
+    items: shown.map(row => present(row)),
+    next: rows.length > PAGE_SIZE ? shown.at(-1).id : null,
+  };
+}
+
+/**
+ * Takes rows that have fallen due and puts them off by `retryAfter`. Other
+ * processes skip them, and they come round again if this one fails or dies.
+ */
+export async function claimDue(ctx, table, retryAfter) {
+  const now = ctx.now();
+  const rows = await ctx.db
+    .with(
+      cte => cte('due').materialized(),
+      db =>
+        db
+          .selectFrom(table)
+          .select('id')
+          .where('dueAt', '<=', now)
+          .orderBy('dueAt')
+          .limit(JOB_BATCH)
+          .forUpdate()
+          .skipLocked(),
+    )
+    .updateTable(table)
+    .set({ dueAt: after(now, retryAfter) })
+    .where('id', 'in', eb => eb.selectFrom('due').select('id'))
+    .returningAll()
+    .execute();
+  return rows.sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+/** Selects, as `name`, the whole row of `table` that `column` points to. Its times are text. */
+export const embed = (name, table, column) =>
+  sql`(select to_jsonb(t) from ${sql.table(table)} t
+       where t.id = ${sql.ref(column)})`.as(name);
+
+/** A status list written into the SQL, which lets the planner use partial indexes. */
+export const statusIn = (...statuses) =>
+  sql`status in (${sql.join(statuses.map(sql.lit))})`;

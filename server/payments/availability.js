@@ -1,0 +1,51 @@
+import {
+  formatWon,
+  isKoreanPhone,
+  PAYMENT_METHODS,
+  Refusal,
+  seoulTime,
+  tryRule,
+} from '../../core/rules/index.js';
+
+const MINIMUM_CHARGES = { CREDIT_CARD: 1000, OK_CASHBAG: 1000 };
+const BANK_DOWNTIME = { from: '23:30', until: '00:35' };
+
+function closedBecause(ctx, payer, method) {
+  const time = seoulTime(ctx.now());
+  if (ctx.settings.DISABLED_METHODS.includes(method)) {
+    return 'METHOD_DISABLED';
+  }
+  return {
+    HAPPY_MONEY: 'HAPPY_MONEY_SUSPENDED',
+    REWARD_CASH: payer.rewardCash === 0 && 'NO_REWARD_CASH',
+    PHONE_BILLING: !isKoreanPhone(payer.phone) && 'KOREAN_PHONE_ONLY',
+    ACCOUNT_TRANSFER:
+      (time >= BANK_DOWNTIME.from || time < BANK_DOWNTIME.until) &&
+      'BANK_DOWNTIME',
+  }[method];
+}
+
+/** Refuses a method that this payer cannot use now for this charge. */
+export function checkMethod(ctx, payer, method, charge) {
+  const closed = closedBecause(ctx, payer, method);
+  if (closed) {
+    throw new Refusal(closed, BANK_DOWNTIME);
+  }
+  const min = MINIMUM_CHARGES[method];
+  if (charge < min) {
+    throw new Refusal('BELOW_MINIMUM', { min: formatWon(min) });
+  }
+  if (method === 'REWARD_CASH' && charge > payer.rewardCash) {
+    throw new Refusal('REWARD_TOO_LOW', {
+      rewardCash: formatWon(payer.rewardCash),
+    });
+  }
+}
+
+/** Every method, with the `refusal` that greys it out. `charge` may be unknown. */
+export const listMethods = (ctx, payer, charge) =>
+  Object.keys(PAYMENT_METHODS).map(method => ({
+    method,
+    minimum: MINIMUM_CHARGES[method] ?? 0,
+    refusal: tryRule(checkMethod, ctx, payer, method, charge).refusal,
+  }));

@@ -1,0 +1,88 @@
+import * as s from '../http/schemas.js';
+import { keyedRoute } from '../keys/keyedRoute.js';
+import { briefly } from '../payments/progress.js';
+import { isBeingPaid } from '../payments/view.js';
+import { addTapRoutes } from '../taps/routes.js';
+import { createRecharge, payRecharge } from './create.js';
+import { cancelRecharge, payRefund } from './refunds.js';
+import {
+  listRecharges,
+  presentRecharge,
+  rechargeSchema,
+  showRecharge,
+} from './view.js';
+
+export default async function rechargeRoutes(app, { ctx }) {
+  const present = request => showRecharge(ctx, request, request.params.id);
+  const aboutRecharge = { params: s.byId, returns: rechargeSchema, present };
+
+  keyedRoute(app, ctx, '/recharges', {
+    summary: 'Start a recharge. Nothing is charged yet',
+    body: s.object(
+      { card: s.card, amount: s.typedAmount, method: s.method },
+      { rewardPart: s.won },
+    ),
+    returns: rechargeSchema,
+    act: ({ user, body }, commit) => createRecharge(ctx, user, body, commit),
+    present: (request, id, created) =>
+      created
+        ? presentRecharge(ctx, request, created)
+        : showRecharge(ctx, request, id),
+  });
+
+  keyedRoute(app, ctx, '/recharges/:id/pay', {
+    summary: 'Pay: PAID, FAILED, or 202 with what `payment` is waiting for',
+    ...aboutRecharge,
+    body: s.object(
+      {},
+      { details: s.details, method: s.method, rewardPart: s.won },
+    ),
+    isPending: isBeingPaid,
+    act: ({ user, params, body }, commit) =>
+      payRecharge(ctx, user, params.id, body, commit),
+  });
+
+  addTapRoutes(app, ctx, {
+    operation: 'LOAD',
+    tapUrl: '/recharges/:id/load',
+    proofUrl: '/recharges/:id/loaded',
+    schema: rechargeSchema,
+    present,
+  });
+
+  keyedRoute(app, ctx, '/recharges/:id/cancel', {
+    summary: 'Refund a PAID recharge now; 202 until the gateway confirms it',
+    ...aboutRecharge,
+    isPending: recharge => recharge.status !== 'REFUNDED',
+    async act({ user, params }, commit) {
+      const refund = await cancelRecharge(ctx, user, params.id, commit);
+      if (refund) {
+        await briefly(ctx, payRefund(ctx, refund));
+      }
+    },
+  });
+
+  app.get(
+    '/recharges',
+    {
+      schema: {
+        summary: 'Recharges that the user received or paid for, newest first',
+        querystring: s.pageQuery,
+        response: { 200: s.pageOf(rechargeSchema) },
+      },
+    },
+    request => listRecharges(ctx, request, request.query.before),
+  );
+
+  app.get(
+    '/recharges/:id',
+    {
+      schema: {
+        summary: 'One recharge',
+        params: s.byId,
+        response: { 200: rechargeSchema },
+      },
+    },
+    present,
+  );
+}

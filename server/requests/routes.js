@@ -1,0 +1,76 @@
+import * as s from '../http/schemas.js';
+import { keyedRoute } from '../keys/keyedRoute.js';
+import { isBeingPaid } from '../payments/view.js';
+import {
+  blockRequester,
+  declineRequest,
+  unblockRequester,
+  withdrawRequest,
+} from './end.js';
+import { payRequest } from './pay.js';
+import { remindPayer, sendRequest } from './send.js';
+import { listRequests, requestSchema, showRequest } from './view.js';
+
+const ACTIONS = {
+  decline: [declineRequest, 'The payer says no'],
+  block: [blockRequester, 'The payer declines, and takes no more from them'],
+  unblock: [unblockRequester, 'The payer takes requests from them again'],
+  withdraw: [withdrawRequest, 'The requester takes it back'],
+  remind: [remindPayer, 'The requester has the link texted once more'],
+};
+
+export default async function requestRoutes(app, { ctx }) {
+  const present = request => showRequest(ctx, request, request.params.id);
+  const about = summary => ({
+    schema: { summary, params: s.byId, response: { 200: requestSchema } },
+  });
+
+  keyedRoute(app, ctx, '/requests', {
+    summary: 'Ask someone to pay for a recharge; they are texted the link',
+    body: s.object(
+      { payerPhone: s.typed, card: s.card, amount: s.typedAmount },
+      { message: s.orNull({ type: 'string', maxLength: 1000 }) },
+    ),
+    returns: requestSchema,
+    act: ({ user, body }, commit) => sendRequest(ctx, user, body, commit),
+    present: (request, id) => showRequest(ctx, request, id),
+  });
+
+  keyedRoute(app, ctx, '/requests/:id/pay', {
+    summary: 'Pay a SENT request. If `payment` fails, the request stays SENT',
+    params: s.byId,
+    body: s.object(
+      { method: s.method },
+      { rewardPart: s.won, details: s.details },
+    ),
+    returns: requestSchema,
+    isPending: isBeingPaid,
+    act: ({ user, params, body }, commit) =>
+      payRequest(ctx, user, params.id, body, commit),
+    present,
+  });
+
+  for (const [name, [act, summary]] of Object.entries(ACTIONS)) {
+    app.post(`/requests/:id/${name}`, about(summary), async request => {
+      await act(ctx, request.user, request.params.id);
+      return present(request);
+    });
+  }
+
+  app.get('/requests/:id', about('One request'), present);
+
+  app.get(
+    '/requests',
+    {
+      schema: {
+        summary: 'Requests sent (the default) or received, newest first',
+        querystring: s.object(
+          {},
+          { box: s.oneOf(['sent', 'received']), before: s.id },
+        ),
+        response: { 200: s.pageOf(requestSchema) },
+      },
+    },
+    request => listRequests(ctx, request, request.query),
+  );
+}

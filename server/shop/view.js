@@ -1,0 +1,130 @@
+import pTimeout from 'p-timeout';
+import { SECOND, seoulDay } from '../../core/rules/index.js';
+import {
+  embed,
+  newestFirst,
+  statusIn,
+  toPage,
+  updateById,
+} from '../db/queries.js';
+import { found } from '../http/refusals.js';
+import * as s from '../http/schemas.js';
+import { attemptSchema, presentAttempt } from '../taps/view.js';
+import { explain } from '../text/index.js';
+
+export const voucherSchema = s.object({
+  id: s.id,
+  buyerId: s.id,
+  productId: s.string,
+  name: s.string,
+  code: s.string,
+  recipientPhone: s.orNull(s.string),
+  status: s.oneOf(['ACTIVE', 'USED', 'EXPIRED']),
+  expiresAt: { type: 'string', format: 'date' },
+});
+
+export const orderSchema = s.object({
+  id: s.id,
+  productId: s.string,
+  name: s.string,
+  amount: s.integer,
+  payWith: s.oneOf(['CARD', 'REWARD_CASH']),
+  card: s.orNull(s.object({ number: s.string })),
+  recipientPhone: s.orNull(s.string),
+  status: s.oneOf([
+    'CREATED',
+    'RESERVED',
+    'DEBITING',
+    'PAID',
+    'ISSUED',
+    'CANCELLED',
+  ]),
+  refusal: s.orNull(s.refusal),
+  attempt: s.orNull(attemptSchema),
+  withOperator: s.boolean,
+  balanceAfter: s.orNull(s.integer),
+  voucher: s.orNull(voucherSchema),
+  createdAt: s.instant,
+});
+
+function presentVoucher(ctx, { user }, order) {
+  const { code, used, expiresAt } = order.voucher;
+  const unusedStatus = new Date(expiresAt) < ctx.now() ? 'EXPIRED' : 'ACTIVE';
+  return {
+    id: order.id,
+    buyerId: order.userId,
+    productId: order.productId,
+    name: order.productNames[user.language],
+    code,
+    recipientPhone: order.recipientPhone,
+    status: used ? 'USED' : unusedStatus,
+    expiresAt: seoulDay(expiresAt),
+  };
+}
+
+const presentOrder = (ctx, viewer, order) => ({
+  id: order.id,
+  productId: order.productId,
+  name: order.productNames[viewer.user.language],
+  amount: order.amount,
+  payWith: order.payWith,
+  card: order.cardNumber && { number: order.cardNumber },
+  recipientPhone: order.recipientPhone,
+  status: order.status,
+  refusal: order.refusal && explain(viewer.t, { code: order.refusal }),
+  attempt: presentAttempt(order.attempt),
+  withOperator: order.attempt?.status === 'UNKNOWN',
+  balanceAfter: order.balanceAfter,
+  voucher: order.voucher && presentVoucher(ctx, viewer, order),
+  createdAt: order.createdAt,
+});
+
+const ordersOf = (ctx, { user }) =>
+  ctx.db
+    .selectFrom('orders')
+    .selectAll()
+    .select([
+      embed('voucher', 'vouchers', 'orders.id'),
+      embed('attempt', 'cardAttempts', 'orders.attemptId'),
+    ])
+    .where('userId', '=', user.id);
+
+export async function showOrder(ctx, viewer, id) {
+  const order = await ordersOf(ctx, viewer)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return presentOrder(ctx, viewer, found(order));
+}
+
+/** Orders that have, or may have, taken money and have no voucher yet. */
+export async function listOpenOrders(ctx, viewer) {
+  const orders = await ordersOf(ctx, viewer)
+    .where(statusIn('DEBITING', 'PAID'))
+    .orderBy('seq')
+    .execute();
+  return orders.map(order => presentOrder(ctx, viewer, order));
+}
+
+// The codes matter more than their status, so a slow supplier does not hold up the list.
+async function noteUsed(ctx, orders) {
+  const unused = orders.filter(order => !order.voucher.used);
+  const asking = ctx.providers.supplier.findUsed(unused.map(({ id }) => id));
+  const usedIds = await pTimeout(asking, { milliseconds: 2 * SECOND }).catch(
+    err => {
+      ctx.log.warn({ err }, 'no answer from the supplier');
+      return [];
+    },
+  );
+  for (const order of unused.filter(({ id }) => usedIds.includes(id))) {
+    order.voucher = await updateById(ctx.db, 'vouchers', order.id, {
+      used: true,
+    });
+  }
+}
+
+export async function listVouchers(ctx, viewer, before) {
+  const issued = ordersOf(ctx, viewer).where('status', '=', 'ISSUED');
+  const orders = await newestFirst(issued, 'orders', before).execute();
+  await noteUsed(ctx, orders);
+  return toPage(orders, order => presentVoucher(ctx, viewer, order));
+}

@@ -1,0 +1,26 @@
+import { buildApp } from './app.js';
+import { createContext } from './context.js';
+import { scheduleJobs } from './jobs.js';
+
+/** Listens and runs the background jobs until `close`. `extend` may add routes first. */
+export async function startServer(settings, { parts, extend } = {}) {
+  const ctx = await createContext(settings, parts);
+  const app = await buildApp(ctx);
+  await extend?.(app);
+  const address = await app
+    .listen({ port: settings.PORT, host: settings.HOST })
+    .catch(async error => {
+      await ctx.close();
+      throw error;
+    });
+  settings.PUBLIC_URL ||= address;
+  const stopJobs = scheduleJobs(ctx);
+  return {
+    address,
+    ctx,
+    async close() {
+      await Promise.all([app.close(), stopJobs()]);
+      await ctx.close();
+    },
+  };
+}

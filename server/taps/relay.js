@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import { Refusal } from '../../core/rules/index.js';
+import { findById } from '../db/queries.js';
+import { found } from '../http/refusals.js';
+import {
+  cardHashOf,
+  findOpenAttempt,
+  OPERATIONS,
+  settleByAnswer,
+  settleByProof,
+} from './attempts.js';
+
+const DONE = { step: 'DONE', command: null };
+
+async function authorise(ctx, name, subject, { selectReply, initReply }) {
+  const { rows } =
+    await sql`select nextval('attempt_serials') as serial`.execute(ctx.db);
+  const grant = await ctx.providers.issuer.authorise({
+    operation: name,
+    serial: rows[0].serial,
+    cardNumber: subject.cardNumber,
+    amount: subject.amount,
+    selectReply,
+    initReply,
+  });
+  if (!grant) {
+    throw new Refusal('CARD_REPLY_INVALID');
+  }
+  return grant;
+}
+
+/** The write command is returned only after its attempt has committed. */
+async function openAttempt(ctx, name, subject, grant, commit) {
+  const operation = OPERATIONS[name];
+  const { reference, terminal } = grant;
+  // New with each attempt, so no earlier answer fits; and answering voids the write command.
+  const nonce = ctx.random.hex(16);
+  const attempt = {
+    id: ctx.random.uuid(),
+    operation: name,
+    subjectId: subject.id,
+    cardHash: cardHashOf(ctx, subject.cardNumber),
+    status: 'OPEN',
+    terminal,
+    reference: JSON.stringify(reference),
+    nonce,
+    challenge: await ctx.providers.issuer.challenge({ reference, nonce }),
+    createdAt: ctx.now(),
+  };
+  return commit(attempt.id, async trx => {
+    const locked = await operation.lock(trx, subject.id);
+    if (!operation.needsWrite(operation.subjectOf(locked))) {
+      return DONE;
+    }
+    const opened = await trx
+      .insertInto('cardAttempts')
+      .values(attempt)
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!opened) {
+      throw new Refusal('CARD_BUSY');
+    }
+    await operation.started(ctx, trx, locked, attempt.id, grant);
+    return { step: 'WRITE', command: grant.command };
+  });
+}
+
+/**
+ * The one round trip in the middle of a tap, for a load or a debit. `tap.answer`
+ * settles the card's open attempt, and `tap.initReply` asks for the write. The
+ * step returned is WRITE or SETTLE, with a command for the card, or DONE.
+ */
+export async function relayTap(ctx, caller, name, id, tap, commit) {
+  const operation = OPERATIONS[name];
+  let subject = await findById(ctx.db, operation.table, id);
+  found(subject?.userId === caller.id);
+  if (!subject.cardNumber) {
+    return DONE;
+  }
+
+  let open = await findOpenAttempt(ctx.db, cardHashOf(ctx, subject.cardNumber));
+  if (open && tap.answer && (await settleByAnswer(ctx, open, tap.answer))) {
+    open = undefined;
+    subject = await findById(ctx.db, operation.table, id);
+  }
+  if (open?.subjectId === id) {
+    return { step: 'SETTLE', command: open.challenge };
+  }
+  if (!tap.initReply || !operation.needsWrite(subject)) {
+    return DONE;
+  }
+
+  // Another account's attempt is shown only to someone who has proved they hold the card.
+  const grant = await authorise(ctx, name, subject, tap);
+  return open
+    ? { step: 'SETTLE', command: open.challenge }
+    : openAttempt(ctx, name, subject, grant, commit);
+}
+
+export async function acceptProof(ctx, caller, name, id, body) {
+  const subject = await findById(ctx.db, OPERATIONS[name].table, id);
+  found(subject?.userId === caller.id);
+  const attemptId = body.attemptId ?? subject.attemptId;
+  const attempt = await findById(ctx.db, 'cardAttempts', attemptId);
+  if (attempt?.subjectId !== id) {
+    throw new Refusal('CARD_REPLY_INVALID');
+  }
+  await settleByProof(ctx, attempt, body.proof);
+}
