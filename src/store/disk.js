@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 /**
  * Storage that never writes over what it could not read, and never loses a
  * write silently. `onTrouble` hears {unreadable: {key: reason}, unsaved: [key]}.
@@ -7,6 +9,10 @@ export function createDisk({ storage, logError }, onTrouble) {
   const failed = new Set();
   // The newest text of each key that is not known to be on the disk.
   const waiting = new Map();
+
+  // Storage does not promise to finish writes in the order they were made.
+  const writer = new Mutex();
+  const inOrder = write => writer.runExclusive(write);
 
   const report = () =>
     onTrouble({
@@ -47,7 +53,7 @@ export function createDisk({ storage, logError }, onTrouble) {
       return;
     }
     try {
-      await storage.setItem(key, text);
+      await inOrder(() => storage.setItem(key, text));
       if (waiting.get(key) === text && !unreadable.has(key)) {
         clearTrouble(key);
       }
@@ -59,7 +65,7 @@ export function createDisk({ storage, logError }, onTrouble) {
   }
 
   async function remove(key) {
-    await storage.removeItem(key);
+    await inOrder(() => storage.removeItem(key));
     clearTrouble(key);
   }
 
@@ -70,7 +76,7 @@ export function createDisk({ storage, logError }, onTrouble) {
   async function discardCorrupt() {
     for (const [key, reason] of [...unreadable]) {
       if (reason === 'CORRUPT') {
-        await storage.removeItem(key);
+        await inOrder(() => storage.removeItem(key));
         unreadable.delete(key);
         report();
       }

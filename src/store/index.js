@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 import cards from './cards';
 import device from './device';
 import { createDisk } from './disk';
@@ -26,7 +26,7 @@ export function createStore(parts) {
         immutableCheck: { ignoredPaths },
         serializableCheck: {
           ignoredPaths,
-          ignoredActions: [PERSIST, REHYDRATE],
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
         },
       }),
   });

@@ -1,0 +1,205 @@
+import { button, cardDetail, checkCard } from './testing/cardScreens.js';
+import { expect, test } from './testing/fixtures.js';
+
+const balanceOf = phone => cardDetail(phone).getByTestId('balance');
+const openRides = phone =>
+  phone.app.getByRole('tab', { name: 'Rides' }).click();
+
+test('Acceptance check 1: a phone without NFC shows the notice and disables the scan tile', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ nfc: 'none' });
+
+  await expect(
+    phone.app.getByText('This phone cannot read cards'),
+  ).toBeVisible();
+  await expect(button(phone, 'Check card')).toBeDisabled();
+  await phone.expectAccessible();
+});
+
+test('Acceptance check 2: with NFC off, the banner links to its settings and no scan starts', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ nfc: 'off' });
+  await expect(button(phone, /NFC is off/)).toBeVisible();
+
+  await button(phone, 'Check card').click();
+  await phone.app.getByTestId('scan').getByText('Open NFC settings').click();
+
+  expect((await phone.events()).pop().type).toBe('openNfcSettings');
+  expect((await phone.state()).isScanning).toBe(false);
+  await expect(phone.app.getByText('Hold card to back of phone')).toBeHidden();
+  await phone.expectAccessible();
+
+  await phone.setNfc('on');
+  await expect(phone.app.getByText('Hold card to back of phone')).toBeVisible();
+});
+
+test('Acceptance check 3: a guest sees the balance, transactions and rides of a full-type card', async ({
+  phone,
+}) => {
+  const card = await phone.addCard({ balance: 12000, rides: 3 });
+
+  await checkCard(phone, card);
+
+  await expect(balanceOf(phone)).toHaveText('₩12,000');
+  const transactions = cardDetail(phone).getByTestId('transaction');
+  await expect(transactions).toHaveText([
+    /Payment · Seoul Station−₩1,550.+\d\d:\d\dBalance ₩12,000/,
+    /Balance ₩13,550/,
+    /Balance ₩15,100/,
+    /Recharge\+₩16,650No date on card/,
+  ]);
+  await phone.expectAccessible();
+
+  await openRides(phone);
+  const rides = cardDetail(phone).getByTestId('ride');
+  await expect(rides).toHaveCount(3);
+  await expect(rides.first()).toHaveText(
+    /Subway.+−₩1,550.+Balance ₩12,000Seoul StationLine 4On .+GangnamLine 2Off /,
+  );
+  await expect(button(phone, 'Recharge')).toBeEnabled();
+  await phone.expectAccessible();
+});
+
+test('Acceptance check 4: a read-only card shows its balance and no Recharge', async ({
+  phone,
+}) => {
+  await checkCard(
+    phone,
+    await phone.addCard({ type: 'RAILPLUS', balance: 2000 }),
+  );
+
+  await expect(balanceOf(phone)).toHaveText('₩2,000');
+  await expect(
+    phone.app.getByText('This card supports balance check only'),
+  ).toBeVisible();
+  await expect(cardDetail(phone).getByText('Low balance')).toBeVisible();
+  await expect(button(phone, 'Recharge')).toBeHidden();
+  await phone.expectAccessible();
+});
+
+test('a pass shows its rides and no false zero', async ({ phone }) => {
+  await checkCard(
+    phone,
+    await phone.addCard({ type: 'CLIMATE_PASS', rides: 2 }),
+  );
+
+  await expect(balanceOf(phone)).toHaveText('No balance on this pass');
+  await expect(cardDetail(phone).getByTestId('ride')).toHaveCount(2);
+  await expect(button(phone, 'Recharge')).toBeHidden();
+});
+
+test('history grows across scans and restarts, offline, past the card’s 20 records', async ({
+  phone,
+}) => {
+  const card = await phone.addCard({ balance: 50000, rides: 8 });
+  await phone.setNetwork(false);
+  await checkCard(phone, card);
+  for (let ride = 0; ride < 7; ride++) {
+    await phone.ride(card);
+  }
+  await phone.restart();
+
+  await checkCard(phone, card);
+  await button(phone, 'Read the card again').click();
+  await phone.tap(card);
+  await openRides(phone);
+
+  await expect(cardDetail(phone).getByTestId('ride')).toHaveCount(15);
+  await expect(
+    phone.app.getByText(/keeps the latest [\d,]+ rides/),
+  ).toBeAttached();
+  await phone.back();
+  await expect(phone.app.getByTestId('last-card')).toBeVisible();
+});
+
+test('the summary folds away while the list is scrolled, keeping the balance in sight', async ({
+  phone,
+}) => {
+  await checkCard(phone, await phone.addCard({ balance: 9000, rides: 10 }));
+  const list = phone.app.getByTestId('txns-list');
+  await expect(list.getByTestId('transaction')).toHaveCount(11);
+
+  await list.evaluate(element => element.scroll(0, 200));
+  await expect(
+    phone.app.getByRole('heading', { name: '₩9,000' }),
+  ).toBeVisible();
+  await expect(button(phone, 'Recharge')).not.toBeInViewport();
+
+  await list.evaluate(element => element.scroll(0, 0));
+  await expect(button(phone, 'Recharge')).toBeInViewport();
+});
+
+test('several cards are listed, renamed and forgotten', async ({ phone }) => {
+  await checkCard(phone, await phone.addCard({ balance: 11000 }));
+  await phone.app.getByLabel('Nickname').fill('  Commute ');
+  await phone.back();
+  await checkCard(
+    phone,
+    await phone.addCard({ type: 'CASHBEE', balance: 22000 }),
+  );
+  await phone.back();
+  await button(phone, 'Cards').click();
+  const cards = phone.app.getByTestId('saved-card');
+  await expect(cards).toHaveText([
+    /Cashbee.+₩22,000As of/,
+    /Commute₩11,000As of/,
+  ]);
+  await phone.expectAccessible();
+
+  await button(phone, /^Rename Cashbee/).click();
+  await phone.app.getByLabel('Nickname').fill('x'.repeat(21));
+  await button(phone, 'Save').click();
+  await expect(
+    phone.app.getByText('Use 20 characters or fewer.'),
+  ).toBeVisible();
+  await button(phone, 'Close').click();
+  await button(phone, 'Keep editing').click();
+  await phone.app.getByLabel('Nickname').fill('<b>{{card}}</b>');
+  await phone.expectAccessible();
+  await button(phone, 'Save').click();
+  await button(phone, /^Forget Commute/).click();
+  await button(phone, 'Forget').click();
+  await expect(phone.app.getByTestId('toast')).toContainText('Card forgotten');
+
+  await phone.restart();
+  await button(phone, 'Cards').click();
+  await expect(cards).toHaveText([/<b>{{card}}<\/b>₩22,000/]);
+});
+
+test('damaged storage is told, left alone, and erased only when asked', async ({
+  phone,
+}) => {
+  const card = await phone.addCard({ balance: 8000 });
+  const storedCards = () =>
+    phone.page.evaluate(() =>
+      window.workbench.phones.A.storage.getItem('slice:cards'),
+    );
+  await phone.close();
+  await phone.page.evaluate(() =>
+    window.workbench.phones.A.storage.setItem('slice:cards', '{"ids'),
+  );
+  await phone.foreground();
+
+  await checkCard(phone, card);
+  await button(phone, /Some saved data is damaged/).click();
+  expect(await storedCards()).toBe('{"ids');
+  await button(phone, 'Erase').click();
+
+  await expect.poll(storedCards).toContain(card.number);
+  await expect(phone.app.getByTestId('storage-notice')).toHaveCount(0);
+});
+
+test('a Korean phone at 200% text reads a card in Korean', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ language: 'ko', textScale: 2 });
+  await checkCard(phone, await phone.addCard({ balance: 480000, rides: 1 }));
+
+  await phone.app.getByRole('tab', { name: '승하차 내역' }).click();
+
+  await expect(balanceOf(phone)).toBeInViewport({ ratio: 1 });
+  await expect(phone.app.getByTestId('ride').getByText('서울역')).toBeVisible();
+  await phone.expectAccessible();
+});

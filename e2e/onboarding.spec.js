@@ -1,0 +1,47 @@
+import { button, checkCard } from './testing/cardScreens.js';
+import { expect, test } from './testing/fixtures.js';
+
+test('onboarding explains the three permissions, and shows once', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ onboarded: false });
+  await expect(phone.app.getByTestId('onboarding')).toContainText(
+    /Phone.+Contacts.+Storage/,
+  );
+  await phone.expectAccessible();
+
+  await button(phone, 'Continue').click();
+  await expect(phone.app.getByTestId('home')).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.restart();
+  await expect(phone.app.getByTestId('home')).toBeVisible();
+});
+
+test('with the phone permission refused, only the card check works until it is granted', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({
+    onboarded: false,
+    permissions: { phone: 'blocked' },
+  });
+  await button(phone, 'Continue').click();
+  await button(phone, 'Open settings').click();
+  expect((await phone.events()).pop().type).toBe('openSettings');
+  await phone.expectAccessible();
+  await button(phone, 'Continue without them').click();
+
+  await checkCard(phone, await phone.addCard({ balance: 5000 }));
+  await button(phone, 'Recharge').click();
+  await expect(phone.app.getByTestId('dialog')).toContainText(
+    'Only the card check works',
+  );
+  await phone.expectAccessible();
+  await button(phone, 'Not now').click();
+  await phone.back();
+
+  const notice = button(phone, /Only the card check works/);
+  await expect(notice).toBeVisible();
+  await phone.setPermission('phone', 'granted');
+  await expect(notice).toBeHidden();
+});

@@ -1,0 +1,14 @@
+import { expect } from '@playwright/test';
+
+export const button = ({ app }, name) =>
+  app.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const cardDetail = ({ app }) => app.getByTestId('card-detail');
+
+/** From Home to the card's detail, through the Check card tile. */
+export async function checkCard(phone, card) {
+  await button(phone, /^(Check card|카드 조회)$/).click();
+  await expect(phone.app.getByRole('timer')).toBeVisible();
+  await phone.tap(card);
+  await expect(cardDetail(phone)).toBeVisible();
+}

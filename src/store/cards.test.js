@@ -1,0 +1,128 @@
+import { createSimulatedCard } from '../../core/simulator/index.js';
+import {
+  cardRenamed,
+  cardWritten,
+  forgetCard,
+  selectCard,
+  selectCards,
+} from './cards';
+import { loadHistory } from './histories';
+import { startApp } from './testing/phone';
+
+const rideTimes = (card, times) =>
+  Array.from({ length: times }, () => card.ride());
+
+test('a card, its nickname and its history are there after a restart', async () => {
+  const card = createSimulatedCard({ balance: 20000 });
+  rideTimes(card, 2);
+  const first = await startApp();
+  const result = await first.tap(card);
+  await first.run(cardRenamed(card.number, '출근 <b>'));
+
+  const app = await startApp(first.storage);
+
+  expect(app.select(selectCard, card.number)).toMatchObject({
+    nickname: '출근 <b>',
+    type: 'TMONEY',
+    capability: 'FULL',
+    lastBalance: 16900,
+    snapshot: { balance: 16900, rawHash: result.rawHash },
+  });
+  expect(await app.run(loadHistory(card.number))).toEqual(result);
+});
+
+test('start-up reads no history, and what it reads does not grow with rides', async () => {
+  const card = createSimulatedCard({ balance: 400000 });
+  const first = await startApp();
+  const sizes = [];
+  for (let scans = 0; scans < 10; scans++) {
+    rideTimes(card, 9);
+    await first.tap(card);
+    sizes.push(first.storage.items.get('slice:cards').length);
+  }
+  first.storage.reads = [];
+
+  const app = await startApp(first.storage);
+
+  expect(app.storage.reads.filter(key => /history/.test(key))).toEqual([]);
+  expect(sizes[9]).toBeLessThan(sizes[0] * 1.1);
+  expect((await app.run(loadHistory(card.number))).rides).toHaveLength(90);
+});
+
+test('a later read keeps the id and nickname, and moves the card to the front', async () => {
+  let clock = Date.parse('2027-01-06T00:00:00Z');
+  const app = await startApp(undefined, {
+    now: () => new Date((clock += 1000)),
+  });
+  const [one, other] = [1, 2].map(seed => createSimulatedCard({ seed }));
+  await app.tap(one);
+  await app.run(cardRenamed(one.number, 'Mine'));
+  const { id } = app.select(selectCard, one.number);
+  await app.tap(other);
+
+  await app.tap(one);
+
+  expect(app.select(selectCards)).toMatchObject([
+    { number: one.number, id, nickname: 'Mine' },
+    { number: other.number, nickname: null },
+  ]);
+});
+
+test('a read torn at any command leaves the saved card as it was', async () => {
+  const card = createSimulatedCard({ balance: 20000 });
+  const app = await startApp();
+  await app.tap(card);
+  const saved = new Map(app.storage.items);
+  rideTimes(card, 2);
+
+  for (let leaveAfter = 1; leaveAfter <= 10; leaveAfter++) {
+    await expect(app.tap(card, { leaveAfter })).rejects.toMatchObject({
+      code: 'CARD_MOVED',
+    });
+  }
+
+  expect(app.storage.items).toEqual(saved);
+  expect(app.select(selectCard, card.number).lastBalance).toBe(20000);
+});
+
+test('our own load shows at once, and once only after the next read', async () => {
+  const card = createSimulatedCard({ balance: 1000 });
+  const first = await startApp();
+  await first.tap(card);
+  card.topUp(5000);
+  const { terminal } = card.books().pop();
+  const at = '2027-01-06T01:02:03.000Z';
+  const load = { kind: 'RECHARGE', amount: 5000, at };
+  const app = await startApp(first.storage);
+
+  await app.run(
+    cardWritten({ ...load, number: card.number, balance: 6000, terminal }),
+  );
+
+  expect(app.select(selectCard, card.number)).toMatchObject({
+    lastBalance: 6000,
+    recent: [load, { amount: 1000 }],
+  });
+  expect((await app.tap(card)).txns).toMatchObject([load, { amount: 1000 }]);
+});
+
+test('a forgotten card leaves nothing on the phone', async () => {
+  const card = createSimulatedCard({ balance: 1000 });
+  const app = await startApp();
+  await app.tap(card);
+
+  await app.run(forgetCard(card.number));
+
+  expect(JSON.stringify([...app.storage.items])).not.toContain(card.number);
+});
+
+test('a card whose history cannot be erased stays listed', async () => {
+  const card = createSimulatedCard();
+  const app = await startApp();
+  await app.tap(card);
+  app.storage.failWrites = /history/;
+
+  await expect(app.run(forgetCard(card.number))).rejects.toThrow();
+
+  expect(app.select(selectCards)).toHaveLength(1);
+});
