@@ -202,3 +202,58 @@ test('on a laptop the phone stays in view, and the page passes axe', async ({
     .analyze();
   expect(describeViolations(violations)).toEqual([]);
 });
+
+test.describe('the sandbox', () => {
+  const copied = page => page.evaluate(() => navigator.clipboard.readText());
+
+  test.beforeEach(({ phone }) =>
+    phone.page
+      .context()
+      .grantPermissions(['clipboard-read', 'clipboard-write']),
+  );
+
+  test('a texted code can be copied, and its account given reward cash', async ({
+    phone: { page },
+    sandbox,
+    request,
+  }) => {
+    const phone = sandbox.newPhoneNumber();
+    await page.getByLabel('Reward cash for').fill(phone);
+    await press(page, 'Give ₩3,000');
+    await expect(page.getByRole('alert')).toContainText('No account');
+
+    await request.post(`${sandbox.url}/auth/otp`, { data: { phone } });
+    await press(page, `Copy code ${await sandbox.lastCode(phone)}`);
+    const signIn = await request.post(`${sandbox.url}/auth/verify`, {
+      data: { phone, code: await copied(page) },
+    });
+    const { accessToken } = await signIn.json();
+
+    await press(page, 'Give ₩3,000');
+    await expect(page.getByText('₩3,000 more reward cash')).toBeVisible();
+    const rewards = await request.get(`${sandbox.url}/rewards`, {
+      headers: { authorization: `Bearer ${accessToken}` },
+    });
+    expect(await rewards.json()).toMatchObject({ rewardCash: 3000 });
+  });
+
+  test('test payment details can be chosen and copied', async ({
+    phone: { page },
+  }) => {
+    await page
+      .getByLabel('Test payment')
+      .selectOption({ label: 'Cultureland: approved' });
+    await page.getByRole('button', { name: /^Copy .*PIN/ }).click();
+    await expect.poll(() => copied(page)).toMatch(/^4180\d{12}$/);
+  });
+
+  test('the clock moves by the hours pressed', async ({ phone: { page } }) => {
+    const clock = page.getByRole('region', { name: 'Sandbox' }).locator('time');
+    const now = async () => Date.parse(await clock.getAttribute('datetime'));
+    const before = await now();
+    await press(page, '+73 h');
+    await expect
+      .poll(async () => Math.round(((await now()) - before) / 3600000))
+      .toBe(73);
+  });
+});

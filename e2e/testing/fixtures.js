@@ -29,10 +29,13 @@
  * phone.openShortcut(), openLink(url)   a cold start if you close() first
  * phone.events()              [{ type, value }], oldest first: dial, share, copy,
  *                             openUrl, openSettings, openNfcSettings, brightness
+ *                             openUrl opens a page in phone.page.context() and
+ *                             leaves the app in the background
  * phone.screenshot(path), expectAccessible()
  *
  * sandbox.url, messages(number), lastCode(number), charges(), testDetails(),
- *   advance(seconds), newPhoneNumber(), log()
+ *   advance(seconds), giveRewardCash(number, won), redeem(code),
+ *   newPhoneNumber(), log()
  *   One server, with one clock, serves all the tests of a worker.
  *
  * An uncaught error in any page fails the test. To run beside another run:

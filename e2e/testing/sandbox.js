@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,29 +8,15 @@ import { previewDir, projectDir } from './buildPreview.js';
 
 async function startServer() {
   const dataDir = await mkdtemp(join(tmpdir(), 'transit-e2e-'));
-  const command = existsSync(join(projectDir, 'cli/index.js'))
-    ? ['cli/index.js', 'demo']
-    : [
-        'node_modules/vite/bin/vite.js',
-        'preview',
-        'preview',
-        '--outDir',
-        previewDir,
-        '--host',
-        '127.0.0.1',
-        '--port',
-        '0',
-      ];
-  const server = spawn(process.execPath, command, {
+  const server = spawn(process.execPath, ['cli/index.js', 'demo'], {
     cwd: projectDir,
     env: {
       ...process.env,
-      FORCE_COLOR: '0',
-      NO_COLOR: '1',
       HOST: '127.0.0.1',
       PORT: '0',
       DATA_DIR: dataDir,
       DATABASE_URL: undefined,
+      PUBLIC_URL: undefined,
       PREVIEW_DIR: previewDir,
     },
   });
@@ -53,9 +38,12 @@ async function startServer() {
     url,
     log: () => output,
     async stop() {
-      server.kill('SIGTERM');
+      const wasRunning = server.kill('SIGTERM');
       await exited;
       await rm(dataDir, { recursive: true });
+      expect(wasRunning, `the server outlived its tests:\n${output}`).toBe(
+        true,
+      );
     },
   };
 }
@@ -87,6 +75,8 @@ export async function startSandbox() {
     charges: () => call('charges'),
     testDetails: () => call('test-details'),
     advance: advanceSeconds => call('clock', { advanceSeconds }),
+    giveRewardCash: (phone, amount) => call('rewards', { phone, amount }),
+    redeem: code => call('redeem', { code }),
     newPhoneNumber: () => `010${70000000 + ++numbersGiven}`,
     async lastCode(phone) {
       let code;

@@ -150,6 +150,19 @@ export function createPhone(name) {
       }
     },
 
+    /** A new tab stands for the phone's browser; coming back reopens the app. */
+    openBrowser(url) {
+      phone.record('openUrl', url);
+      phone.background();
+      window.open(url, '_blank', 'noopener');
+      document.addEventListener('visibilitychange', function comeBack() {
+        if (!document.hidden) {
+          document.removeEventListener('visibilitychange', comeBack);
+          phone.foreground();
+        }
+      });
+    },
+
     openShortcut: () => phone.openLink('transitcard://wallet'),
 
     /** As on Android, a card opens the app if it is not already in front. */

@@ -1,10 +1,8 @@
 import { Button, Icon } from './controls';
 
-/** Text, with ways to follow the first link in it that leads to the sandbox. */
+/** Text, with ways to follow the link at its end. */
 export default function LinkedText({ text, phone, children }) {
-  const link = text
-    .split(/\s/)
-    .find(word => word.startsWith(`${window.location.origin}/`));
+  const link = text.match(/https?:\/\/\S+/g)?.at(-1);
   return (
     <>
       <p className="entry-text">{text}</p>

@@ -1,3 +1,4 @@
+import { formatPhone } from '../../core/rules';
 import { Panel, Problem } from './controls';
 import CopyButton from './CopyButton';
 import LinkedText from './LinkedText';
@@ -12,7 +13,7 @@ function Message({ to, text, at, phone }) {
   return (
     <li>
       <div className="entry-head">
-        <b>To {to}</b>
+        <b>To {formatPhone(to)}</b>
         <time dateTime={at}>{formatTime(at)}</time>
       </div>
       <LinkedText text={text} phone={phone}>

@@ -1,83 +1,80 @@
 import { useState } from 'react';
-import words from '../../core/text/en';
+import { formatWon } from '../../core/rules';
 import { Button, Panel, Problem } from './controls';
-import CopyButton from './CopyButton';
+import TestDetails from './TestDetails';
 import { formatDateAndTime } from './time';
-import { NO_SANDBOX, sandbox, useSandbox } from './useSandbox';
+import { describeFailure, sandbox, useSandbox } from './useSandbox';
 
 const JUMPS_IN_HOURS = [1, 24, 73];
+const REWARD = 3000;
+const NO_ACCOUNT = 'No account has that number. Sign in with it first.';
 const REFRESH_MS = 20000;
-
-const inWords = code => code.toLowerCase().replaceAll('_', ' ');
-
-function TestDetails({ samples }) {
-  const [chosen, choose] = useState(0);
-  const { method, details } = samples[chosen];
-  return (
-    <>
-      <label className="field">
-        Test payment
-        <select value={chosen} onChange={({ target }) => choose(target.value)}>
-          {samples.map((sample, index) => (
-            <option key={index} value={index}>
-              {words.methods[sample.method]}: {inWords(sample.outcome)}
-            </option>
-          ))}
-        </select>
-      </label>
-      <dl className="details">
-        {Object.entries(details).map(([field, value]) => {
-          const label = words.fields[method]?.[field] ?? field;
-          return (
-            <div key={field}>
-              <dt>{label}</dt>
-              <dd>
-                <CopyButton label={label} value={value} />
-              </dd>
-            </div>
-          );
-        })}
-      </dl>
-    </>
-  );
-}
-
-function Clock({ now, onMoved }) {
-  const [problem, setProblem] = useState(null);
-
-  async function advance(hours) {
-    try {
-      await sandbox.post('clock', { advanceSeconds: hours * 3600 });
-      setProblem(null);
-      onMoved();
-    } catch {
-      setProblem(NO_SANDBOX);
-    }
-  }
-
-  return (
-    <div className="row ruled">
-      <span className="field">
-        Server clock <time dateTime={now}>{formatDateAndTime(now)} KST</time>
-      </span>
-      {JUMPS_IN_HOURS.map(hours => (
-        <Button key={hours} onClick={() => advance(hours)}>
-          +{hours} h
-        </Button>
-      ))}
-      <Problem>{problem}</Problem>
-    </div>
-  );
-}
 
 export default function SandboxPanel() {
   const samples = useSandbox('test-details', REFRESH_MS);
   const clock = useSandbox('clock', REFRESH_MS);
+  const [outcome, setOutcome] = useState({});
+
+  const post = (path, body, done) =>
+    sandbox.post(path, body).then(
+      () => setOutcome({ done }),
+      error =>
+        setOutcome({
+          problem: error.status === 404 ? NO_ACCOUNT : describeFailure(error),
+        }),
+    );
+
+  const advance = hours =>
+    post('clock', { advanceSeconds: hours * 3600 }).then(clock.refresh);
+
+  function giveReward(event) {
+    event.preventDefault();
+    const phone = new FormData(event.target).get('phone');
+    post(
+      'rewards',
+      { phone, amount: REWARD },
+      `${phone} has ${formatWon(REWARD)} more reward cash.`,
+    );
+  }
+
   return (
     <Panel icon="flask-outline" title="Sandbox">
-      <Problem>{samples.problem ?? clock.problem}</Problem>
       {samples.data && <TestDetails samples={samples.data} />}
-      {clock.data && <Clock now={clock.data.now} onMoved={clock.refresh} />}
+      {clock.data && (
+        <>
+          <div className="row ruled">
+            <span className="field">
+              Server clock
+              <time dateTime={clock.data.now}>
+                {formatDateAndTime(clock.data.now)} KST
+              </time>
+            </span>
+            {JUMPS_IN_HOURS.map(hours => (
+              <Button key={hours} onClick={() => advance(hours)}>
+                +{hours} h
+              </Button>
+            ))}
+          </div>
+          <form className="row" onSubmit={giveReward}>
+            <label className="field">
+              Reward cash for
+              <input
+                name="phone"
+                type="tel"
+                required
+                placeholder="a signed-in number"
+              />
+            </label>
+            <Button type="submit">Give {formatWon(REWARD)}</Button>
+          </form>
+        </>
+      )}
+      {outcome.done && (
+        <p className="hint" role="status">
+          {outcome.done}
+        </p>
+      )}
+      <Problem>{outcome.problem ?? samples.problem ?? clock.problem}</Problem>
     </Panel>
   );
 }

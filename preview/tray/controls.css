@@ -14,7 +14,7 @@ label:has(> input:focus-visible) {
 
 .button,
 select,
-input[type='url'] {
+input:is([type='url'], [type='tel']) {
   height: 30px;
   padding: 0 10px;
   border: 1px solid var(--fieldEdge);
@@ -25,7 +25,7 @@ input[type='url'] {
 }
 
 select,
-input[type='url'] {
+input:is([type='url'], [type='tel']) {
   flex: 1;
   min-width: 0;
 }

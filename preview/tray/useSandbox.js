@@ -4,10 +4,10 @@ import { useCallback, useEffect, useState } from 'react';
 export const sandbox = axios.create({
   baseURL: '/sandbox',
   timeout: 15000,
-  headers: { accept: 'application/json' },
 });
 
-export const NO_SANDBOX =
+export const describeFailure = error =>
+  error.response?.data?.message ??
   'The sandbox server does not answer. Start it with “npm run demo”.';
 
 /** One of the sandbox's lists, fetched again after each pause. */
@@ -17,7 +17,7 @@ export function useSandbox(path, pauseMs) {
     () =>
       sandbox.get(path).then(
         ({ data }) => setReply({ data }),
-        () => setReply({ problem: NO_SANDBOX }),
+        error => setReply({ problem: describeFailure(error) }),
       ),
     [path],
   );
