@@ -1,12 +1,21 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants';
 import Text from '../Text';
 
 /**
- * Covers its parent while money moves; pass it as a Screen's `overlay`. It is
- * not a native modal, so a sheet or dialog can open the moment it goes.
+ * A Screen's `overlay` while money moves: it takes touches and the back key. It
+ * is not a native modal, so a sheet or dialog can open the moment it goes.
  */
 export default function Loader({ visible = true, caption }) {
+  useEffect(() => {
+    const backKey = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => visible,
+    );
+    return () => backKey.remove();
+  }, [visible]);
+
   if (!visible) {
     return null;
   }
