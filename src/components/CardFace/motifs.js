@@ -17,8 +17,8 @@ export const MOTIFS = {
     bold: `${hexagon(52, 48)}${hexagon(64, 27)}${hexagon(88, 25)}`,
   },
   HANPAY: {
-    faint: 'M-4 56Q18 34 40 48T92 34',
-    bold: `M14 58L44 30l10 9l12-16L90 48${ring(52, 17, 3.5)}`,
+    faint: 'M40 58Q46 22 88 10',
+    bold: 'M34 56Q44 30 78 16M47 37q-4-11 3-17q4 9-3 17M52 32q11-1 16 7q-10 3-16-7M62 24q-2-10 5-14q2 8-5 14M68 21q9 0 13 7q-9 2-13-7',
   },
   YUPAY: {
     faint: ring(78, 52, 20),

@@ -42,7 +42,12 @@ function Choice({ option, chosen, onPress }) {
     >
       {leading}
       {icon && (
-        <IconWell icon={icon} size={38} tone={disabled ? 'neutral' : 'gold'} />
+        <IconWell
+          icon={icon}
+          size={38}
+          tone={disabled ? 'neutral' : 'gold'}
+          style={chosen && styles.chosenWell}
+        />
       )}
       <View style={styles.words}>
         <Text variant="strong" color={disabled ? colors.textSoft : colors.text}>
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   chosen: { borderColor: colors.fieldEdge, backgroundColor: colors.card },
+  chosenWell: { backgroundColor: colors.white },
   greyed: {
     opacity: 1,
     borderColor: colors.rule,

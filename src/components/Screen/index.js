@@ -60,7 +60,11 @@ export default function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  banner: { marginHorizontal: space.lg, marginTop: space.md },
+  banner: {
+    marginHorizontal: space.lg,
+    marginTop: space.sm,
+    marginBottom: space.xs,
+  },
   content: { flexGrow: 1, padding: space.lg, gap: space.lg },
   footer: {
     paddingHorizontal: space.lg,

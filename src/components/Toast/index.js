@@ -45,6 +45,7 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '90%',
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -11,7 +11,7 @@ export default {
   openSettings: 'Open settings',
   notNow: 'Not now',
   offline: 'Offline',
-  offlineHint: 'Connect to the internet to recharge, shop or send requests.',
+  offlineHint: 'Check your connection to go on.',
   discard: {
     title: 'Discard what you typed?',
     confirmLabel: 'Discard',

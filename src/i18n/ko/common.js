@@ -11,7 +11,7 @@ export default {
   openSettings: '설정 열기',
   notNow: '나중에',
   offline: '오프라인',
-  offlineHint: '인터넷에 연결하면 충전, 쇼핑, 충전 요청을 할 수 있어요.',
+  offlineHint: '인터넷 연결을 확인해 주세요.',
   discard: {
     title: '입력한 내용을 지울까요?',
     confirmLabel: '지우기',
