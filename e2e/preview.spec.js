@@ -93,6 +93,20 @@ test('the back key goes back, then leaves the app', async ({
   await expect(app.getByTestId('home')).toBeVisible();
 });
 
+test('the back key closes a dialog, and leaves the screen under it', async ({
+  phone,
+}) => {
+  const { app } = phone;
+  await phone.tap(await phone.addCard({ balance: 5000, rides: 2 }));
+  await expect(detailOf(app)).toContainText('₩5,000');
+  await phone.back();
+  await app.getByText('Cards', { exact: true }).click();
+  await app.getByRole('button', { name: /^Forget/ }).click();
+  await phone.back();
+  await expect(app.getByTestId('dialog')).toBeHidden();
+  await expect(app.getByTestId('saved-card')).toBeVisible();
+});
+
 test('the NFC switch reaches the running app', async ({
   phone: { page, app },
 }) => {

@@ -22,6 +22,18 @@ export function drivePhone(page) {
   const state = () => page.evaluate(() => window.workbench.phones.A.state);
   const describeCard = card => onCards('describe')(card.id);
 
+  // A Modal that is still fading in is faint, has no role and ignores the back key.
+  const settle = () =>
+    app.locator('#root').evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      const ending = document
+        .getAnimations()
+        .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+      await Promise.allSettled(ending.map(({ finished }) => finished));
+      await document.fonts.ready;
+      await new Promise(requestAnimationFrame);
+    });
+
   return {
     page,
     app,
@@ -37,11 +49,11 @@ export function drivePhone(page) {
         'reinstall',
         'background',
         'foreground',
-        'back',
         'openShortcut',
         'openLink',
       ].map(method => [method, onPhone(method)]),
     ),
+    back: () => settle().then(() => onPhone('back')()),
     events: async () => (await state()).events,
 
     addCard: (options = {}) => onCards('add')(options),
@@ -70,11 +82,12 @@ export function drivePhone(page) {
       page.evaluate(() => window.workbench.saved.get().lastTap.commands),
 
     async screenshot(path) {
-      await app.locator('html').evaluate(() => document.fonts.ready);
+      await settle();
       return page.getByTestId('phone-screen').screenshot({ path });
     },
 
     async expectAccessible() {
+      await settle();
       const { violations } = await new AxeBuilder({ page })
         .include([frameSelector, 'body'])
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])

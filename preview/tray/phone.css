@@ -24,7 +24,6 @@
   position: relative;
   width: var(--width);
   height: var(--height);
-  background: var(--page);
   transform: scale(var(--scale));
   transform-origin: 0 0;
 }
@@ -35,6 +34,7 @@
 
 .screen iframe {
   border: 0;
+  background: var(--page);
 }
 
 .screen iframe.behind {
