@@ -58,6 +58,7 @@ export async function startApp(storage = createMemoryStorage(), parts = {}) {
 
   return {
     storage,
+    store,
     run,
     select: (selector, ...args) => selector(store.getState(), ...args),
     tap(card, pull) {
