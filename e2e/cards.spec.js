@@ -1,4 +1,9 @@
-import { button, cardDetail, checkCard } from './testing/cardScreens.js';
+import {
+  button,
+  cardDetail,
+  checkCard,
+  scrollToRow,
+} from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 
 const balanceOf = phone => cardDetail(phone).getByTestId('balance');
@@ -106,7 +111,7 @@ test('history grows across scans and restarts, offline, past the card’s 20 rec
   await phone.tap(card);
   await openRides(phone);
 
-  await expect(cardDetail(phone).getByTestId('ride')).toHaveCount(15);
+  await scrollToRow(phone.app.getByTestId('rides-list'), 'ride', 15);
   await expect(
     phone.app.getByText(/keeps the latest [\d,]+ rides/),
   ).toBeAttached();
@@ -119,7 +124,7 @@ test('the summary folds away while the list is scrolled, keeping the balance in 
 }) => {
   await checkCard(phone, await phone.addCard({ balance: 9000, rides: 10 }));
   const list = phone.app.getByTestId('txns-list');
-  await expect(list.getByTestId('transaction')).toHaveCount(11);
+  await scrollToRow(list, 'transaction', 11);
 
   await list.evaluate(element => element.scroll(0, 200));
   await expect(

@@ -12,3 +12,12 @@ export async function checkCard(phone, card) {
   await phone.tap(card);
   await expect(cardDetail(phone)).toBeVisible();
 }
+
+/** Scrolls a virtualised list to its end, where it must have drawn `count` rows. */
+export const scrollToRow = (list, rowId, count) =>
+  expect
+    .poll(async () => {
+      await list.evaluate(element => element.scroll(0, element.scrollHeight));
+      return list.getByTestId(rowId).count();
+    })
+    .toBe(count);
