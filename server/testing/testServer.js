@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { after, before } from 'node:test';
+import { sql } from 'kysely';
+import { SECOND } from '../../core/rules/index.js';
+import { createSimulatedCard } from '../../core/simulator/index.js';
+import { buildApp } from '../app.js';
+import { createContext } from '../context.js';
+import { createLog } from '../log.js';
+import { TEST_DETAILS } from '../providers/gateway/testDetails.js';
+import { readSettings } from '../settings.js';
+import { openTestDatabase } from './database.js';
+
+// Ten in the morning in Seoul, clear of the banks' downtime and of a month's end.
+const START = new Date('2027-03-02T01:00:00Z');
+
+export const testDetails = (method, outcome = 'PAID') =>
+  TEST_DETAILS.find(row => row.method === method && row.outcome === outcome)
+    ?.details;
+
+/** A simulated card as the app describes it to the server. */
+export const described = ({ number, type, balance }) => ({
+  number,
+  type,
+  balance,
+});
+
+/** The real server on a real database, with the sandboxes and a clock that stands still. */
+export async function openTestServer(env = {}) {
+  const { pool, drop } = await openTestDatabase();
+  const logged = [];
+  const settings = readSettings(
+    {
+      PUBLIC_URL: 'http://localhost',
+      CALLS_PER_MINUTE: 1000000,
+      CODES_PER_ADDRESS: 1000000,
+      ...env,
+    },
+    { sandbox: true },
+  );
+  const ctx = await createContext(settings, {
+    pool,
+    now: () => START,
+    log: createLog('info', { write: line => logged.push(line) }),
+  });
+  const app = await buildApp(ctx);
+  let serial = 0;
+
+  /** `key: null` sends no Idempotency-Key; otherwise each call has a new one. */
+  async function call(method, url, body, options = {}) {
+    const { token, key = randomUUID(), language = 'en' } = options;
+    const response = await app.inject({
+      method,
+      url,
+      body,
+      headers: {
+        'accept-language': language,
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(key && { 'idempotency-key': key }),
+      },
+    });
+    return { statusCode: response.statusCode, body: response.json() };
+  }
+
+  const texts = async phone =>
+    (await call('GET', `/sandbox/messages?phone=${phone}`)).body.map(
+      message => message.text,
+    );
+  const lastCode = async phone => (await texts(phone))[0].match(/\d{6}/)[0];
+  const newPhone = () => `+82103${String(++serial).padStart(7, '0')}`;
+
+  async function signIn({ phone = newPhone(), rewardCash } = {}) {
+    await call('POST', '/auth/otp', { phone });
+    const code = await lastCode(phone);
+    const { body } = await call('POST', '/auth/verify', { phone, code });
+    if (rewardCash) {
+      await call('POST', '/sandbox/rewards', { phone, amount: rewardCash });
+    }
+    const token = body.accessToken;
+    const send = (method, url, fields, options) =>
+      call(method, url, fields, { token, ...options });
+    const get = async url => (await send('GET', url)).body;
+    return {
+      ...body.profile,
+      token,
+      send,
+      get,
+      post: async (...args) => (await send('POST', ...args)).body,
+      rewardCash: async () => (await get('/account')).profile.rewardCash,
+    };
+  }
+
+  return {
+    app,
+    ctx,
+    logged,
+    call,
+    texts,
+    lastCode,
+    newPhone,
+    signIn,
+    newCard: options => createSimulatedCard({ seed: ++serial, ...options }),
+    advance: span =>
+      call('POST', '/sandbox/clock', { advanceSeconds: span / SECOND }),
+
+    /** What the gateway's own books say of a payment, as "PAID 10000". */
+    async booked(paymentId) {
+      const { body } = await call('GET', '/sandbox/charges');
+      const entry = body.find(({ orderId }) => orderId === paymentId);
+      return entry && `${entry.status} ${entry.amount}`;
+    },
+
+    /** Every row of every table, as text. */
+    async dump() {
+      const tables = await ctx.db.introspection.getTables();
+      const rows = await Promise.all(
+        tables.map(({ schema, name }) =>
+          sql`select t::text from ${sql.id(schema, name)} t`.execute(ctx.db),
+        ),
+      );
+      return JSON.stringify(rows.map(result => result.rows));
+    },
+
+    async close() {
+      await app.close();
+      await ctx.close();
+      await drop();
+    },
+  };
+}
+
+/** One server for a whole test file. Tests keep apart by using their own users and cards. */
+export function serverForThisFile(env) {
+  const server = {};
+  before(async () => Object.assign(server, await openTestServer(env)));
+  after(() => server.close());
+  return server;
+}

@@ -1,0 +1,61 @@
+import axios from 'axios';
+import { buildClient, refused, unanswered } from './client.js';
+
+const TIMEOUT_MS = 15000;
+
+/**
+ * `onReachable(bool)` hears whether the server answered each call, and
+ * `onSignedOut(token)` which token it no longer takes.
+ */
+export function createHttpClient({
+  baseURL,
+  allowPlainHttp,
+  adapter,
+  getToken,
+  getLanguage,
+  onReachable,
+  onSignedOut,
+}) {
+  if (!allowPlainHttp && !baseURL.startsWith('https://')) {
+    throw new Error("The server's address must begin with https://");
+  }
+  const http = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS });
+
+  function explainFailure({ response }, token) {
+    // A proxy or a captive portal answers in its own words, and is not our server.
+    const isOurs = typeof response?.data?.code === 'string';
+    onReachable(isOurs);
+    if (!isOurs) {
+      return unanswered();
+    }
+    if (response.status === 401) {
+      onSignedOut(token);
+    }
+    const { code } = response.data;
+    return ['SERVER_ERROR', 'KEY_IN_USE'].includes(code)
+      ? unanswered('SERVER_ERROR')
+      : refused(response.data);
+  }
+
+  return buildClient(async ({ method, url, key, fields }) => {
+    const token = await getToken();
+    const hasBody = method === 'POST' || method === 'PATCH';
+    const { data } = await http
+      .request({
+        method,
+        url,
+        [hasBody ? 'data' : 'params']: fields,
+        headers: {
+          'Accept-Language': getLanguage(),
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(key && { 'Idempotency-Key': key }),
+        },
+      })
+      .catch(error => Promise.reject(explainFailure(error, token)));
+    if (typeof data !== 'object') {
+      throw explainFailure({});
+    }
+    onReachable(true);
+    return data;
+  });
+}

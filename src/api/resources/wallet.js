@@ -1,0 +1,3 @@
+export default {
+  syncWallet: 'POST /wallet/sync',
+};

@@ -1,0 +1,2 @@
+export const flowError = (code, facts) =>
+  Object.assign(new Error(code), { code, ...facts });
