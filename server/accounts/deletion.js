@@ -35,6 +35,17 @@ async function leaveReceivedRequests(ctx, trx, user) {
   await received.set({ payerPhone: null }).execute();
 }
 
+// A payer's kept reply quotes the request. Without it, a repeat finds the request gone.
+const dropPayersReplies = (trx, user) =>
+  trx
+    .updateTable('idempotencyKeys')
+    .from('recharges')
+    .set({ reply: null })
+    .where('recharges.userId', '=', user.id)
+    .whereRef('idempotencyKeys.userId', '=', 'recharges.payerId')
+    .whereRef('idempotencyKeys.subjectId', '=', 'recharges.paymentId')
+    .execute();
+
 const expireVouchersAway = (trx, user) =>
   trx
     .updateTable('vouchers')
@@ -50,6 +61,7 @@ export const deleteAccount = (ctx, caller) =>
     const user = await lockCaller(trx, caller);
     await bringRefundsForward(ctx, trx, user);
     await leaveReceivedRequests(ctx, trx, user);
+    await dropPayersReplies(trx, user);
     await expireVouchersAway(trx, user);
     for (const table of ['recharges', 'orders']) {
       await trx

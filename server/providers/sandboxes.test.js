@@ -1,0 +1,38 @@
+import { serverForThisFile, testDetails } from '../testing/testServer.js';
+import { describeGatewayContract } from './gateway/contract.js';
+import { describeSmsContract } from './sms/contract.js';
+import { describeSupplierContract } from './supplier/contract.js';
+import { SOLD_OUT_PRODUCT } from './supplier/sampleCatalogue.js';
+
+const server = serverForThisFile();
+const paying = (method, outcome) => ({
+  method,
+  details: testDetails(method, outcome),
+});
+
+describeSmsContract('The sandbox', () => {
+  const phone = server.newPhone();
+  return {
+    sms: server.ctx.providers.sms,
+    phone,
+    received: () => server.texts(phone),
+  };
+});
+
+describeGatewayContract('The sandbox', () => ({
+  gateway: server.ctx.providers.gateway,
+  now: server.ctx.now,
+  approved: paying('CREDIT_CARD'),
+  declined: paying('CREDIT_CARD', 'CREDIT_LIMIT'),
+  needsCode: paying('PHONE_BILLING'),
+  textedCode: () => server.lastCode(testDetails('PHONE_BILLING').phone),
+  taken: async id =>
+    Number((await server.booked(id))?.match(/^PAID (\d+)/)?.[1] ?? 0),
+}));
+
+describeSupplierContract('The sandbox', () => ({
+  supplier: server.ctx.providers.supplier,
+  inStock: 'americano',
+  soldOut: SOLD_OUT_PRODUCT,
+  redeem: server.ctx.sandbox.supplier.redeem,
+}));

@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { DAY, MINUTE, PRODUCT_CATEGORIES } from '../../core/rules/index.js';
+import { hold, replace, times } from '../testing/steps.js';
+import { described, serverForThisFile } from '../testing/testServer.js';
+
+const server = serverForThisFile();
+const shopper = () => server.signIn({ rewardCash: 5000 });
+const buy = (user, extra) =>
+  user.send('POST', '/vouchers', {
+    productId: 'americano',
+    payWith: 'REWARD_CASH',
+    ...extra,
+  });
+const orderBy = async (user, card, extra) =>
+  (await buy(user, { payWith: 'CARD', card: described(card), ...extra })).body;
+
+it("lists six categories to a guest, in the guest's language", async () => {
+  const { body } = await server.call('GET', '/products', undefined, {
+    language: 'ko',
+  });
+  assert.deepEqual([...new Set(body.map(p => p.category))], PRODUCT_CATEGORIES);
+  assert.equal(body.find(({ id }) => id === 'americano').name, '아메리카노');
+});
+
+describe('paying from reward cash', () => {
+  it("charges the catalogue's price, whatever the client says", async () => {
+    const user = await shopper();
+    const { statusCode, body } = await buy(user, { price: 1, amount: 1 });
+    assert.deepEqual([statusCode, body.voucher.status], [200, 'ACTIVE']);
+    assert.equal(await user.rewardCash(), 2000);
+  });
+
+  it('cannot overspend when raced', async () => {
+    const user = await shopper();
+    await times(5, () => buy(user));
+    assert.equal((await user.get('/vouchers')).items.length, 1);
+    assert.equal(await user.rewardCash(), 2000);
+  });
+
+  it('is undone if the product is sold out', async () => {
+    const user = await shopper();
+    const { body } = await buy(user, { productId: 'melon-soda' });
+    assert.deepEqual(
+      [body.refusal.code, await user.rewardCash()],
+      ['SOLD_OUT', 5000],
+    );
+  });
+
+  it('shows no code until the supplier has answered', async t => {
+    const user = await shopper();
+    const down = replace(t, server.ctx.providers.supplier, 'issue', () =>
+      assert.fail(),
+    );
+    const { statusCode, body } = await buy(user);
+    assert.deepEqual([statusCode, body.voucher], [202, null]);
+
+    down.mock.restore();
+    await server.advance(MINUTE);
+    assert.equal((await user.get(`/orders/${body.id}`)).status, 'ISSUED');
+  });
+});
+
+describe('paying from a card', () => {
+  it('needs a FULL card with enough on it, and stock', async () => {
+    const user = await shopper();
+    const order = (card, extra) => orderBy(user, server.newCard(card), extra);
+    assert.equal(
+      (await order({ type: 'RAILPLUS', balance: 9000 })).code,
+      'CARD_READ_ONLY',
+    );
+    assert.equal((await order({ balance: 2999 })).code, 'CARD_BALANCE_TOO_LOW');
+    const soldOut = await order({ balance: 9000 }, { productId: 'melon-soda' });
+    assert.equal(soldOut.status, 'CANCELLED');
+  });
+
+  it('takes no smaller debit, and no claimed one', async () => {
+    const user = await shopper();
+    const card = server.newCard({ balance: 9000 });
+    const url = `/orders/${(await orderBy(user, card)).id}`;
+    const debit = async amount =>
+      user.post(`${url}/debit`, (await hold(card, amount, 'DEBIT')).tap);
+    assert.equal((await debit(1)).code, 'CARD_REPLY_INVALID');
+
+    assert.equal((await debit(3000)).step, 'WRITE');
+    const claim = await user.post(`${url}/debited`, {
+      proof: '0000177000000000',
+    });
+    assert.equal(claim.code, 'CARD_REPLY_INVALID');
+    assert.deepEqual((await user.get('/vouchers')).items, []);
+  });
+
+  it('lapses if the card is never tapped', async () => {
+    const user = await shopper();
+    const card = server.newCard({ balance: 9000 });
+    const { id } = await orderBy(user, card);
+    await server.advance(15 * MINUTE);
+    const { tap } = await hold(card, 3000, 'DEBIT');
+    assert.equal(
+      (await user.post(`/orders/${id}/debit`, tap)).code,
+      'ORDER_LAPSED',
+    );
+  });
+});
+
+describe('a voucher', () => {
+  it('that is a gift is texted to its recipient, until the text gets through', async t => {
+    const user = await shopper();
+    const down = replace(t, server.ctx.providers.sms, 'send', async () =>
+      assert.fail(),
+    );
+    const { body } = await buy(user, { recipientPhone: '010 7777.8888' });
+    await server.advance(DAY);
+    assert.deepEqual(await server.texts('+821077778888'), []);
+
+    down.mock.restore();
+    await server.advance(MINUTE);
+    const texts = await server.texts('+821077778888');
+    assert.equal(texts.length, 1);
+    assert.ok(texts[0].includes(body.voucher.code));
+  });
+
+  it('becomes USED at the shop, or EXPIRED after its last day', async () => {
+    const user = await server.signIn({ rewardCash: 3000 });
+    const [used] = await times(2, () => buy(user, { productId: 'gimbap' }));
+    await server.call('POST', '/sandbox/redeem', {
+      code: used.body.voucher.code,
+    });
+    const statuses = async () =>
+      (await user.get('/vouchers')).items.map(v => v.status).sort();
+    await server.advance(30 * DAY);
+    assert.deepEqual(await statuses(), ['ACTIVE', 'USED']);
+    await server.advance(DAY);
+    assert.deepEqual(await statuses(), ['EXPIRED', 'USED']);
+  });
+});
