@@ -10,10 +10,17 @@ import { keepTextsCurrent } from './src/i18n';
 import Navigator from './src/navigation/Navigator';
 import { createStore } from './src/store';
 import { watchDevice } from './src/store/device';
+import { watchServer } from './src/store/server/account';
 import { parts } from './src/store/parts';
 
 const { store, persistor } = createStore(parts);
 keepTextsCurrent(store);
+
+// Only once the saved session is back, and after the first screen is drawn.
+function ServerWatch() {
+  useEffect(() => store.dispatch(watchServer(store.subscribe)), []);
+  return null;
+}
 
 export default function App() {
   useEffect(() => store.dispatch(watchDevice()), []);
@@ -22,6 +29,7 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PersistGate persistor={persistor}>
           <Navigator />
+          <ServerWatch />
         </PersistGate>
         <DialogHost />
         <ToastHost />

@@ -11,6 +11,7 @@ import { requireSession } from './auth/sessions.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
 import keyRoutes from './keys/routes.js';
+import payerPageRoutes from './payerPage/routes.js';
 import paymentRoutes from './payments/routes.js';
 import rechargeRoutes from './recharges/routes.js';
 import requestRoutes from './requests/routes.js';
@@ -18,6 +19,7 @@ import rewardRoutes from './rewards/routes.js';
 import catalogueRoutes from './shop/catalogueRoutes.js';
 import shopRoutes from './shop/routes.js';
 import { LANGUAGES, translator } from './text/index.js';
+import walletRoutes from './wallet/routes.js';
 
 const BODY_LIMIT = 16 * 1024;
 
@@ -53,6 +55,7 @@ async function signedInRoutes(app, { ctx }) {
     requestRoutes,
     rewardRoutes,
     shopRoutes,
+    walletRoutes,
   ]) {
     app.register(routes, { ctx });
   }
@@ -114,6 +117,7 @@ export async function buildApp(ctx) {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   app.register(signInRoutes, { ctx });
   app.register(catalogueRoutes, { ctx });
+  app.register(payerPageRoutes, { ctx });
   app.register(signedInRoutes, { ctx });
   if (ctx.settings.sandbox) {
     app.register(import('./sandbox/routes.js'), { ctx });

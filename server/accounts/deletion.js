@@ -7,6 +7,7 @@ const OWN_TABLES = {
   adTickets: 'userId',
   requests: 'requesterId',
   requestBlocks: 'payerId',
+  walletItems: 'userId',
 };
 
 // PAID ones fall due for the usual refund now; LOADING ones if they turn out not to be loaded.

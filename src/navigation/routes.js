@@ -1,11 +1,32 @@
 import cards from '../screens/Cards/routes';
 import home from '../screens/Home/routes';
 import onboarding from '../screens/Onboarding/routes';
+import recharge from '../screens/Recharge/routes';
+import requests from '../screens/Requests/routes';
+import rewards from '../screens/Rewards/routes';
 import scan from '../screens/Scan/routes';
+import settings from '../screens/Settings/routes';
+import shop from '../screens/Shop/routes';
+import signIn from '../screens/SignIn/routes';
+import support from '../screens/Support/routes';
+import wallet from '../screens/Wallet/routes';
 
 /**
  * Every screen: {name, getComponent, options, link, ownsCard}. `link` is its
  * path in an app link, such as 'r/:id'. While a screen with `ownsCard` is on
  * top, a card held to the phone does not open Scan.
  */
-export default [...onboarding, ...home, ...scan, ...cards];
+export default [
+  ...onboarding,
+  ...home,
+  ...scan,
+  ...cards,
+  ...signIn,
+  ...recharge,
+  ...requests,
+  ...shop,
+  ...rewards,
+  ...wallet,
+  ...support,
+  ...settings,
+];

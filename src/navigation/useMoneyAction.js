@@ -12,7 +12,7 @@ import { selectRefused } from '../store/device';
 export default function useMoneyAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signedIn = useSelector(state => Boolean(state.session?.profile));
+  const signedIn = useSelector(state => Boolean(state.session.profile));
   const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
 
   async function explainRefusal() {

@@ -93,27 +93,23 @@ export const scan =
     );
 
 /**
- * Shows our own load or debit without another read. `balance` is the card's
- * balance now; `balanceAfter` differs only for a write confirmed on a later tap.
+ * Shows our own load or debit without another read. The card held `balance` at
+ * `readAt`; a write may be confirmed much later, so a newer read stands.
  */
 export const cardWritten =
-  ({ number, kind, amount, balance, balanceAfter = balance, at, terminal }) =>
-  async (dispatch, getState, { now }) => {
-    const lastReadAt = now().toISOString();
-    dispatch(cardChanged({ number, lastBalance: balance, lastReadAt }));
+  ({ number, balance, readAt, ...write }) =>
+  async (dispatch, getState) => {
+    const card = () => selectCard(getState(), number);
+    if (balance !== undefined && card()?.lastReadAt <= readAt) {
+      dispatch(
+        cardChanged({ number, lastBalance: balance, lastReadAt: readAt }),
+      );
+    }
     await dispatch(historyToContinue(number));
     const known = selectHistory(getState(), number);
-    if (known) {
-      const history = noteOwnWrite(
-        { ...known, balance },
-        {
-          kind,
-          amount,
-          balanceAfter,
-          terminal,
-          at: new Date(at ?? lastReadAt).toISOString(),
-        },
-      );
+    if (known && card()) {
+      const current = { ...known, balance: card().lastBalance };
+      const history = noteOwnWrite(current, write);
       dispatch(cardChanged({ number, ...digestOf(history) }));
       await dispatch(saveHistory(history));
     }

@@ -96,7 +96,14 @@ test('our own load shows at once, and once only after the next read', async () =
   const app = await startApp(first.storage);
 
   await app.run(
-    cardWritten({ ...load, number: card.number, balance: 6000, terminal }),
+    cardWritten({
+      ...load,
+      number: card.number,
+      terminal,
+      balanceAfter: 6000,
+      balance: 6000,
+      readAt: new Date().toISOString(),
+    }),
   );
 
   expect(app.select(selectCard, card.number)).toMatchObject({
@@ -104,6 +111,27 @@ test('our own load shows at once, and once only after the next read', async () =
     recent: [load, { amount: 1000 }],
   });
   expect((await app.tap(card)).txns).toMatchObject([load, { amount: 1000 }]);
+});
+
+test('a load confirmed late does not replace a newer balance', async () => {
+  const card = createSimulatedCard({ balance: 1000 });
+  card.topUp(5000);
+  const { number } = card;
+  const { terminal } = card.books().pop();
+  card.pay(2000);
+  const app = await startApp();
+  await app.tap(card);
+  const at = '2026-01-06T01:02:03.000Z';
+  const load = { kind: 'RECHARGE', amount: 5000, balanceAfter: 6000, at };
+
+  await app.run(
+    cardWritten({ ...load, number, terminal, balance: 6000, readAt: at }),
+  );
+
+  expect(app.select(selectCard, number)).toMatchObject({
+    lastBalance: 4000,
+    recent: [{ amount: 2000 }, load, { amount: 1000 }],
+  });
 });
 
 test('a forgotten card leaves nothing on the phone', async () => {

@@ -5,30 +5,45 @@ import device from './device';
 import { createDisk } from './disk';
 import histories from './histories';
 import { attachDisk } from './persistence';
+import { serverApi } from './server/api';
+import { connectServer } from './server/connect';
+import session from './server/session';
 import settings from './settings';
 import storageTrouble, { troubleChanged } from './storageTrouble';
 
-const reducers = { cards, device, histories, settings, storageTrouble };
+const reducers = {
+  cards,
+  device,
+  histories,
+  server: serverApi.reducer,
+  session,
+  settings,
+  storageTrouble,
+};
 
 // Development's checks would walk thousands of rides on every action.
 const ignoredPaths = ['histories'];
 
-/** Thunks receive `parts`, plus `disk`, as their third argument. */
+/** Thunks receive `parts`, plus `disk` and `server`, as their third argument. */
 export function createStore(parts) {
   const disk = createDisk(parts, trouble =>
     store.dispatch(troubleChanged(trouble)),
   );
+  const server = connectServer(parts, {
+    dispatch: action => store.dispatch(action),
+    getState: () => store.getState(),
+  });
   const store = configureStore({
     reducer: attachDisk(reducers, disk),
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { ...parts, disk } },
+        thunk: { extraArgument: { ...parts, disk, server } },
         immutableCheck: { ignoredPaths },
         serializableCheck: {
           ignoredPaths,
           ignoredActions: [FLUSH, PERSIST, REHYDRATE],
         },
-      }),
+      }).concat(serverApi.middleware),
   });
   return { store, persistor: persistStore(store) };
 }

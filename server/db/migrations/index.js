@@ -1,8 +1,10 @@
 import accounts from './001-accounts.js';
 import money from './002-money.js';
+import wallet from './003-wallet.js';
 
 // A released migration never changes: add the next one.
 export const migrations = {
   '001-accounts': accounts,
   '002-money': money,
+  '003-wallet': wallet,
 };

@@ -1,6 +1,17 @@
 export { default as rules } from '../../../core/text/en.js';
 export { default as cards } from './cards';
 export { default as common } from './common';
+export { default as contacts } from './contacts';
+export { default as errors } from './errors';
 export { default as home } from './home';
 export { default as onboarding } from './onboarding';
+export { default as payment } from './payment';
+export { default as recharge } from './recharge';
+export { default as requests } from './requests';
+export { default as rewards } from './rewards';
 export { default as scan } from './scan';
+export { default as settings } from './settings';
+export { default as shop } from './shop';
+export { default as signIn } from './signIn';
+export { default as support } from './support';
+export { default as wallet } from './wallet';

@@ -14,7 +14,7 @@ export default function Figures() {
   const navigation = useNavigation();
   const open = useMoneyAction();
   const { fontScale } = useWindowDimensions();
-  const profile = useSelector(state => state.session?.profile);
+  const profile = useSelector(state => state.session.profile);
   const card = useSelector(selectLastCard);
   return (
     <View style={[styles.figures, fontScale <= LARGE_TEXT && styles.row]}>

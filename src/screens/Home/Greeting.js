@@ -17,7 +17,7 @@ export default function Greeting() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const name = useSelector(state => state.session?.profile?.displayName);
+  const name = useSelector(state => state.session.profile?.displayName);
   return (
     <View style={[styles.bar, { paddingTop: top + space.sm }]}>
       <Gradient colors={gradients.gold} style={styles.avatar}>

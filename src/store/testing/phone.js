@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from '..';
+import { createMemoryClient } from '../../api/memoryClient';
 import { scan } from '../cards';
 
 /** Storage in memory. Keys that match `failReads` or `failWrites` reject. */
@@ -39,6 +40,7 @@ export async function startApp(storage = createMemoryStorage(), parts = {}) {
     now: () => new Date(),
     newKey: randomUUID,
     logError: () => {},
+    createClient: () => createMemoryClient(),
     withCard: work => work(field.transceive),
     ...parts,
   });

@@ -1,0 +1,62 @@
+import { createMoneyFlows } from '../../flows/money.js';
+import { cardWritten } from '../cards';
+import { connectionChanged, selectOnline } from '../device';
+import { selectLanguage } from '../settings';
+import { serverApi } from './api';
+import { selectProfile, signedOut } from './session';
+
+/** Ties the client, the token and the money flows to the store. Thunks get it as `server`. */
+export function connectServer(parts, { dispatch, getState }) {
+  // The keychain is slow, so it is read once, and only when a call needs it.
+  let token;
+  let flows;
+
+  const getToken = () =>
+    selectProfile(getState()) ? (token ??= parts.readToken()) : null;
+
+  async function endSession({ expired }) {
+    token = undefined;
+    dispatch(signedOut({ expired }));
+    dispatch(serverApi.util.resetApiState());
+    await parts.clearToken().catch(error => parts.logError(error, 'keychain'));
+  }
+
+  const client = parts.createClient({
+    getToken,
+    getLanguage: () => selectLanguage(getState()),
+    onReachable(reachable) {
+      if (reachable !== selectOnline(getState())) {
+        dispatch(connectionChanged(reachable));
+      }
+    },
+    async onSignedOut(refusedToken) {
+      const isCurrent = refusedToken === (await getToken());
+      if (isCurrent && selectProfile(getState())) {
+        await endSession({ expired: true });
+      }
+    },
+  });
+
+  return {
+    client,
+    endSession,
+
+    async keepToken(accessToken) {
+      token = Promise.resolve(accessToken);
+      // Without the keychain the session still lasts until the app is closed.
+      await parts
+        .saveToken(accessToken)
+        .catch(error => parts.logError(error, 'keychain'));
+    },
+
+    money() {
+      const userId = selectProfile(getState())?.id;
+      if (!flows || flows.userId !== userId) {
+        const onWritten = write => dispatch(cardWritten(write));
+        const given = { ...parts, userId, client, onWritten };
+        flows = { ...createMoneyFlows(given), userId };
+      }
+      return flows;
+    },
+  };
+}
