@@ -64,3 +64,13 @@ export const cardColors = {
   UPASS: { from: '#6B4A9E', to: '#2E1F4D', accent: '#E5D4F7' },
   OTHER: { from: '#63605C', to: '#2E2E2E', accent: '#F5E7C6' },
 };
+
+// The shop's pictures, by category: a ticket's two ends, and its backdrop.
+export const productColors = {
+  GIFT_CERTIFICATE: { from: '#3B3F8F', to: '#1A1A3E', wash: '#E6E5F3' },
+  STORE_CODE: { from: '#6B4A9E', to: '#2E1F4D', wash: '#EEE5F6' },
+  CONVENIENCE: { from: '#1F7A5C', to: '#0D3B2E', wash: '#E0EFE0' },
+  BAKERY: { from: '#B4601C', to: '#6E330D', wash: '#FDE6C8' },
+  COFFEE: { from: '#6F4A32', to: '#33200F', wash: '#EDDFCF' },
+  DRINKS: { from: '#B03A62', to: '#5C1833', wash: '#FBE2DF' },
+};
