@@ -35,9 +35,10 @@ function numberTest(query) {
   if (!LOOKS_DIALLED.test(query.normalize('NFKC')) || !keyOf(query)) {
     return () => false;
   }
-  // 8210 may be a country code, or the end of a number.
-  const spellings = [keyOf(query), digitsOf(query)];
-  return key => spellings.some(digits => key.includes(digits));
+  const typed = digitsOf(query);
+  // On its own, 8210 is the end of a number rather than a country code.
+  const digits = /^\d{1,4}$/.test(typed) ? typed : keyOf(query);
+  return key => key.includes(digits);
 }
 
 /** `contacts` as the device gives them: [{id, name, numbers: [{label, number}]}]. */
