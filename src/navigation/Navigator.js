@@ -4,9 +4,11 @@ import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors } from '../constants';
 import { selectOnboarded } from '../store/settings';
+import AccountGate from './AccountGate';
 import { navigationRef } from './navigationRef';
 import routes from './routes';
 import useArrivals from './useArrivals';
+import useSignInAgain from './useSignInAgain';
 
 const Stack = createNativeStackNavigator();
 const theme = {
@@ -14,9 +16,12 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
+const behindGate = ({ children }) => <AccountGate>{children}</AccountGate>;
+
 export default function Navigator() {
   const onboarded = useSelector(selectOnboarded);
   const start = useArrivals();
+  const askToSignIn = useSignInAgain();
   if (start === undefined) {
     return null;
   }
@@ -29,15 +34,18 @@ export default function Navigator() {
       ref={navigationRef}
       theme={theme}
       initialState={{ routes: stack }}
+      onReady={askToSignIn}
+      onStateChange={askToSignIn}
     >
       <StatusBar barStyle={onboarded ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {routes.map(({ name, getComponent, options }) => (
+        {routes.map(({ name, getComponent, options, needsAccount }) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={getComponent}
             options={options}
+            layout={needsAccount ? behindGate : undefined}
           />
         ))}
       </Stack.Navigator>

@@ -12,9 +12,10 @@ import support from '../screens/Support/routes';
 import wallet from '../screens/Wallet/routes';
 
 /**
- * Every screen: {name, getComponent, options, link, ownsCard}. `link` is its
- * path in an app link, such as 'r/:id'. While a screen with `ownsCard` is on
- * top, a card held to the phone does not open Scan.
+ * Every screen: {name, getComponent, options, link, ownsCard, needsAccount}.
+ * `link` is its path in an app link, such as 'r/:id'. While a screen with
+ * `ownsCard` is on top, a card held to the phone does not open Scan. One that
+ * `needsAccount` is drawn only with a profile, and shows sign-in until then.
  */
 export default [
   ...onboarding,

@@ -3,13 +3,8 @@ import { getLaunchUrl, onUrl } from '../device/links';
 import { logError } from '../device/log';
 import { onCardPresented } from '../device/nfc';
 import { routeForUrl } from './links';
-import { navigationRef } from './navigationRef';
+import { navigationRef, topRoute } from './navigationRef';
 import routes from './routes';
-
-const topRoute = () =>
-  navigationRef.isReady()
-    ? navigationRef.getRootState().routes.slice(-1)[0]
-    : undefined;
 
 /**
  * Opens what arrives from outside: a link, the wallet shortcut, or a card held

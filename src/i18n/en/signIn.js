@@ -1,1 +1,24 @@
-export default {};
+export default {
+  title: 'Sign in',
+  headline: 'Start with your number',
+  lead: 'We text you a code. There is no password, and your cards stay as they are.',
+  expired: {
+    title: 'You were signed out',
+    message:
+      'Your session has ended. Nothing was lost: sign in to go on where you were.',
+  },
+  phone: 'Mobile number',
+  send: 'Get code',
+  guest: 'Checking a card needs no account.',
+  code: {
+    headline: 'Enter the code',
+    sentTo: 'We texted 6 digits to',
+    label: '6-digit code',
+    checking: 'One moment',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{time}}',
+    resent: 'A new code is on its way',
+    changeNumber: 'Change number',
+    safety: 'Never share this code. We will never ask for it.',
+  },
+};

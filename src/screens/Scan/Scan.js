@@ -16,6 +16,9 @@ export default function Scan({ navigation, route }) {
     active: useIsFocused(),
     presentedAt: route.params?.presentedAt,
     onRead: ({ number }) => {
+      if (route.params?.thenBack) {
+        return navigation.goBack();
+      }
       // Any screen further down may hold a half-filled form, so it stays.
       const beneath = navigation.getState().routes.slice(-2)[0];
       const show = beneath.name === 'CardDetail' ? 'popTo' : 'replace';

@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'SignIn', getComponent: () => require('./SignIn').default },
+];

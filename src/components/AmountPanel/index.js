@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  formatWon,
+  parseWon,
+  RECHARGE,
+  tryRule,
+} from '../../../core/rules/index.js';
+import {
+  colors,
+  LARGE_TEXT,
+  maxFontScale,
+  radius,
+  space,
+  typography,
+} from '../../constants';
+import BandedCard from '../BandedCard';
+import Chips from '../Chips';
+import { FieldNote } from '../Field';
+import Text from '../Text';
+
+/** 10000 → "10,000", as an amount stands in a field. */
+export const amountAsTyped = won => formatWon(won).replace('₩', '');
+
+const PRESETS = RECHARGE.presets.map(won => ({
+  value: won,
+  label: formatWon(won),
+}));
+
+/** Presets and a typed amount. `value` and `onChange` carry the text as typed. */
+export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const won = tryRule(parseWon, value).value;
+
+  // Tidied only afterwards: rewriting it mid-entry would move the caret.
+  function leave() {
+    if (won !== undefined && amountAsTyped(won) !== value) {
+      onChange(amountAsTyped(won));
+    }
+    onBlur?.();
+  }
+
+  return (
+    <View style={styles.panel}>
+      <BandedCard dark icon="cash-plus" title={t('payment.amount.title')}>
+        <View style={[styles.well, error && styles.invalid]}>
+          <Text aria-hidden variant="title" color={colors.gold}>
+            ₩
+          </Text>
+          <TextInput
+            selectTextOnFocus
+            aria-label={t('payment.amount.title')}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error || undefined}
+            inputMode="numeric"
+            returnKeyType="done"
+            maxFontSizeMultiplier={maxFontScale.money}
+            placeholder="0"
+            placeholderTextColor={colors.textSoftOnDark}
+            selectionColor={colors.gold}
+            value={String(value ?? '')}
+            onChangeText={onChange}
+            onBlur={leave}
+            style={styles.input}
+          />
+        </View>
+        {/* Above the chips, where the keyboard does not cover it. */}
+        {error ? (
+          <View style={styles.error}>
+            <FieldNote error={error} />
+          </View>
+        ) : null}
+        <Chips
+          dark
+          label={t('payment.amount.presets')}
+          options={PRESETS}
+          value={won}
+          onChange={preset => onChange(amountAsTyped(preset))}
+          chipStyle={[styles.chip, fontScale > LARGE_TEXT && styles.wideChip]}
+        />
+      </BandedCard>
+      <FieldNote hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.sm },
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.row,
+    borderWidth: 1.5,
+    borderColor: colors.goldEdge,
+    backgroundColor: colors.glass,
+  },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 60,
+    padding: 0,
+    color: colors.white,
+    fontSize: typography.money.fontSize,
+    fontWeight: typography.money.fontWeight,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  error: {
+    padding: 10,
+    borderRadius: radius.well,
+    backgroundColor: colors.white,
+  },
+  chip: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
+  wideChip: { flexBasis: '45%' },
+});

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Screen, StateView } from '../components';
+import { openSystemSettings } from '../device/permissions';
+import { selectRefused } from '../store/device';
+import { selectProfile } from '../store/server/session';
+
+/**
+ * Stands around a screen that `needsAccount`. Sign-in takes the screen's place,
+ * so however the user came to be there, they go on from the same spot.
+ */
+export default function AccountGate({ children }) {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const signedIn = useSelector(state => Boolean(selectProfile(state)));
+  const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
+
+  if (phoneRefused) {
+    return (
+      <Screen title={t('home.appName')}>
+        <StateView
+          icon="phone-lock-outline"
+          title={t('common.phoneRefused.title')}
+          message={t('common.phoneRefused.message')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => openSystemSettings(),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (signedIn) {
+    return children;
+  }
+  const { SignInSteps } = require('../screens/SignIn/SignIn');
+  return focused && <SignInSteps />;
+}

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { formatPhone, SECOND } from '../../../core/rules/index.js';
+import { Button, CodeInput, Text, toast } from '../../components';
+import { colors } from '../../constants';
+import useBackStep from '../../navigation/useBackStep';
+import { signIn } from '../../store/server/account';
+import { errorText } from '../../utils/errorText';
+import Page from './Page';
+
+// By the clock, since timers stop while the user is away reading the text.
+function useSecondsUntil(instant) {
+  const [, setTick] = useState();
+  useEffect(() => {
+    const timer = setInterval(() => setTick(Date.now()), SECOND);
+    return () => clearInterval(timer);
+  }, [instant]);
+  return Math.max(0, Math.ceil((instant - Date.now()) / SECOND));
+}
+
+const asClock = seconds =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+export default function CodeStep({ phone, resendAt, onResend, onBack }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [error, setError] = useState();
+  const [busy, setBusy] = useState(false);
+  const wait = useSecondsUntil(resendAt);
+  useBackStep(onBack);
+
+  async function attempt(work) {
+    setError(undefined);
+    setBusy(true);
+    await work.catch(setError);
+    setBusy(false);
+  }
+  const resend = () =>
+    attempt(onResend().then(() => toast(t('signIn.code.resent'))));
+  const resendLabel =
+    wait > 0
+      ? t('signIn.code.resendIn', { time: asClock(wait) })
+      : t('signIn.code.resend');
+
+  return (
+    <Page
+      icon="shield-lock-outline"
+      headline={t('signIn.code.headline')}
+      lead={
+        <>
+          {`${t('signIn.code.sentTo')}\n`}
+          <Text variant="heading" color={colors.navy}>
+            {formatPhone(phone)}
+          </Text>
+        </>
+      }
+      below={t('signIn.code.safety')}
+      onBack={onBack}
+    >
+      <CodeInput
+        label={t('signIn.code.label')}
+        error={error && errorText(error)}
+        onComplete={code => attempt(dispatch(signIn(phone, code)))}
+      />
+      <Button
+        compact
+        kind="outline"
+        label={busy ? t('signIn.code.checking') : resendLabel}
+        busy={busy}
+        disabled={wait > 0}
+        onPress={resend}
+      />
+      <Button
+        compact
+        kind="text"
+        label={t('signIn.code.changeNumber')}
+        onPress={onBack}
+      />
+    </Page>
+  );
+}
