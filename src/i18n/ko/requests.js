@@ -1,1 +1,178 @@
-export default {};
+export default {
+  title: '충전 요청',
+  one: '충전 요청',
+  tabs: { sent: '보낸 요청', received: '받은 요청' },
+  empty: {
+    sent: {
+      title: '충전을 부탁해 보세요',
+      message:
+        '문자로 링크를 보내 드려요. 상대방이 앱 없이 결제하면, 카드만 대서 충전할 수 있어요.',
+    },
+    received: {
+      title: '받은 요청이 없어요',
+      message: '내 번호로 온 요청을 여기서 결제하거나 거절할 수 있어요.',
+    },
+  },
+  listFailed: '요청을 불러오지 못했어요',
+  openFailed: '요청을 열지 못했어요',
+  notTheirs: {
+    title: '이 번호로 받은 요청이 아니에요',
+    message:
+      '지금 {{phone}} 번호로 로그인했어요. 요청은 문자를 받은 번호로만 열 수 있어요.',
+    action: '다른 번호로 로그인',
+  },
+  formerUser: '탈퇴한 회원',
+  verified: '인증된 번호',
+  paying: '결제 중',
+  caption: { PAYER: '보낸 분', REQUESTER: '받는 분' },
+  left: {
+    hours: '{{hours}}시간 남음',
+    minutes: '{{minutes}}분 남음',
+    moments: '곧 만료돼요',
+  },
+  line: {
+    paying: '결제 진행 중',
+    PAID: { REQUESTER: '카드를 대면 충전돼요', PAYER: '아직 충전 전이에요' },
+    LOADED: { REQUESTER: '내 카드에 충전됐어요', PAYER: '카드에 충전됐어요' },
+  },
+  progress: '진행 상황',
+  steps: {
+    SENT: '요청 보냄',
+    reminded: '다시 알림',
+    toPay: '결제 기다리는 중',
+    toPayBy: '{{at}}까지 결제할 수 있어요',
+    paying: '결제 진행 중',
+    PAID: '결제 완료',
+    toLoad: '충전 기다리는 중',
+    toLoadBy: '{{at}}까지 충전하지 않으면 환불돼요',
+    ahead: '결제 후 카드에 충전',
+    LOADED: '카드에 충전 완료',
+    DECLINED: '요청 거절',
+    TIMED_OUT: '기간 만료',
+    WITHDRAWN: '요청 취소',
+    REFUNDED: '환불 완료',
+    ACCOUNT_DELETED: '요청 종료',
+  },
+  share: '링크 공유',
+  shareText: '교통카드 {{amount}} 충전 부탁해요. {{link}}',
+  loadNow: '지금 충전하기',
+  askAgain: '다시 요청하기',
+  pay: '{{amount}} 결제하기',
+  sent: {
+    justSent: {
+      title: '문자로 링크를 보냈어요',
+      message: '메신저로도 공유할 수 있어요. 결제는 받는 분만 할 수 있어요.',
+    },
+    paying: {
+      title: '지금 결제하고 있어요',
+      message: '결제가 끝나면 여기서 바로 알려 드릴게요.',
+    },
+    PAID: {
+      title: '결제됐어요. 이제 충전만 남았어요',
+      message: '휴대폰에 카드를 대면 바로 충전돼요.',
+    },
+    held: {
+      title: '지금은 충전할 수 없어요',
+      message: '환불 또는 확인 중이에요. 자세한 내용은 내역에서 볼 수 있어요.',
+    },
+    LOADED: {
+      title: '카드에 충전됐어요',
+      message: '결제한 분도 충전된 것을 볼 수 있어요.',
+    },
+  },
+  received: {
+    stranger: {
+      title: '내 연락처에 없는 번호예요',
+      message:
+        '이름은 누구나 마음대로 정할 수 있어요. 아는 번호일 때만 결제해 주세요.',
+    },
+    paying: {
+      title: '결제를 확인하고 있어요',
+      message: '다시 결제하지 마세요. 확인되면 여기서 바로 알려 드릴게요.',
+    },
+    unfinished: {
+      title: '진행 중인 결제가 있어요',
+      message: '시작한 곳에서 마저 결제하거나, 취소하고 다시 결제해 주세요.',
+    },
+    PAID: {
+      title: '결제했어요. 아직 충전 전이에요',
+      message: '보낸 분이 휴대폰에 카드를 대면 충전돼요.',
+    },
+    LOADED: {
+      title: '잘 전달됐어요',
+      message: '결제한 금액이 카드에 충전됐어요.',
+    },
+    blocked: {
+      title: '차단한 번호예요',
+      message: '이 번호로는 요청이 오지 않아요.',
+    },
+  },
+  actions: {
+    decline: {
+      label: '거절',
+      title: '요청을 거절할까요?',
+      message: '{{who}} 님에게 문자로 알려 드려요.',
+      confirm: '거절하기',
+      done: '요청을 거절했어요',
+    },
+    block: {
+      label: '이 번호 차단',
+      title: '이 번호를 차단할까요?',
+      message:
+        '{{who}} 님의 요청을 더는 받지 않아요. 이 요청이 대기 중이면 함께 거절돼요.',
+      confirm: '차단하기',
+      done: '번호를 차단했어요',
+    },
+    unblock: { label: '차단 해제', done: '차단을 해제했어요' },
+    withdraw: {
+      label: '요청 취소',
+      title: '요청을 취소할까요?',
+      message: '취소하면 {{who}} 님이 결제할 수 없어요.',
+      confirm: '취소하기',
+      done: '요청을 취소했어요',
+    },
+    remind: {
+      label: '다시 알리기',
+      title: '한 번 더 알릴까요?',
+      message: '{{who}} 님에게 링크를 다시 보내요. 한 번만 보낼 수 있어요.',
+      confirm: '보내기',
+      done: '문자를 다시 보냈어요',
+    },
+    cancelPayment: {
+      label: '결제 취소',
+      title: '결제를 취소할까요?',
+      message: '돈은 빠져나가지 않아요. 다른 수단으로 다시 결제할 수 있어요.',
+      confirm: '결제 취소',
+      done: '결제를 취소했어요',
+    },
+  },
+  checkout: { title: '대신 결제', for: '요청한 분', card: '충전할 카드' },
+  receipt: { open: '영수증 보기' },
+  new: {
+    title: '새 요청',
+    who: '부탁할 사람',
+    phone: '휴대폰 번호',
+    recent: '최근 부탁한 사람',
+    words: '함께 보낼 내용',
+    message: '메시지 (선택)',
+    messageExample: '학교 갈 버스비가 부족해요',
+    name: '내 이름 (선택)',
+    nameHint: '항상 내 번호({{phone}})와 함께 보여요.',
+    yourself: '내 번호예요. 다른 분께 요청해 주세요.',
+    noCard: '충전할 카드를 선택해 주세요.',
+    alreadyOpen: {
+      title: '이 카드에 진행 중인 요청이 있어요',
+      message: '먼저 충전하거나 취소해 주세요. 다른 카드를 골라도 돼요.',
+      action: '진행 중인 요청 보기',
+    },
+    review: '다음',
+    reviewTitle: '이대로 보낼까요?',
+    to: '받는 분',
+    shownAs: '보내는 사람',
+    terms:
+      '문자로 보내는 링크에서 72시간 동안 결제할 수 있어요. 결제되면 24시간 안에 휴대폰에 카드를 대 주세요.',
+    send: '요청 보내기',
+    unsure:
+      '요청이 전달됐는지 확인하지 못했어요. 다시 보내도 중복으로 요청되지 않아요.',
+  },
+};

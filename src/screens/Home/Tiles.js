@@ -13,17 +13,24 @@ import {
 import { colors, gradients, LARGE_TEXT, radius, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectNfc } from '../../store/device';
+import { selectToAnswer, selectToLoad } from '../../store/server/requests';
 
 export default function Tiles() {
   const navigation = useNavigation();
   const open = useMoneyAction();
+  const waiting = useSelector(selectToAnswer) + useSelector(selectToLoad);
   return (
     <>
       <ScanTile onPress={() => navigation.navigate('Scan')} />
       <Panel style={styles.grid}>
         <Tile name="Recharge" icon="credit-card-plus-outline" onOpen={open} />
         <Tile name="Shop" icon="gift-outline" onOpen={open} />
-        <Tile name="Requests" icon="hand-coin-outline" onOpen={open} />
+        <Tile
+          name="Requests"
+          icon="hand-coin-outline"
+          badge={waiting}
+          onOpen={open}
+        />
         <Tile name="Wallet" icon="wallet-outline" onOpen={open} />
       </Panel>
     </>
