@@ -5,3 +5,4 @@ export * from './phone.js';
 export * from './refusal.js';
 export * from './statuses.js';
 export * from './typed.js';
+export * from './wallet.js';

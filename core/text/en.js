@@ -28,6 +28,13 @@ export default {
     REWARD_TOO_LOW: 'You have only {{rewardCash}} in reward cash.',
     CARD_BALANCE_TOO_LOW:
       'The card has only {{balance}}. Recharge it or pay another way.',
+    BARCODE_CHECK_DIGIT:
+      'A digit is wrong: the last one does not match the rest. Check the number.',
+    BARCODE_CHARACTER:
+      '“{{character}}” cannot go in a barcode. Use English letters, digits and basic symbols.',
+    BARCODE_HIDDEN_CHARACTER:
+      'Character {{place}} is invisible and cannot go in a barcode. Delete it, or type the code by hand.',
+    WALLET_FULL: 'A wallet holds {{limit}} items. Delete some to make room.',
   },
   methods: {
     CREDIT_CARD: 'Credit card',

@@ -28,6 +28,14 @@ export default {
     REWARD_TOO_LOW: '적립금이 {{rewardCash}}밖에 없어요.',
     CARD_BALANCE_TOO_LOW:
       '카드 잔액이 {{balance}}이에요. 충전하거나 다른 방법으로 결제해 주세요.',
+    BARCODE_CHECK_DIGIT:
+      '틀린 숫자가 있어요. 마지막 검증 숫자가 맞지 않으니 번호를 확인해 주세요.',
+    BARCODE_CHARACTER:
+      '바코드에 쓸 수 없는 글자({{character}})가 있어요. 영문, 숫자, 기본 기호만 입력해 주세요.',
+    BARCODE_HIDDEN_CHARACTER:
+      '{{place}}번째에 보이지 않는 글자가 있어요. 지우거나 번호를 직접 입력해 주세요.',
+    WALLET_FULL:
+      '지갑에는 {{limit}}개까지 담을 수 있어요. 안 쓰는 항목을 삭제해 주세요.',
   },
   methods: {
     CREDIT_CARD: '신용카드',

@@ -10,6 +10,7 @@ import { connectServer } from './server/connect';
 import session from './server/session';
 import settings from './settings';
 import storageTrouble, { troubleChanged } from './storageTrouble';
+import wallet from './wallet';
 
 const reducers = {
   cards,
@@ -19,10 +20,11 @@ const reducers = {
   session,
   settings,
   storageTrouble,
+  wallet,
 };
 
 // Development's checks would walk thousands of rides on every action.
-const ignoredPaths = ['histories'];
+const ignoredPaths = ['histories', 'wallet'];
 
 /** Thunks receive `parts`, plus `disk` and `server`, as their third argument. */
 export function createStore(parts) {
