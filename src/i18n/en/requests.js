@@ -161,6 +161,7 @@ export default {
     nameHint: 'Always shown with your number, {{phone}}.',
     yourself: 'That is your own number. Choose someone else to ask.',
     noCard: 'Choose the card to recharge.',
+    notSaved: 'This card is not saved on this phone. Scan it, or use another.',
     alreadyOpen: {
       title: 'This card already has an open request',
       message: 'Load or withdraw it first, or choose another card.',

@@ -1,1 +1,9 @@
-export default [];
+export default [
+  { name: 'Requests', getComponent: () => require('./Requests').default },
+  { name: 'NewRequest', getComponent: () => require('./NewRequest').default },
+  {
+    name: 'Request',
+    link: 'r/:id',
+    getComponent: () => require('./Request').default,
+  },
+].map(route => ({ ...route, needsAccount: true }));

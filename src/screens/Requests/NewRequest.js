@@ -1,0 +1,116 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatPhone } from '../../../core/rules/index.js';
+import {
+  AmountPanel,
+  BandedCard,
+  Button,
+  confirmDiscard,
+  Field,
+  Screen,
+  toast,
+} from '../../components';
+import { space } from '../../constants';
+import { selectOnline } from '../../store/device';
+import { itemsOf, useRequestsInfiniteQuery } from '../../store/server/requests';
+import { selectProfile } from '../../store/server/session';
+import CardToAskFor from './CardToAskFor';
+import PayerCard from './PayerCard';
+import ReviewSheet from './ReviewSheet';
+import useRequestForm from './useRequestForm';
+
+/** Params, all optional: {number, amount, payerPhone, message}. */
+export default function NewRequest({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const online = useSelector(selectOnline);
+  const profile = useSelector(selectProfile);
+  const { data } = useRequestsInfiniteQuery({ box: 'sent' });
+  const sent = useMemo(() => itemsOf(data), [data]);
+  const { fields, edited, submit } = useRequestForm(params, sent);
+  const [draft, setDraft] = useState(null);
+  const [sentId, setSentId] = useState(null);
+
+  usePreventRemove(edited && !sentId, async ({ data: { action } }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(action);
+    }
+  });
+  useEffect(() => {
+    if (sentId) {
+      navigation.replace('Request', { id: sentId, justSent: true });
+    }
+  }, [navigation, sentId]);
+
+  function review(checked) {
+    Keyboard.dismiss();
+    setDraft(checked);
+    // Should the session have ended, the form begins from these after sign-in.
+    const { payerPhone, amount, message, card } = checked;
+    navigation.setParams({ payerPhone, amount, message, number: card.number });
+  }
+
+  // A text field at fault takes the focus. These two may be scrolled out of sight.
+  function point({ payerPhone, number, amount }) {
+    if (!payerPhone && (number || amount)) {
+      toast((number ?? amount).message, 'error');
+    }
+  }
+
+  return (
+    <Screen
+      needsNetwork
+      testID="new-request"
+      title={t('requests.new.title')}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t('requests.new.review')}
+          disabled={!online}
+          onPress={submit(review, point)}
+        />
+      }
+      overlay={
+        draft &&
+        !sentId && (
+          <ReviewSheet
+            draft={draft}
+            onSent={request => setSentId(request.id)}
+            onClose={() => setDraft(null)}
+          />
+        )
+      }
+    >
+      <PayerCard sent={sent} {...fields.payerPhone} />
+      <CardToAskFor sent={sent} wanted={params.number} {...fields.number} />
+      <AmountPanel {...fields.amount} />
+      <BandedCard icon="message-text-outline" title={t('requests.new.words')}>
+        <Field
+          {...fields.message}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          label={t('requests.new.message')}
+          placeholder={t('requests.new.messageExample')}
+          inputStyle={styles.message}
+        />
+        <Field
+          {...fields.displayName}
+          autoComplete="name"
+          returnKeyType="done"
+          label={t('requests.new.name')}
+          hint={t('requests.new.nameHint', {
+            phone: profile && formatPhone(profile.phone),
+          })}
+        />
+      </BandedCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  message: { minHeight: 76, paddingTop: space.md, textAlignVertical: 'top' },
+});

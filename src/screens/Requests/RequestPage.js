@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  BandedCard,
+  Notice,
+  Screen,
+  StatusBadge,
+  Text,
+} from '../../components';
+import Timeline from '../../components/Timeline';
+import { colors, space } from '../../constants';
+import { selectCard } from '../../store/cards';
+import { cardLabel } from '../../utils/cardWords';
+import Ask from './Ask';
+import useOtherParty from './useOtherParty';
+import { badgeOf, cardOf, reasonOf, stepsOf, timeLeft } from './words';
+
+/** What both sides see of a request, around their own `notices` and lesser `actions`. */
+export default function RequestPage({ request, notices, actions, ...screen }) {
+  const { t } = useTranslation();
+  const { role, status, reason, paying, amount, message, card } = request;
+  const { name, number } = useOtherParty(request);
+  const saved = useSelector(state => selectCard(state, card.number));
+  const countdown = status === 'SENT' && !paying && (
+    <Text variant="label" color={colors.white} maxFontSizeMultiplier={1.4}>
+      {timeLeft(request.secondsLeft)}
+    </Text>
+  );
+  return (
+    <Screen
+      needsNetwork
+      testID="request"
+      title={t('requests.one')}
+      contentStyle={styles.content}
+      {...screen}
+    >
+      <Ask
+        caption={t(`requests.caption.${role}`)}
+        badge={<StatusBadge {...badgeOf(request)} />}
+        person={{ name, number, verified: role === 'PAYER' }}
+        amount={amount}
+        message={message}
+        card={{
+          type: card.type,
+          label: saved ? cardLabel(saved) : cardOf(request),
+        }}
+      />
+      {reason && <Notice tone="neutral" title={reasonOf(request)} />}
+      {notices}
+      <BandedCard
+        icon="timeline-clock-outline"
+        title={t('requests.progress')}
+        badge={countdown}
+      >
+        <Timeline testID="timeline" steps={stepsOf(request)} />
+      </BandedCard>
+      <View style={styles.actions}>{actions}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  actions: { gap: space.xs },
+});
