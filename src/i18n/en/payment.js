@@ -13,11 +13,10 @@ export default {
   receipt: 'Receipt',
   sandbox: 'Test mode: no real money moves.',
   total: 'To pay',
-  continue: 'Continue',
+  continue: 'Pay {{amount}}',
   method: {
     title: 'Pay with',
     label: 'Payment method',
-    change: 'Change',
     choose: 'Choose',
     sheet: 'Payment methods',
     hints: {

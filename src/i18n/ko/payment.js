@@ -13,11 +13,10 @@ export default {
   receipt: '영수증',
   sandbox: '테스트 모드예요. 실제 돈은 나가지 않아요.',
   total: '결제 금액',
-  continue: '다음',
+  continue: '{{amount}} 결제하기',
   method: {
     title: '결제 수단',
     label: '결제 수단',
-    change: '변경',
     choose: '선택해 주세요',
     sheet: '결제 수단 선택',
     hints: {
@@ -39,9 +38,9 @@ export default {
     notKept: '입력한 정보는 이번 결제에만 쓰고 저장하지 않아요.',
   },
   reward: {
-    title: '리워드 캐시',
+    title: '적립금',
     have: '{{amount}} 보유',
-    label: '사용할 리워드 캐시',
+    label: '사용할 적립금',
     all: '전액 사용',
     none: '사용 안 함',
   },
@@ -49,7 +48,7 @@ export default {
     title: '결제 확인',
     amount: '충전 금액',
     slide: '밀어서 {{amount}} 결제',
-    slideReward: '밀어서 리워드 캐시로 결제',
+    slideReward: '밀어서 적립금으로 결제',
   },
   paying: '결제하고 있어요',
   refused: '결제되지 않았어요',

@@ -3,6 +3,8 @@ import { selectOnboarded } from '../settings';
 import { LIVE, serverApi } from './api';
 import {
   accountFetched,
+  outcomesFound,
+  selectFound,
   selectProfile,
   serviceFetched,
   signedIn,
@@ -36,12 +38,34 @@ export const money =
         dispatch(refreshServerData());
       });
 
-const catchUp =
+/** Finishes what a lost reply or a killed app left, and keeps the news for Home. */
+export const recover =
   () =>
   async (dispatch, getState, { server }) => {
+    if (!selectProfile(getState())) {
+      return;
+    }
+    const open = selectFound(getState()).filter(
+      ({ status }) => status === 'PENDING',
+    );
+    const checkAgain = outcome =>
+      server
+        .money()
+        .check(outcome)
+        .catch(error =>
+          error.didNothing ? { ...outcome, status: 'FAILED' } : outcome,
+        );
+    const checked = await Promise.all(open.map(checkAgain));
+    const found = await dispatch(money('recover')).catch(() => []);
+    dispatch(outcomesFound([...checked, ...found]));
+  };
+
+const catchUp =
+  () =>
+  async (dispatch, _getState, { server }) => {
     await Promise.allSettled([
       server.client.getService().then(found => dispatch(serviceFetched(found))),
-      selectProfile(getState()) && dispatch(money('recover')),
+      dispatch(recover()),
     ]);
   };
 

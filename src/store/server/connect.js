@@ -37,6 +37,13 @@ export function connectServer(parts, { dispatch, getState }) {
     },
   });
 
+  // `onHeld` tells a screen that the card has arrived, and the write may begin.
+  const withCard = (work, { onHeld, ...session } = {}) =>
+    parts.withCard(transceive => {
+      onHeld?.();
+      return work(transceive);
+    }, session);
+
   return {
     client,
     endSession,
@@ -53,7 +60,7 @@ export function connectServer(parts, { dispatch, getState }) {
       const userId = selectProfile(getState())?.id;
       if (!flows || flows.userId !== userId) {
         const onWritten = write => dispatch(cardWritten(write));
-        const given = { ...parts, userId, client, onWritten };
+        const given = { ...parts, userId, client, onWritten, withCard };
         flows = { ...createMoneyFlows(given), userId };
       }
       return flows;
