@@ -7,6 +7,7 @@ import { Icon, Panel, Text } from '../../components';
 import { colors, LARGE_TEXT, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectLastCard } from '../../store/cards';
+import { selectProfile } from '../../store/server/session';
 import { lastMonths } from '../../utils/spending';
 
 export default function Figures() {
@@ -14,7 +15,7 @@ export default function Figures() {
   const navigation = useNavigation();
   const open = useMoneyAction();
   const { fontScale } = useWindowDimensions();
-  const profile = useSelector(state => state.session.profile);
+  const profile = useSelector(selectProfile);
   const card = useSelector(selectLastCard);
   return (
     <View style={[styles.figures, fontScale <= LARGE_TEXT && styles.row]}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components';
+import AdBanner from '../../components/AdBanner';
 import { colors, gradients, radius, space } from '../../constants';
 import BalanceCard from './BalanceCard';
 import Banners from './Banners';
@@ -30,6 +31,7 @@ export default function Home() {
           <Banners />
           <Tiles />
           <Figures />
+          <AdBanner />
           <RecentActivity />
         </View>
       </ScrollView>

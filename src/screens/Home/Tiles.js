@@ -24,7 +24,7 @@ export default function Tiles() {
       <ScanTile onPress={() => navigation.navigate('Scan')} />
       <Panel style={styles.grid}>
         <Tile name="Recharge" icon="credit-card-plus-outline" onOpen={open} />
-        <Tile name="Shop" icon="gift-outline" onOpen={open} />
+        <Tile name="Shop" icon="gift-outline" onOpen={navigation.navigate} />
         <Tile
           name="Requests"
           icon="hand-coin-outline"

@@ -1,1 +1,7 @@
-export default [];
+export default [
+  {
+    name: 'Rewards',
+    getComponent: () => require('./Rewards').default,
+    needsAccount: true,
+  },
+];

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatWon } from '../../../core/rules/index.js';
+import { BandedCard, Button, IconWell, Text, toast } from '../../components';
+import AdRewarded from '../../components/AdRewarded';
+import { colors, LARGE_TEXT, space } from '../../constants';
+import { selectOnline } from '../../store/device';
+import { money } from '../../store/server/account';
+import { takeAdTicket } from '../../store/server/rewards';
+import { errorText } from '../../utils/errorText';
+import { REASON_ICONS } from './EntryRow';
+
+/** The two ways to earn. `offers` holds each one's { reward, limit, left }. */
+export default function Earn({ offers, refresh }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [busyWith, setBusyWith] = useState(null);
+  const [ad, setAd] = useState(null);
+
+  async function watchAd() {
+    const { ticket, seconds } = await dispatch(takeAdTicket());
+    const watched = await new Promise(onEnd => setAd({ seconds, onEnd }));
+    setAd(null);
+    return watched && dispatch(money('claimAdReward', { ticket }));
+  }
+
+  async function earn(name, work) {
+    setBusyWith(name);
+    try {
+      if (await work()) {
+        toast(t('rewards.earned', { amount: formatWon(offers[name].reward) }));
+      } else {
+        toast(t('rewards.ad.leftEarly'), 'error');
+      }
+    } catch (error) {
+      toast(errorText(error), 'error');
+    }
+    // The button waits for the new count, so that a spent offer is never live.
+    await refresh();
+    setBusyWith(null);
+  }
+
+  const offer = (name, icon, work) => (
+    <Offer
+      {...offers[name]}
+      name={name}
+      icon={icon}
+      busyWith={busyWith}
+      onPress={() => earn(name, work)}
+    />
+  );
+
+  return (
+    <BandedCard title={t('rewards.earn')} icon="star-four-points-outline">
+      {offer('checkIn', REASON_ICONS.CHECKIN, () => dispatch(money('checkIn')))}
+      {offer('ads', REASON_ICONS.AD, watchAd)}
+      <Text variant="caption" color={colors.textSoft}>
+        {t('rewards.resets')}
+      </Text>
+      {ad && <AdRewarded {...ad} />}
+    </BandedCard>
+  );
+}
+
+function Offer({ name, icon, reward, limit, left, busyWith, onPress }) {
+  const { t } = useTranslation();
+  const online = useSelector(selectOnline);
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const say = (part, values) => t(`rewards.${name}.${part}`, values);
+  const busy = busyWith === name;
+  return (
+    <View testID={`offer-${name}`} style={stacked ? styles.stack : styles.row}>
+      <View accessible style={[styles.row, !stacked && styles.fill]}>
+        <IconWell icon={icon} style={styles.well} />
+        <View style={styles.fill}>
+          <Text variant="strong">{say('title')}</Text>
+          <Text variant="caption" color={colors.textSoft}>
+            {say('terms', { amount: formatWon(reward), limit, left })}
+          </Text>
+        </View>
+      </View>
+      <Button
+        compact
+        label={say(left > 0 ? 'action' : 'spent')}
+        busy={busy}
+        disabled={!online || left === 0 || (busyWith !== null && !busy)}
+        onPress={onPress}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { gap: space.sm },
+  fill: { flex: 1 },
+  well: { backgroundColor: colors.white },
+  button: { minWidth: 96 },
+});

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatWon } from '../../../core/rules/index.js';
+import { Header, Screen, SectionTitle, Text } from '../../components';
+import PagedList from '../../components/PagedList';
+import { colors, space } from '../../constants';
+import { useRewardsInfiniteQuery } from '../../store/server/rewards';
+import { selectProfile } from '../../store/server/session';
+import Earn from './Earn';
+import EntryRow from './EntryRow';
+
+const renderEntry = ({ item }) => <EntryRow {...item} />;
+
+export default function Rewards() {
+  const { t } = useTranslation();
+  const query = useRewardsInfiniteQuery();
+  const today = query.data?.pages[0];
+  const lastKnown = useSelector(state => selectProfile(state)?.rewardCash);
+  return (
+    <Screen
+      needsNetwork
+      scroll={false}
+      testID="rewards"
+      header={
+        <Header title={t('rewards.title')}>
+          <Balance amount={today?.rewardCash ?? lastKnown} />
+        </Header>
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={renderEntry}
+        empty={{
+          icon: 'star-four-points-circle-outline',
+          title: t('rewards.empty.title'),
+          message: t('rewards.empty.message'),
+        }}
+        ListHeaderComponent={
+          today && (
+            <View style={styles.top}>
+              <Earn offers={today} refresh={query.refetch} />
+              <SectionTitle title={t('rewards.history')} />
+            </View>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function Balance({ amount }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-live="polite" style={styles.balance}>
+      <Text
+        center
+        variant="display"
+        color={colors.white}
+        testID="reward-balance"
+      >
+        {formatWon(amount)}
+      </Text>
+      <Text
+        center
+        variant="small"
+        color={colors.gold}
+        maxFontSizeMultiplier={1.4}
+      >
+        {t('rewards.uses')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.lg },
+  balance: { paddingHorizontal: space.lg, paddingBottom: 20 },
+});

@@ -1,0 +1,156 @@
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  formatPhone,
+  formatWon,
+  parsePhone,
+} from '../../../core/rules/index.js';
+import {
+  BandedCard,
+  Button,
+  confirm,
+  Loader,
+  Notice,
+  Screen,
+} from '../../components';
+import PhoneField from '../../components/PhoneField';
+import { selectOnline } from '../../store/device';
+import { money } from '../../store/server/account';
+import { selectWaiting } from '../../store/server/session';
+import { cardLabel } from '../../utils/cardWords';
+import { useContacts } from '../../utils/contacts';
+import { errorText } from '../../utils/errorText';
+import { validateWith } from '../../utils/forms';
+import { showOutcome } from './outcome';
+import PayWith from './PayWith';
+import ProductLine from './ProductLine';
+import useSource from './useSource';
+
+export default function Purchase({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { product, gift } = route.params;
+  const { name, price } = product;
+  const online = useSelector(selectOnline);
+  const unsettled = useSelector(selectWaiting).orders.length > 0;
+  const source = useSource(price);
+  const { book } = useContacts();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { recipient: '' },
+  });
+  const [paying, setPaying] = useState(false);
+  const say = (key, values) => t(`shop.purchase.${key}`, values);
+  const amount = formatWon(price);
+
+  function ask(phone) {
+    const { payWith, card } = source;
+    const saved = phone && book.nameOf(phone);
+    const number = phone && formatPhone(phone);
+    const recipient = saved ? `${saved} (${number})` : number;
+    return confirm({
+      icon: gift ? 'gift-outline' : 'shopping-outline',
+      title: say(gift ? 'confirm.gift' : 'confirm.mine', { name, recipient }),
+      message: [
+        say(`confirm.${payWith}`, { amount, card: card && cardLabel(card) }),
+        gift && say('confirm.final'),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: gift ? say('send') : t('shop.buy'),
+    });
+  }
+
+  async function buy({ recipient }) {
+    Keyboard.dismiss();
+    const recipientPhone = gift ? parsePhone(recipient) : null;
+    if (!(await ask(recipientPhone))) {
+      return;
+    }
+    const { payWith, card } = source;
+    const fields = {
+      productId: product.id,
+      payWith,
+      recipientPhone,
+      card: card && {
+        number: card.number,
+        type: card.type,
+        balance: card.lastBalance,
+      },
+    };
+    setPaying(true);
+    try {
+      const order = await dispatch(money('buyVoucher', fields));
+      // An order whose reply was lost has only its key, so ours fills in the rest.
+      const ours = { ...fields, name, amount: price };
+      showOutcome(navigation, { ...ours, ...order });
+    } catch (error) {
+      confirm({
+        tone: 'pending',
+        icon: 'cart-off',
+        title: t('shop.order.cancelled'),
+        message: errorText(error),
+        cancelLabel: null,
+      });
+    }
+    setPaying(false);
+  }
+
+  return (
+    <Screen
+      title={t(gift ? 'shop.sendAsGift' : 'shop.buyForMe')}
+      needsNetwork
+      testID="purchase"
+      overlay={paying && <Loader caption={say('paying')} />}
+      footer={
+        <Button
+          label={say('pay', { amount })}
+          testID="purchase-pay"
+          disabled={!online || !source.canPay || formState.isSubmitting}
+          onPress={handleSubmit(buy)}
+        />
+      }
+    >
+      {unsettled && (
+        <Notice
+          tone="pending"
+          title={say('unsettled.title')}
+          message={say('unsettled.message')}
+          action={{
+            label: say('seeVouchers'),
+            onPress: () => navigation.navigate('Vouchers'),
+          }}
+        />
+      )}
+      <ProductLine
+        name={name}
+        amount={price}
+        subtitle={product.brand}
+        gift={gift}
+      />
+      {gift && (
+        <BandedCard title={t('shop.recipient')} icon="account-heart-outline">
+          <Controller
+            control={control}
+            name="recipient"
+            rules={{
+              required: t('rules.refusals.REQUIRED'),
+              validate: validateWith(parsePhone),
+            }}
+            render={({ field, fieldState }) => (
+              <PhoneField
+                {...field}
+                label={say('number')}
+                hint={say('byText')}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </BandedCard>
+      )}
+      <PayWith source={source} price={price} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { maskCardNumber } from '../../../core/rules/index.js';
+import i18n from '../../i18n';
+import { cardLabel } from '../../utils/cardWords';
+
+/** The order's card as this phone knows it: `saved` may be missing. */
+export const payingCardLabel = (order, saved) =>
+  saved ? cardLabel(saved) : order.card && maskCardNumber(order.card.number);
+
+/** { badge, title, message } for an order that has no voucher yet. */
+export const unfinishedWords = (order, saved) =>
+  i18n.t(
+    `shop.order.states.${order.withOperator ? 'OPERATOR' : order.status}`,
+    { card: payingCardLabel(order, saved), returnObjects: true },
+  );
