@@ -8,8 +8,9 @@ const IDLE_LIFETIME = 90 * DAY;
 const hashOf = token => createHash('sha256').update(token).digest('base64url');
 
 /** Trades a one-time code for a token, making the account if there is none. */
-export async function signIn(ctx, { phone: typed, code, language }) {
-  const phone = await redeemCode(ctx, { phone: typed, code });
+export async function signIn(ctx, typed, lifetime = IDLE_LIFETIME) {
+  const { language } = typed;
+  const phone = await redeemCode(ctx, typed);
   const token = ctx.random.hex(32);
   const user = await ctx.transaction(async trx => {
     const account = await trx
@@ -25,7 +26,7 @@ export async function signIn(ctx, { phone: typed, code, language }) {
       .values({
         tokenHash: hashOf(token),
         userId: account.id,
-        expiresAt: after(ctx.now(), IDLE_LIFETIME),
+        expiresAt: after(ctx.now(), lifetime),
       })
       .execute();
     return account;
@@ -33,8 +34,11 @@ export async function signIn(ctx, { phone: typed, code, language }) {
   return { token, user };
 }
 
-/** The token's user. Their `language` is noted for the texts that we send later. */
-export async function requireSession(ctx, token, language) {
+/**
+ * The token's user. Their `language` is noted for the texts that we send later.
+ * Each use renews the session, unless it is meant to be short.
+ */
+export async function requireSession(ctx, token, language, { short } = {}) {
   const tokenHash = hashOf(token ?? '');
   const user = await ctx.db
     .selectFrom('sessions')
@@ -48,7 +52,7 @@ export async function requireSession(ctx, token, language) {
     throw new Refusal('SIGNED_OUT');
   }
   const expiresAt = after(ctx.now(), IDLE_LIFETIME);
-  if (expiresAt - user.sessionExpiresAt > DAY) {
+  if (!short && expiresAt - user.sessionExpiresAt > DAY) {
     await ctx.db
       .updateTable('sessions')
       .set({ expiresAt })

@@ -1,1 +1,56 @@
-export default async function payerPageRoutes() {}
+import staticFiles from '@fastify/static';
+import * as s from '../http/schemas.js';
+import { LANGUAGES } from '../text/index.js';
+import answerForms from './answers.js';
+import associationRoutes from './associations.js';
+import { guardPages } from './guards.js';
+import { catchUp, pageFor } from './pages.js';
+import { backToPage, folder, sendPage } from './render.js';
+import signInForms, { signInPage } from './signIn.js';
+
+const querystring = s.object(
+  {},
+  {
+    lang: s.oneOf(LANGUAGES),
+    notice: s.oneOf(['codeOnItsWay', 'codeResent']),
+    ask: s.oneOf(['decline']),
+    method: s.method,
+    reward: s.string,
+    useAll: s.string,
+  },
+);
+
+async function pageRoutes(app, { ctx }) {
+  await guardPages(app, ctx);
+  const schema = { hide: true, params: s.byId, querystring };
+
+  app.get('/:id', { schema }, async ({ visit, params, query }, reply) => {
+    if (query.lang) {
+      reply.setCookie('lang', query.lang);
+    }
+    if (!visit.user) {
+      const notice = visit.w.notices[query.notice];
+      return sendPage(ctx, reply, { ...signInPage(visit), notice });
+    }
+    const request = await catchUp(ctx, visit, params.id);
+    return sendPage(ctx, reply, await pageFor(ctx, visit, request, query));
+  });
+
+  // A browser that restores a tab asks for the address of the last form.
+  app.get('/:id/*', { schema }, (request, reply) => backToPage(reply));
+
+  app.register(signInForms, { ctx });
+  app.register(answerForms, { ctx });
+}
+
+/** Everything behind a request's link, for a phone with the app and one without. */
+export default async function payerPageRoutes(app, { ctx }) {
+  app.register(associationRoutes, { ctx });
+  app.register(staticFiles, {
+    root: folder('assets'),
+    prefix: '/r/assets/',
+    wildcard: false,
+    decorateReply: false,
+  });
+  app.register(pageRoutes, { ctx, prefix: '/r' });
+}

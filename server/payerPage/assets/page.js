@@ -1,0 +1,44 @@
+/* eslint-env browser */
+
+// Comforts only: every step works without this file.
+
+const POLL_MS = 3000;
+const BUSY_MS = 20000;
+
+const busyButton = () => document.querySelector('[aria-busy]');
+const release = () => busyButton()?.removeAttribute('aria-busy');
+
+// A gateway may take ten seconds, so the pressed button shows that it is working.
+addEventListener('submit', event => {
+  if (event.target.getAttribute('method') !== 'post') {
+    return;
+  }
+  if (busyButton()) {
+    event.preventDefault();
+    return;
+  }
+  event.target.querySelector('button').setAttribute('aria-busy', 'true');
+  setTimeout(release, BUSY_MS);
+});
+addEventListener('pageshow', release);
+
+const { step, watch } = document.body.dataset;
+
+async function hasMovedOn() {
+  const reply = await fetch(watch);
+  const page = new DOMParser().parseFromString(await reply.text(), 'text/html');
+  return reply.ok && page.body.dataset.step !== step;
+}
+
+async function awaitTheGateway() {
+  const movedOn = !document.hidden && (await hasMovedOn().catch(() => false));
+  if (movedOn && !busyButton()) {
+    location.replace(watch);
+  } else {
+    setTimeout(awaitTheGateway, POLL_MS);
+  }
+}
+
+if (watch) {
+  setTimeout(awaitTheGateway, POLL_MS);
+}

@@ -1,0 +1,165 @@
+const seoul = new Intl.DateTimeFormat('ko-KR', {
+  timeZone: 'Asia/Seoul',
+  dateStyle: 'long',
+  timeStyle: 'short',
+  hourCycle: 'h23',
+});
+
+export default {
+  product: '교통카드 잔액',
+  header: '충전 요청',
+  otherLanguage: { lang: 'en', name: 'English' },
+  when: instant => seoul.format(instant),
+  span: (hours, minutes) =>
+    hours ? `${hours}시간 ${minutes}분` : `${minutes}분`,
+  errorPrefix: '오류',
+  back: '뒤로',
+  choose: '선택해 주세요',
+  checkAgain: '다시 확인',
+  openInApp: '앱에서 열기',
+  otherNumber: '다른 번호로 인증',
+  signedInAs: phone => `${phone} 인증됨`,
+  signOut: '로그아웃',
+  codeLabel: length => `인증번호 ${length}자리`,
+  sentBefore: '이미 한 번 보낸 화면이에요. 내용을 확인하고 다시 결제해 주세요.',
+  sandbox: {
+    notice: '테스트 서버예요. 실제 돈은 나가지 않아요.',
+    texts: '테스트 문자 보기',
+    details: '테스트 결제 정보',
+  },
+  notices: {
+    codeOnItsWay: '방금 이 번호로 보낸 인증번호를 입력해 주세요.',
+    codeResent: '인증번호를 다시 보냈어요. 새 번호를 입력해 주세요.',
+  },
+  phone: {
+    title: '휴대폰 번호를 확인할게요',
+    text: '요청은 받은 분만 볼 수 있어요. 앱은 설치하지 않아도 돼요.',
+    band: '요청을 받은 번호',
+    label: '내 휴대폰 번호',
+    hint: '해외 번호는 +와 국가 번호부터 입력해 주세요.',
+    send: '인증번호 받기',
+  },
+  code: {
+    title: '인증번호를 입력해 주세요',
+    text: '이 번호로 문자를 보냈어요',
+    band: '인증번호는 아무에게도 알려 주지 마세요',
+    verify: '요청 확인하기',
+    resend: '인증번호 다시 받기',
+  },
+  notYours: {
+    title: '이 번호로는 볼 수 없어요',
+    text: '요청은 받은 번호로만 열 수 있어요. 링크를 확인하거나, 문자를 받은 번호로 인증해 주세요.',
+  },
+  own: {
+    title: '내가 보낸 요청이에요',
+    text: '요청을 받은 분이 결제하는 페이지예요. 진행 상황은 앱에서 볼 수 있어요.',
+  },
+  rows: {
+    from: '보낸 분',
+    card: '교통카드',
+    timeLeft: '남은 시간',
+    amount: '충전 금액',
+    charged: '결제 금액',
+    remainder: '상품권 잔액',
+    paidAt: '결제 일시',
+    reference: '거래 번호',
+  },
+  request: {
+    title: '교통카드 충전 부탁',
+    verified: '인증된 번호',
+    caution: '이름은 누구나 정할 수 있어요. 아는 번호일 때만 결제해 주세요.',
+    methods: amount => `${amount} 결제 수단`,
+    decline: '거절하기',
+  },
+  reward: {
+    band: amount => `내 적립금 ${amount}`,
+    label: '사용할 적립금',
+    apply: '적용',
+    useAll: '모두 사용',
+  },
+  pay: {
+    summary: '결제 내용',
+    button: amount => `${amount} 결제하기`,
+    withReward: amount => `적립금 ${amount} 결제하기`,
+    CODE: '다음 화면에서 문자로 받은 인증번호를 입력하면 결제돼요.',
+    APPROVAL: '결제사 화면에서 승인하고 돌아오면 결제돼요.',
+    refund: '24시간 안에 카드에 충전되지 않으면 환불해 드려요.',
+    another: '다른 결제 수단 선택',
+  },
+  paying: {
+    CODE: {
+      title: '결제 인증번호를 입력해 주세요',
+      text: '결제사에서 새 인증번호를 문자로 보냈어요.',
+      button: '결제 완료하기',
+    },
+    APPROVAL: {
+      title: '결제를 승인해 주세요',
+      text: '결제사 화면에서 승인한 뒤 이 페이지로 돌아와 주세요.',
+      button: '결제사 화면으로 이동',
+    },
+    GATEWAY: {
+      title: '결제를 확인하고 있어요',
+      text: '결제사의 응답을 기다리고 있어요. 다시 결제하지 마세요. 이 페이지를 닫아도 결제되면 문자로 알려 드려요.',
+    },
+    cancel: '이 결제 취소하기',
+  },
+  decline: {
+    title: '요청을 거절할까요?',
+    text: '보낸 분께 문자로 알려 드려요. 거절하면 되돌릴 수 없어요.',
+    confirm: '거절하기',
+    andBlock: '거절하고 이 번호 차단하기',
+    keep: '돌아가기',
+  },
+  closed: {
+    DECLINED: '요청을 거절했어요',
+    TIMED_OUT: '만료된 요청이에요',
+    WITHDRAWN: '취소된 요청이에요',
+    other: '이미 끝난 요청이에요',
+    nothingCharged: '결제된 금액은 없어요.',
+  },
+  block: {
+    add: '이 번호 차단하기',
+    remove: '차단 해제',
+    blocked: '차단한 번호예요. 이 번호로는 요청이 오지 않아요.',
+  },
+  receipt: {
+    paid: {
+      title: '결제했어요',
+      note: deadline =>
+        `보낸 분이 휴대폰에 카드를 대면 충전돼요. ${deadline}까지 충전되지 않으면 환불해 드려요.`,
+    },
+    loading: {
+      title: '충전 중이에요',
+      note: '충전이 시작됐어요. 보낸 분이 카드를 한 번 더 대면 확인돼요.',
+    },
+    checking: {
+      title: '확인하고 있어요',
+      note: '담당자가 이 결제를 확인하고 있어요. 카드에 충전되지 않았다면 환불해 드려요.',
+    },
+    refunding: {
+      title: '환불 중이에요',
+      note: '카드에 충전되지 않았어요. 환불이 끝나면 문자로 알려 드려요.',
+    },
+    loaded: {
+      title: '충전됐어요',
+      note: '결제하신 금액이 카드에 잘 들어갔어요.',
+    },
+    refunded: {
+      title: '환불했어요',
+      note: '카드에 충전되지 않아 결제하신 수단으로 돌려 드렸어요.',
+    },
+  },
+  problems: {
+    title: '처리하지 못했어요',
+    unreadable: '브라우저가 보낸 내용을 읽지 못했어요.',
+    again: '요청으로 돌아가기',
+    stale: {
+      title: '만료된 페이지예요',
+      text: '페이지를 오래 열어 두었거나 쿠키가 꺼져 있어서 처리하지 않았어요. 요청을 다시 열어 주세요.',
+    },
+    badLink: {
+      title: '링크가 올바르지 않아요',
+      text: '문자에서 링크를 다시 누르거나, 주소를 끝까지 복사해 주세요.',
+    },
+  },
+};
