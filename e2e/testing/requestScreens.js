@@ -67,6 +67,17 @@ export async function sendRequest(phone, request) {
   return link;
 }
 
+/** From a fresh Home to a request sent to a number that has no account yet. */
+export async function askSomeone(phone, sandbox, request) {
+  const asker = await readyToAsk(phone, sandbox);
+  const payerPhone = sandbox.newPhoneNumber();
+  const link = await sendRequest(phone, { payerPhone, ...request });
+  return { ...asker, payerPhone, link };
+}
+
+export const answerDialog = ({ app }, name) =>
+  app.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+
 /** Presses the back key until Home shows. */
 export async function goHome(phone) {
   const home = phone.app.getByTestId('home');

@@ -24,7 +24,8 @@ export default {
   formerUser: 'Deleted account',
   verified: 'Verified number',
   paying: 'Being paid',
-  caption: { PAYER: 'Asked by', REQUESTER: 'You asked' },
+  from: 'From',
+  to: 'To',
   left: {
     hours: '{{hours}} h left',
     minutes: '{{minutes}} min left',
@@ -169,7 +170,6 @@ export default {
     },
     review: 'Review',
     reviewTitle: 'Send this request?',
-    to: 'To',
     shownAs: 'You appear as',
     terms:
       'We text them a link, and they have 72 hours to pay. Once they do, hold your card to this phone within 24 hours.',

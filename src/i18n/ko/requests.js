@@ -24,7 +24,8 @@ export default {
   formerUser: '탈퇴한 회원',
   verified: '인증된 번호',
   paying: '결제 중',
-  caption: { PAYER: '보낸 분', REQUESTER: '받는 분' },
+  from: '보낸 분',
+  to: '받는 분',
   left: {
     hours: '{{hours}}시간 남음',
     minutes: '{{minutes}}분 남음',
@@ -169,7 +170,6 @@ export default {
     },
     review: '다음',
     reviewTitle: '이대로 보낼까요?',
-    to: '받는 분',
     shownAs: '보내는 사람',
     terms:
       '문자로 보내는 링크에서 72시간 동안 결제할 수 있어요. 결제되면 24시간 안에 휴대폰에 카드를 대 주세요.',

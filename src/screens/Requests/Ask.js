@@ -1,23 +1,28 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatWon } from '../../../core/rules/index.js';
 import { CardFace, Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 import Person from './Person';
 
-/** Who asks, or is asked, for how much, on which card, in what words. */
-export default function Ask({ caption, badge, person, amount, card, message }) {
+/** Who, how much, which card, and the message. `own`: the user is the one asking. */
+export default function Ask({ own, badge, person, amount, card, message }) {
+  const { t } = useTranslation();
   return (
     <Gradient colors={gradients.navy} style={styles.surface}>
       <View style={styles.line}>
         <Text variant="label" color={colors.gold}>
-          {caption}
+          {t(own ? 'requests.to' : 'requests.from')}
         </Text>
         {badge}
       </View>
-      <Person dark {...person} />
+      <Person dark verified={!own} {...person} />
       {message ? (
-        <View style={styles.bubble}>
-          <Text color={colors.white} testID="request-message">
+        <View style={[styles.bubble, own ? styles.own : styles.theirs]}>
+          <Text
+            color={own ? colors.navy : colors.white}
+            testID="request-message"
+          >
             {message}
           </Text>
         </View>
@@ -47,11 +52,18 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   bubble: {
-    alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.row,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.sand,
+  },
+  theirs: {
+    alignSelf: 'flex-start',
     borderTopLeftRadius: space.xs,
     borderWidth: 1,
     borderColor: colors.goldEdge,

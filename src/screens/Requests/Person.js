@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../components';
+import { Text } from '../../components';
 import Avatar from '../../components/ContactPicker/Avatar';
 import { colors, space } from '../../constants';
 
@@ -25,10 +25,6 @@ export default function Person({ name, number, verified, dark, style }) {
         {detail ? (
           <Text variant="small" color={soft}>
             {detail}
-            {verified && ' '}
-            {verified && (
-              <Icon name="check-decagram" color={colors.gold} size={14} />
-            )}
           </Text>
         ) : null}
       </View>

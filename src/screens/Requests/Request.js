@@ -26,7 +26,7 @@ function OneRequest({ id, ...arrival }) {
   const notTheirs = NOT_THEIRS.includes(error?.code);
   const request = notTheirs ? undefined : data;
   const status = request?.status;
-  useWhileWatched(refetch, REFRESH_MS[status]);
+  useWhileWatched(REFRESH_MS[status], refetch);
 
   // The lists and Home's badge follow what this screen has just learnt.
   const shown = useRef(status);

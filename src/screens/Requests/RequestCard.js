@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import { BandedCard, Icon, StatusBadge, Text } from '../../components';
 import { colors, LARGE_TEXT, space } from '../../constants';
+import { requestKnown } from '../../store/server/requests';
 import { formatDateTime } from '../../utils/dates';
 import Person from './Person';
 import useOtherParty from './useOtherParty';
@@ -16,6 +18,7 @@ export default memo(function RequestCard({ request }) {
   // Redraws the words when the language or the day changes.
   useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const { name, number } = useOtherParty(request);
   const { id, status, amount, message, createdAt } = request;
@@ -26,7 +29,10 @@ export default memo(function RequestCard({ request }) {
       title={formatDateTime(createdAt)}
       badge={<StatusBadge {...badgeOf(request)} />}
       bodyStyle={styles.body}
-      onPress={() => navigation.navigate('Request', { id })}
+      onPress={() => {
+        dispatch(requestKnown(request));
+        navigation.navigate('Request', { id });
+      }}
     >
       <View style={stacked ? styles.stack : styles.row}>
         <Person name={name} number={number} style={!stacked && styles.fill} />

@@ -36,9 +36,9 @@ export default function RequestPage({ request, notices, actions, ...screen }) {
       {...screen}
     >
       <Ask
-        caption={t(`requests.caption.${role}`)}
+        own={role === 'REQUESTER'}
         badge={<StatusBadge {...badgeOf(request)} />}
-        person={{ name, number, verified: role === 'PAYER' }}
+        person={{ name, number }}
         amount={amount}
         message={message}
         card={{

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Header, Screen, topTabs } from '../../components';
@@ -37,8 +37,7 @@ export default function Requests({ navigation }) {
     return () => (open = false);
   }, [dispatch, navigation, firstTab]);
 
-  const refresh = useCallback(() => dispatch(refreshServerData()), [dispatch]);
-  useWhileWatched(refresh, REFRESH_MS);
+  useWhileWatched(REFRESH_MS, () => dispatch(refreshServerData()));
 
   return (
     <Screen

@@ -65,7 +65,7 @@ export default function ReviewSheet({ draft, onSent, onClose }) {
       }
     >
       <Ask
-        caption={t('requests.new.to')}
+        own
         person={payer}
         amount={amount}
         message={message}

@@ -1,6 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import {
   balanceAfterLoad,
   formatPhone,
@@ -10,10 +10,10 @@ import {
   TEXT_LIMITS,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components/AmountPanel';
-import { waitingLoads } from '../../flows/writes.js';
 import { isRechargeable, selectCards } from '../../store/cards';
+import { selectWaitingAmount } from '../../store/server/recharges';
 import { openRequestFor } from '../../store/server/requests';
-import { selectProfile, selectWaiting } from '../../store/server/session';
+import { selectProfile } from '../../store/server/session';
 import { validateWith } from '../../utils/forms';
 
 const USUAL_AMOUNT = 10000;
@@ -31,7 +31,7 @@ function useField(control, name, rules) {
 export default function useRequestForm(params, sent) {
   const { t } = useTranslation();
   const profile = useSelector(selectProfile);
-  const waiting = useSelector(selectWaiting);
+  const store = useStore();
   const cards = useSelector(selectCards).filter(isRechargeable);
   const cardOf = number => cards.find(card => card.number === number);
   const { control, handleSubmit, formState } = useForm({
@@ -53,10 +53,7 @@ export default function useRequestForm(params, sent) {
         amount,
         balance: card.lastBalance,
         maxBalance: card.maxBalance,
-        waiting: waitingLoads(waiting, card.number).reduce(
-          (sum, load) => sum + load.amount,
-          0,
-        ),
+        waiting: selectWaitingAmount(store.getState(), card.number),
       })
     );
   };

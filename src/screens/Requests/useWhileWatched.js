@@ -1,21 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { onForegroundChange } from '../../device/appState';
+import useEvery from '../../utils/useEvery';
 
-/** Calls `refresh` every `everyMs` while this screen is on top and the app in front. */
-export default function useWhileWatched(refresh, everyMs) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!everyMs) {
-        return undefined;
-      }
-      let inFront = true;
-      const stopListening = onForegroundChange(now => (inFront = now));
-      const timer = setInterval(() => inFront && refresh(), everyMs);
-      return () => {
-        clearInterval(timer);
-        stopListening();
-      };
-    }, [refresh, everyMs]),
-  );
+/** Keeps calling `refresh` while this screen is on top and the app is in front. */
+export default function useWhileWatched(pauseMs, refresh) {
+  const focused = useIsFocused();
+  const [inFront, setInFront] = useState(true);
+  useEffect(() => onForegroundChange(setInFront), []);
+  useEvery(focused && inFront && pauseMs, refresh);
 }

@@ -24,6 +24,12 @@ export const reasonOf = ({ reason }) =>
 
 export const cardOf = ({ card }) => `${cardTypeName(card.type)} ${card.masked}`;
 
+/** DetailRows' rows for a payer: `who` asked, and for which card. */
+export const partiesOf = (request, who) => [
+  { label: say('checkout.for'), value: who },
+  { label: say('checkout.card'), value: cardOf(request) },
+];
+
 /** Rounded down, so that it never promises time that is not there. */
 export function timeLeft(seconds) {
   const minutes = Math.floor(seconds / 60);

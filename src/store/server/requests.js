@@ -17,7 +17,8 @@ const requestsApi = serverApi.injectEndpoints({
 
 export const { useRequestsInfiniteQuery, useRequestQuery } = requestsApi;
 
-const showAtOnce = request =>
+/** Lets the page of a request that is in hand open without waiting. */
+export const requestKnown = request =>
   requestsApi.util.upsertQueryEntries([
     { endpointName: 'request', arg: request.id, value: request },
   ]);
@@ -27,7 +28,7 @@ export const actOnRequest =
   (call, id) =>
   async (dispatch, _getState, { server }) => {
     try {
-      dispatch(showAtOnce(await server.client[call]({ id })));
+      dispatch(requestKnown(await server.client[call]({ id })));
     } finally {
       // A refusal usually means that the other side acted first.
       dispatch(refreshServerData());
@@ -48,8 +49,24 @@ export const sendRequest =
         card: { number, type, balance, maxBalance },
       }),
     );
-    dispatch(showAtOnce(request));
+    dispatch(requestKnown(request));
     return request;
+  };
+
+/** The server has confirmed `payment`, so Pay is not offered again meanwhile. */
+export const requestPaid =
+  (request, payment) =>
+  (dispatch, _getState, { now }) => {
+    if (request.status === 'SENT') {
+      const paid = {
+        status: 'PAID',
+        paying: false,
+        paidAt: now().toISOString(),
+      };
+      const { rechargeId } = payment;
+      dispatch(requestKnown({ ...request, ...paid, payment, rechargeId }));
+    }
+    dispatch(refreshServerData());
   };
 
 /** Requests that wait for this user to pay or decline. */
