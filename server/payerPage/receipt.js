@@ -27,11 +27,12 @@ export async function receiptPage(ctx, visit, request) {
   const { charged, rewardPart, payment, paidAt, refundAt } = recharge;
   const { certificateRemainder: remainder } = payment;
   const state = stateOf(recharge);
-  const { title, note } = w.receipt[state];
+  const { title, note, status } = w.receipt[state];
   return {
     view: 'receipt',
     ...LOOKS[state],
     title,
+    status,
     note: state === 'paid' ? note(w.when(refundAt)) : note,
     at: w.when(request.endedAt ?? paidAt),
     rows: [

@@ -138,11 +138,13 @@ export default {
     },
     refunding: {
       title: 'Refund on its way',
+      status: 'Refunding',
       note: 'It was not loaded. We text you when the refund is confirmed.',
     },
     loaded: { title: 'It arrived', note: 'The money is on their card.' },
     refunded: {
       title: 'Refunded',
+      status: 'Refunded',
       note: 'It was not loaded, so it went back the way you paid.',
     },
   },

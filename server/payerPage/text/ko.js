@@ -138,6 +138,7 @@ export default {
     },
     refunding: {
       title: '환불 중이에요',
+      status: '환불 중',
       note: '카드에 충전되지 않았어요. 환불이 끝나면 문자로 알려 드려요.',
     },
     loaded: {
@@ -146,6 +147,7 @@ export default {
     },
     refunded: {
       title: '환불했어요',
+      status: '환불 완료',
       note: '카드에 충전되지 않아 결제하신 수단으로 돌려 드렸어요.',
     },
   },
