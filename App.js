@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -6,20 +7,34 @@ import {
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { DialogHost, ToastHost } from './src/components';
+import { installWalletShortcut } from './src/device/links';
 import { keepTextsCurrent } from './src/i18n';
+import { navigationRef } from './src/navigation/navigationRef';
 import Navigator from './src/navigation/Navigator';
 import { createStore } from './src/store';
 import { watchDevice } from './src/store/device';
 import { watchServer } from './src/store/server/account';
+import { watchWallet } from './src/store/server/wallet';
 import { parts } from './src/store/parts';
 
 const { store, persistor } = createStore(parts);
 keepTextsCurrent(store);
 
-// Only once the saved session is back, and after the first screen is drawn.
-function ServerWatch() {
+function Upkeep() {
+  const shortcutTitle = useTranslation().t('wallet.title');
   useEffect(() => store.dispatch(watchServer(store.subscribe)), []);
+  useEffect(() => store.dispatch(watchWallet(store.subscribe)), []);
+  useEffect(() => {
+    installWalletShortcut(shortcutTitle);
+  }, [shortcutTitle]);
   return null;
+}
+
+// The keychain and the network are left alone until there is something to see.
+function AfterFirstScreen({ children }) {
+  const [isDrawn, setDrawn] = useState(navigationRef.isReady);
+  useEffect(() => navigationRef.addListener('ready', () => setDrawn(true)), []);
+  return isDrawn && children;
 }
 
 export default function App() {
@@ -29,7 +44,9 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PersistGate persistor={persistor}>
           <Navigator />
-          <ServerWatch />
+          <AfterFirstScreen>
+            <Upkeep />
+          </AfterFirstScreen>
         </PersistGate>
         <DialogHost />
         <ToastHost />

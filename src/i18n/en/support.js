@@ -1,1 +1,59 @@
-export default {};
+export default {
+  title: 'Support',
+  questions: 'Common questions',
+  call: 'Call {{number}}',
+  cannotCall: 'This phone could not start a call. Dial {{number}}.',
+  phoneRefused: 'Calling from the app needs the phone permission.',
+  faq: {
+    cards: {
+      question: 'Which cards can I use?',
+      answer:
+        'T-money, Cashbee, Hanpay and Yupay cards can be checked, recharged and used in the shop, where their issuer takes payments from us. Rail Plus, Hipass, Upass and other compatible cards are for balance check only. A Climate Card or a post-pay card shows rides, but has no balance.',
+    },
+    unread: {
+      question: 'Why will my card not read?',
+      answer:
+        'Turn NFC on, take the card out of its wallet and hold it still against the back of the phone, or the top edge of an iPhone. Some older cards and many credit cards with a transit function cannot be read at all, and an iPhone reads fewer kinds of card.',
+    },
+    history: {
+      question: 'Why are some rides or dates missing?',
+      answer:
+        'A card keeps only about its last ten rides. Each check adds them to this phone, up to {{rides}} rides a card, so check often. Cards record no date for most shop payments, and bus stops show only their number.',
+    },
+    limits: {
+      question: 'How much can I recharge?',
+      answer:
+        '{{min}} to {{max}} at a time, in steps of {{step}}, with no fee. A card holds at most {{cardLimit}}, and some hold less.',
+    },
+    notLoaded: {
+      question: 'I paid, but the balance has not changed',
+      answer:
+        'Money reaches the card only when you hold it to the phone after paying. Check the card while signed in and online, and the load finishes. If you do not within {{refundHours}} hours, it is refunded the way you paid.',
+    },
+    moved: {
+      question: 'The card moved while it was being loaded',
+      answer:
+        'Hold it again, soon. The app asks the card whether the money arrived, and loads it only if it did not. Until then it is not refunded, because it may be on the card. After many more rides the card can no longer tell: then call us.',
+    },
+    requests: {
+      question: 'Can someone else pay for my recharge?',
+      answer:
+        'Yes. Send a request, and they get a link by text and have {{requestHours}} hours to pay. Once they have, hold your card to the phone within {{refundHours}} hours, or they are refunded. A card can have one open request.',
+    },
+    rewards: {
+      question: 'How does reward cash work?',
+      answer:
+        'Earn it by checking in once a day and by watching up to 10 ads a day. It can pay for all or part of a recharge, or for a voucher in the shop.',
+    },
+    gifts: {
+      question: 'Does someone need the app to get my gift?',
+      answer:
+        'No. They get the code and its last day by text, and need no account.',
+    },
+    wallet: {
+      question: 'What is the quickest way to my barcodes?',
+      answer:
+        'Press and hold the app’s icon, then choose Wallet. It works offline, holds {{walletItems}} items and syncs with your account. If two phones change the same item, both versions are kept.',
+    },
+  },
+};

@@ -1,1 +1,8 @@
-export default [];
+export default [
+  { name: 'Settings', getComponent: () => require('./Settings').default },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => require('./DeleteAccount').default,
+    needsAccount: true,
+  },
+];

@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'Support', getComponent: () => require('./Support').default },
+];

@@ -1,7 +1,7 @@
 import { awaitsTap } from '../../../core/rules/index.js';
 import { forgetCard, selectCards } from '../cards';
 import { walletErased } from '../walletCopies';
-import { plainError, serverApi } from './api';
+import { LIVE, plainError, serverApi } from './api';
 import { selectProfile } from './session';
 import { syncWallet } from './wallet';
 
@@ -45,6 +45,7 @@ export const { useDeletionStakesQuery } = serverApi.injectEndpoints({
             data => ({ data }),
             error => ({ error: plainError(error) }),
           ),
+      providesTags: LIVE,
       keepUnusedDataFor: 0,
     }),
   }),

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants';
+import { layOutBarcode } from './layout';
+import BarcodeSymbol from './Symbol';
+
+/** Black on white with its quiet zone, as large as `room` {width, height} allows. */
+export default function Barcode({ format, value, room, label }) {
+  const { width, height, quiet, turned } = layOutBarcode(format, value, room);
+  const margin = format === 'QR' || turned ? quiet : space.lg;
+  const frame = { height: (turned ? width : height) + 2 * margin };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      testID="barcode"
+      style={[styles.frame, frame]}
+    >
+      <View style={turned && styles.turned}>
+        <BarcodeSymbol {...{ format, value, width, height }} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.white,
+  },
+  turned: { transform: [{ rotate: '90deg' }] },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { formatWon } from '../../../core/rules/index.js';
+import { BandedCard, DetailRows, Notice, Text } from '../../components';
+import { selectCards } from '../../store/cards';
+import { selectWalletItems } from '../../store/wallet';
+
+/** What deleting the account takes and leaves, in this user's own figures. */
+export default function Stakes({ stakes }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.deletion' });
+  const counts = {
+    walletItems: useSelector(selectWalletItems).length,
+    cards: useSelector(selectCards).length,
+    requestsSent: stakes.requestsSent,
+    ownVouchers: stakes.ownVouchers,
+  };
+  const { rewardCash, toRefund, unsettled, requestsWaiting } = stakes;
+  return (
+    <>
+      {unsettled > 0 && (
+        <Notice
+          tone="pending"
+          icon="cellphone-nfc"
+          title={t('unsettled.title')}
+          message={t('unsettled.message', { amount: formatWon(unsettled) })}
+        />
+      )}
+      <BandedCard title={t('lost')} icon="trash-can-outline">
+        <DetailRows
+          rows={[
+            { label: t('rewardCash'), value: formatWon(rewardCash) },
+            ...Object.entries(counts).map(([name, count]) => ({
+              label: t(name),
+              value: String(count),
+            })),
+          ]}
+        />
+        {stakes.ownVouchers > 0 && <Text>{t('copyCodes')}</Text>}
+      </BandedCard>
+      <BandedCard title={t('others')} icon="information-outline">
+        <Text>{t('balancesStay')}</Text>
+        <Text>
+          {toRefund > 0
+            ? t('refundOf', { amount: formatWon(toRefund) })
+            : t('refunds')}
+        </Text>
+        {requestsWaiting > 0 && (
+          <Text>{t('declined', { requests: requestsWaiting })}</Text>
+        )}
+        <Text>{t('giftsStay')}</Text>
+      </BandedCard>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { HISTORY_LIMIT } from '../../../core/card/index.js';
+import {
+  formatWon,
+  HOUR,
+  MAX_CARD_BALANCE,
+  RECHARGE,
+  REFUND_AFTER,
+  REQUEST_LIFETIME,
+  WALLET_LIMITS,
+} from '../../../core/rules/index.js';
+import { Button, Notice, Screen, SectionTitle, toast } from '../../components';
+import { space } from '../../constants';
+import { dial } from '../../device/dialler';
+import { openSystemSettings } from '../../device/permissions';
+import { SUPPORT_PHONE } from '../../device/settings';
+import { selectRefused } from '../../store/device';
+import Question from './Question';
+
+const FIGURES = {
+  min: formatWon(RECHARGE.min),
+  max: formatWon(RECHARGE.max),
+  step: formatWon(RECHARGE.step),
+  cardLimit: formatWon(MAX_CARD_BALANCE),
+  refundHours: REFUND_AFTER / HOUR,
+  requestHours: REQUEST_LIFETIME / HOUR,
+  rides: HISTORY_LIMIT.rides.toLocaleString('en'),
+  walletItems: WALLET_LIMITS.items,
+};
+
+export default function Support() {
+  const { t } = useTranslation();
+  const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
+  const faq = t('support.faq', { returnObjects: true, ...FIGURES });
+  const number = SUPPORT_PHONE;
+
+  const call = () =>
+    dial(number).catch(() =>
+      toast(t('support.cannotCall', { number }), 'error'),
+    );
+
+  return (
+    <Screen
+      title={t('support.title')}
+      testID="support"
+      footer={
+        <Button
+          kind="gold"
+          icon="phone-outline"
+          label={t('support.call', { number })}
+          disabled={phoneRefused}
+          onPress={call}
+        />
+      }
+    >
+      {phoneRefused && (
+        <Notice
+          tone="pending"
+          icon="phone-lock-outline"
+          message={t('support.phoneRefused')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => openSystemSettings(),
+          }}
+        />
+      )}
+      <SectionTitle title={t('support.questions')} />
+      <View style={styles.questions}>
+        {Object.entries(faq).map(([topic, words]) => (
+          <Question key={topic} {...words} />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ questions: { gap: space.sm } });

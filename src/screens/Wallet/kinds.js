@@ -1,0 +1,4 @@
+export const KIND_ICONS = {
+  MEMBERSHIP: 'card-account-details-outline',
+  COUPON: 'ticket-percent-outline',
+};
