@@ -21,6 +21,7 @@ export { default as Loader } from './Loader';
 export { default as NfcNotice } from './NfcNotice';
 export { default as Notice } from './Notice';
 export { default as OfflineBanner } from './OfflineBanner';
+export { default as PagedList } from './PagedList';
 export { default as Panel } from './Panel';
 export { default as PhoneField } from './PhoneField';
 export { default as Receipt } from './Receipt';

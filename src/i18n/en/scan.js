@@ -3,6 +3,20 @@ export default {
   done: 'Card read',
   notSaved: 'The history was not read, so nothing was saved.',
   noBalance: 'No balance to show',
+  pending: {
+    load: 'Pending load found',
+    debit: 'Unfinished shop payment found',
+    keepStill: 'Keep the card still while we finish it.',
+    offline: 'A load is waiting',
+    offlineHint:
+      'Connect to the internet and hold the card again. Your money is safe.',
+    offlineDebit: 'A shop payment is waiting',
+    unknownDebit: 'The shop payment is not settled yet',
+    unknownDebitHint: 'Hold the card again: it is never charged twice.',
+    bought: 'Your shop payment went through',
+    notBought: 'The card was not charged for your shop order',
+    seeCard: 'See the card',
+  },
   paused: {
     OFF: {
       title: 'Waiting for NFC',

@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 import { NfcNotice, Notice, StorageNotice } from '../../components';
 import { openSystemSettings } from '../../device/permissions';
 import { selectRefused } from '../../store/device';
+import SandboxNotice from '../Payment/SandboxNotice';
+import MoneyBanners from './MoneyBanners';
 
 /** Most pressing first. Each draws nothing unless it has something to say. */
 export default function Banners() {
@@ -11,6 +13,8 @@ export default function Banners() {
       <StorageNotice />
       <NfcNotice />
       <PhoneRefusedNotice />
+      <MoneyBanners />
+      <SandboxNotice />
     </>
   );
 }

@@ -1,1 +1,19 @@
-export default [];
+export default [
+  {
+    name: 'Recharge',
+    getComponent: () => require('./Recharge').default,
+    needsAccount: true,
+    ownsCard: true,
+  },
+  {
+    name: 'Load',
+    getComponent: () => require('./Load').default,
+    needsAccount: true,
+    ownsCard: true,
+  },
+  {
+    name: 'Recharges',
+    getComponent: () => require('./Recharges').default,
+    needsAccount: true,
+  },
+];

@@ -7,24 +7,33 @@ import {
   Screen,
   StateView,
 } from '../../components';
+import Finishing from './Finishing';
 import ScannedBalance from './ScannedBalance';
 import useScan from './useScan';
 
 export default function Scan({ navigation, route }) {
   const { t } = useTranslation();
-  const { state, card, errorCode, startedAt, nfc, retry } = useScan({
+  function showCard({ number }) {
+    if (route.params?.thenBack) {
+      return navigation.goBack();
+    }
+    // Any screen further down may hold a half-filled form, so it stays.
+    const beneath = navigation.getState().routes.slice(-2)[0];
+    const show = beneath.name === 'CardDetail' ? 'popTo' : 'replace';
+    navigation[show]('CardDetail', { number });
+  }
+  const scan = useScan({
     active: useIsFocused(),
     presentedAt: route.params?.presentedAt,
-    onRead: ({ number }) => {
-      if (route.params?.thenBack) {
-        return navigation.goBack();
-      }
-      // Any screen further down may hold a half-filled form, so it stays.
-      const beneath = navigation.getState().routes.slice(-2)[0];
-      const show = beneath.name === 'CardDetail' ? 'popTo' : 'replace';
-      navigation[show]('CardDetail', { number });
-    },
+    onRead: showCard,
   });
+  const { state, card, errorCode, startedAt, nfc, retry } = scan;
+
+  if (scan.waiting) {
+    return (
+      <Finishing key={startedAt} {...scan} onDone={() => showCard(card)} />
+    );
+  }
 
   const errorText = (code, part) =>
     t([`scan.errors.${code}.${part}`, `scan.errors.UNKNOWN.${part}`]);

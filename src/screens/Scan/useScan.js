@@ -2,15 +2,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { logError } from '../../device/log';
-import { scan } from '../../store/cards';
 import { selectNfc } from '../../store/device';
+import { scanAndFinish } from '../../store/server/scan';
 
 const WAITING = { state: 'waiting' };
 
 /**
  * Scans while `active` and NFC is on, and cancels when either ends. `card` is
  * set as soon as the balance is known. A new `presentedAt` starts afresh, on
- * the card that the phone already holds.
+ * the card that the phone already holds. `onRead` is called only when nothing was
+ * `waiting` for the card; otherwise scanAndFinish's outcome is returned, to be shown.
  */
 export default function useScan({ active, presentedAt, onRead }) {
   const { t } = useTranslation();
@@ -30,16 +31,17 @@ export default function useScan({ active, presentedAt, onRead }) {
     answeredAt.current = presentedAt;
     setProgress({ ...WAITING, startedAt: Date.now() });
     dispatch(
-      scan({
+      scanAndFinish({
         signal,
         prompt: t('common.hold.TOP.title'),
         presented,
         onBalance: card => update({ state: 'reading', card }),
+        onWaiting: waiting => update({ waiting }),
       }),
     ).then(
-      result => {
-        update({ state: 'done' });
-        return !signal.aborted && finish(result);
+      outcome => {
+        update({ state: 'done', ...outcome });
+        return !signal.aborted && !outcome.waiting && finish(outcome);
       },
       error => {
         if (!error.code) {
