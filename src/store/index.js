@@ -8,12 +8,14 @@ import { attachDisk } from './persistence';
 import { serverApi } from './server/api';
 import { connectServer } from './server/connect';
 import session from './server/session';
+import catalogue from './server/shop';
 import settings from './settings';
 import storageTrouble, { troubleChanged } from './storageTrouble';
 import wallet from './wallet';
 
 const reducers = {
   cards,
+  catalogue,
   device,
   histories,
   server: serverApi.reducer,
