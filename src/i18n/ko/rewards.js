@@ -12,7 +12,7 @@ export default {
   },
   ads: {
     title: '광고 보고 적립',
-    terms: '회당 {{amount}} · {{limit}}회 중 {{left}}회 남음',
+    terms: '{{amount}}씩 · {{left}}/{{limit}}회 남음',
     action: '광고 보기',
     spent: '적립 완료',
   },

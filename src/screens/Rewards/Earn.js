@@ -8,12 +8,12 @@ import AdRewarded from '../../components/AdRewarded';
 import { colors, LARGE_TEXT, space } from '../../constants';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
-import { takeAdTicket } from '../../store/server/rewards';
+import { refetchRewards, takeAdTicket } from '../../store/server/rewards';
 import { errorText } from '../../utils/errorText';
 import { REASON_ICONS } from './EntryRow';
 
 /** The two ways to earn. `offers` holds each one's { reward, limit, left }. */
-export default function Earn({ offers, refresh }) {
+export default function Earn({ offers }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [busyWith, setBusyWith] = useState(null);
@@ -38,7 +38,7 @@ export default function Earn({ offers, refresh }) {
       toast(errorText(error), 'error');
     }
     // The button waits for the new count, so that a spent offer is never live.
-    await refresh();
+    await dispatch(refetchRewards());
     setBusyWith(null);
   }
 

@@ -29,6 +29,7 @@ export default function Rewards() {
       }
     >
       <PagedList
+        testID="reward-list"
         query={query}
         renderItem={renderEntry}
         empty={{
@@ -39,7 +40,7 @@ export default function Rewards() {
         ListHeaderComponent={
           today && (
             <View style={styles.top}>
-              <Earn offers={today} refresh={query.refetch} />
+              <Earn offers={today} />
               <SectionTitle title={t('rewards.history')} />
             </View>
           )

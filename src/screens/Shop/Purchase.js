@@ -24,6 +24,7 @@ import { cardLabel } from '../../utils/cardWords';
 import { useContacts } from '../../utils/contacts';
 import { errorText } from '../../utils/errorText';
 import { validateWith } from '../../utils/forms';
+import SandboxNotice from '../Payment/SandboxNotice';
 import { showOutcome } from './outcome';
 import PayWith from './PayWith';
 import ProductLine from './ProductLine';
@@ -151,6 +152,7 @@ export default function Purchase({ navigation, route }) {
         </BandedCard>
       )}
       <PayWith source={source} price={price} />
+      <SandboxNotice />
     </Screen>
   );
 }

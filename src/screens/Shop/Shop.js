@@ -33,7 +33,7 @@ export default function Shop({ navigation }) {
     <Screen
       title={t('shop.title')}
       needsNetwork
-      scroll={false}
+      scroll={!products}
       testID="shop"
       footer={
         <Button

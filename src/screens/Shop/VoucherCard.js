@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatPhone } from '../../../core/rules/index.js';
 import {
   BandedCard,
   Button,
@@ -13,6 +12,7 @@ import {
 import { colors, radius, space } from '../../constants';
 import { copyText } from '../../device/clipboard';
 import { shareText } from '../../device/share';
+import { useContact } from '../../utils/contacts';
 import { formatDate } from '../../utils/dates';
 
 const TONES = { ACTIVE: 'success', USED: 'neutral', EXPIRED: 'error' };
@@ -64,7 +64,7 @@ function VoucherCard({ name, code, status, expiresAt, recipientPhone }) {
           { label: say('lastDay'), value: lastDay },
           recipientPhone && {
             label: t('shop.recipient'),
-            value: formatPhone(recipientPhone),
+            value: <Recipient phone={recipientPhone} />,
           },
         ]}
       />
@@ -76,6 +76,11 @@ function VoucherCard({ name, code, status, expiresAt, recipientPhone }) {
       )}
     </BandedCard>
   );
+}
+
+function Recipient({ phone }) {
+  const { name, number } = useContact(phone);
+  return <Text variant="strong">{name ? `${name} · ${number}` : number}</Text>;
 }
 
 const Action = props => (

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,6 +7,7 @@ import { space } from '../../constants';
 import { refreshServerData } from '../../store/server/account';
 import { selectWaiting } from '../../store/server/session';
 import { useVouchersInfiniteQuery } from '../../store/server/shop';
+import useEvery from '../../utils/useEvery';
 import UnfinishedOrder from './UnfinishedOrder';
 import VoucherCard from './VoucherCard';
 
@@ -21,11 +21,7 @@ export default function Vouchers({ navigation }) {
   const { orders } = useSelector(selectWaiting);
   const issuing = orders.some(order => order.status === 'PAID');
 
-  useEffect(() => {
-    const ask = () => dispatch(refreshServerData());
-    const timer = issuing ? setInterval(ask, ASK_EVERY_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [issuing, dispatch]);
+  useEvery(issuing && ASK_EVERY_MS, () => dispatch(refreshServerData()));
 
   const empty = {
     icon: 'ticket-confirmation-outline',

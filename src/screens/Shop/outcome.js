@@ -1,6 +1,8 @@
 import { toast } from '../../components';
 import i18n from '../../i18n';
 
+const STEPS = ['Product', 'Purchase', 'Order', 'Vouchers'];
+
 /** Leaves the form behind, so that going back cannot buy the same thing again. */
 export function showOutcome(navigation, order) {
   if (order.status === 'ISSUED') {
@@ -12,8 +14,12 @@ export function showOutcome(navigation, order) {
   }
 }
 
-/** My vouchers, directly above the Shop. */
+/** My vouchers, in place of every step of buying. */
 export function showVouchers(navigation) {
-  navigation.popTo('Shop');
-  navigation.navigate('Vouchers');
+  const { routes } = navigation.getState();
+  const index = routes.findIndex(({ name }) => STEPS.includes(name));
+  navigation.reset({
+    index,
+    routes: [...routes.slice(0, index), { name: 'Vouchers' }],
+  });
 }

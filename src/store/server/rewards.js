@@ -1,10 +1,18 @@
 import { pagedList, serverApi } from './api';
 
-export const { useRewardsInfiniteQuery } = serverApi.injectEndpoints({
+const rewardsApi = serverApi.injectEndpoints({
   endpoints: build => ({
     rewards: build.infiniteQuery(pagedList('getRewards')),
   }),
 });
+
+export const { useRewardsInfiniteQuery } = rewardsApi;
+
+export const refetchRewards = () =>
+  rewardsApi.endpoints.rewards.initiate(undefined, {
+    subscribe: false,
+    forceRefetch: true,
+  });
 
 /** Resolves to { ticket, seconds }: good for one reward, once its ad has run. */
 export const takeAdTicket =

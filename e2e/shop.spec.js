@@ -1,0 +1,309 @@
+import { completeSignIn, scanCard, textbox } from './testing/account.js';
+import { button } from './testing/cardScreens.js';
+import { expect, test } from './testing/fixtures.js';
+import {
+  openProduct,
+  openShop,
+  payAndConfirm,
+  screen,
+  signInWithCash,
+} from './testing/shopScreens.js';
+
+const tiles = phone => screen(phone, 'product-tile');
+const vouchers = phone => screen(phone, 'voucher');
+const radio = ({ app }, name) => app.getByRole('radio', { name });
+const recipient = phone => textbox(phone, 'Recipient’s mobile number');
+const codeShown = phone => screen(phone, 'voucher-code').textContent();
+
+async function startBuying(phone, name, choice = 'Buy for me') {
+  await openProduct(phone, name);
+  await button(phone, choice).click();
+  await expect(screen(phone, 'purchase')).toBeVisible();
+}
+
+async function expectRewardCash(phone, text) {
+  await phone.restart();
+  await screen(phone, 'reward-cash').click();
+  await expect(screen(phone, 'offer-ads')).toBeVisible();
+  await expect(screen(phone, 'reward-balance')).toHaveText(text);
+}
+
+test('a guest browses by category, signs in to buy, and is brought back', async ({
+  phone,
+  sandbox,
+}) => {
+  await openShop(phone);
+  await expect(tiles(phone)).toHaveCount(12);
+  await phone.expectAccessible();
+  await radio(phone, 'Coffee').click();
+  await expect(tiles(phone)).toHaveText([/Americano/, /Caffè latte/]);
+
+  await tiles(phone).first().click();
+  await expect(screen(phone, 'product')).toContainText('₩3,000');
+  await expect(screen(phone, 'product')).toContainText('90 days');
+  await phone.expectAccessible();
+
+  await button(phone, 'Buy for me').click();
+  await completeSignIn(phone, sandbox);
+  await expect(screen(phone, 'purchase')).toContainText('Americano');
+  await expect(button(phone, 'Pay ₩3,000')).toBeDisabled();
+
+  const card = await phone.addCard({ balance: 2000 });
+  await screen(phone, 'card-chooser').getByRole('button').click();
+  await phone.waitForScan();
+  await phone.tap(card);
+  await expect(phone.app.getByText('The card has only ₩2,000')).toBeVisible();
+  await expect(button(phone, 'Pay ₩3,000')).toBeDisabled();
+  await phone.expectAccessible();
+});
+
+test('Acceptance check 11: in airplane mode the Shop shows Offline and Buy is disabled', async ({
+  phone,
+}) => {
+  const banner = name => screen(phone, name).getByTestId('offline-banner');
+  await phone.setNetwork(false);
+  await openShop(phone);
+  await expect(banner('shop')).toBeVisible();
+  await expect(button(phone, 'Buy')).toBeDisabled();
+
+  await phone.setNetwork(true);
+  await expect(tiles(phone)).toHaveCount(12);
+
+  await phone.setNetwork(false);
+  await phone.restart();
+  await openProduct(phone, 'Americano');
+  await expect(banner('product')).toBeVisible();
+  await expect(button(phone, 'Buy for me')).toBeDisabled();
+  await expect(button(phone, 'Send as gift')).toBeDisabled();
+});
+
+test('Acceptance check 12: with contacts denied, a gift goes to a typed number', async ({
+  newPhone,
+  sandbox,
+}) => {
+  const phone = await newPhone({ permissions: { contacts: 'denied' } });
+  await signInWithCash(phone, sandbox, 5000);
+  await startBuying(phone, 'Americano', 'Send as gift');
+  await expect(button(phone, 'Choose from contacts')).toHaveCount(0);
+
+  await recipient(phone).fill('010-6111-222');
+  await button(phone, 'Pay ₩3,000').click();
+  await expect(phone.app.getByText('number is too short')).toBeVisible();
+  await phone.expectAccessible();
+
+  await recipient(phone).fill('+82 10 6111 2222');
+  await button(phone, 'Pay ₩3,000').click();
+  await expect(screen(phone, 'dialog')).toContainText('010-6111-2222');
+  await button(phone, 'Send gift').click();
+
+  await expect(vouchers(phone)).toHaveText([/Gift for010-6111-2222/]);
+  const code = await codeShown(phone);
+  await expect
+    .poll(() => sandbox.messages('01061112222'))
+    .toMatchObject([{ text: expect.stringContaining(code) }]);
+});
+
+test('a gift to a contact names them, and is paid only once confirmed', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 5000);
+  await startBuying(phone, 'Salt bread', 'Send as gift');
+  await button(phone, 'Choose from contacts').click();
+  await phone.app.getByText('Roommate').click();
+  await button(phone, 'Pay ₩2,800').click();
+  await expect(screen(phone, 'dialog')).toContainText(
+    'Roommate (010-5550-0006)',
+  );
+  await button(phone, 'Cancel').click();
+  await payAndConfirm(phone);
+
+  await expect(vouchers(phone)).toHaveText([/Roommate/]);
+  await expect
+    .poll(() => sandbox.messages('01055500006'))
+    .toMatchObject([{ text: expect.stringContaining('Salt bread') }]);
+  await expectRewardCash(phone, '₩2,200');
+});
+
+test('Acceptance check 4: a read-only card is not offered as a shop payment', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 1000);
+  await scanCard(
+    phone,
+    await phone.addCard({ type: 'RAILPLUS', balance: 20000 }),
+  );
+  await startBuying(phone, 'Americano');
+  await expect(radio(phone, 'Reward cash')).toBeChecked();
+  await expect(radio(phone, 'Transit card')).toHaveCount(0);
+  await expect(phone.app.getByText('You have only ₩1,000')).toBeVisible();
+  await expect(button(phone, 'Pay ₩3,000')).toBeDisabled();
+});
+
+test('a voucher can be copied and shared until it is used or expires', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 5000);
+  await startBuying(phone, 'Tuna mayo');
+  await payAndConfirm(phone);
+  await expect(vouchers(phone)).toHaveText([/Active/]);
+  await phone.expectAccessible();
+
+  const code = await codeShown(phone);
+  await button(phone, 'Copy').click();
+  await button(phone, 'Share').click();
+  const lastTwo = async () => (await phone.events()).slice(-2);
+  await expect.poll(lastTwo).toMatchObject([
+    { type: 'copy', value: code },
+    { type: 'share', value: expect.stringContaining(code) },
+  ]);
+
+  await phone.back();
+  await tiles(phone).filter({ hasText: 'Tuna mayo' }).click();
+  await button(phone, 'Buy for me').click();
+  await payAndConfirm(phone);
+  await expect(vouchers(phone)).toHaveCount(2);
+  await sandbox.redeem(code);
+  await sandbox.advance(32 * 24 * 3600);
+  await phone.back();
+  await button(phone, 'My vouchers').click();
+  await expect(vouchers(phone)).toHaveText([/Expired/, /Used/]);
+  await expect(button(phone, 'Copy')).toHaveCount(0);
+});
+
+test('a sold-out product says so, and returns the reward cash', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 5000);
+  await startBuying(phone, 'Melon soda');
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'order')).toContainText('sold out');
+  await phone.expectAccessible();
+  await button(phone, 'Back to the shop').click();
+  await button(phone, 'My vouchers').click();
+  await expect(phone.app.getByText('No vouchers yet')).toBeVisible();
+  await expectRewardCash(phone, '₩5,000');
+});
+
+test('an order whose reply is lost is looked up, not bought again', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 9000);
+  await startBuying(phone, 'Americano');
+  await phone.page.route('**/vouchers', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.page.route(/keys\//, route => route.abort());
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'order')).toContainText('Checking your order');
+
+  await phone.page.unrouteAll();
+  await expect(vouchers(phone)).toHaveCount(1);
+  await expectRewardCash(phone, '₩6,000');
+});
+
+test('while the supplier is slow there is no code, and then it comes', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInWithCash(phone, sandbox, 9000);
+  await startBuying(phone, 'Americano');
+  // The sandbox's supplier is never slow, so its order is shown a step behind.
+  await phone.page.route(/\/(vouchers|orders\/.+)$/, async route => {
+    const order = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...order, status: 'PAID', voucher: null } });
+  });
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'order')).toContainText('code is on its way');
+  await expect(screen(phone, 'voucher-code')).toHaveCount(0);
+
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await expect(vouchers(phone)).toHaveCount(1);
+});
+
+test.describe('paying with a card', () => {
+  let card;
+
+  test.beforeEach(async ({ phone, sandbox }) => {
+    await signInWithCash(phone, sandbox, 0);
+    card = await phone.addCard({ balance: 10000 });
+    await scanCard(phone, card);
+    await startBuying(phone, 'Americano');
+    await payAndConfirm(phone);
+    await phone.waitForScan();
+  });
+
+  async function holdAgain(phone) {
+    await button(phone, 'Hold card again').click();
+    await phone.waitForScan();
+    await phone.tap(card);
+  }
+
+  async function expectPaidOnce(phone) {
+    await expect(vouchers(phone)).toHaveCount(1);
+    await expect(screen(phone, 'unfinished-order')).toHaveCount(0);
+    expect(await phone.cardBalance(card)).toBe(7000);
+  }
+
+  test('takes the price once, and Home shows the new balance', async ({
+    phone,
+  }) => {
+    await phone.expectAccessible();
+    await phone.tap(card);
+    await expectPaidOnce(phone);
+    await phone.back();
+    await phone.back();
+    await expect(screen(phone, 'home')).toContainText('₩7,000');
+  });
+
+  for (const pull of ['leaveBefore', 'leaveAfter']) {
+    test(`a torn tap (${pull} the write) yields one voucher`, async ({
+      phone,
+    }) => {
+      await phone.tap(card, { [pull]: 'write' });
+      await expect(screen(phone, 'order')).toContainText('moved');
+      await expect(screen(phone, 'voucher-code')).toHaveCount(0);
+      await holdAgain(phone);
+      await expectPaidOnce(phone);
+    });
+  }
+
+  test('a torn tap waits in My vouchers after a restart', async ({ phone }) => {
+    await phone.tap(card, { leaveAfter: 'write' });
+    await phone.restart();
+    await startBuying(phone, 'Americano');
+    await button(phone, /An earlier purchase is not finished/).click();
+    await expect(screen(phone, 'unfinished-order')).toContainText(
+      'The card may have been charged',
+    );
+    await phone.expectAccessible();
+    await holdAgain(phone);
+    await expectPaidOnce(phone);
+  });
+
+  test('another card is left alone', async ({ phone }) => {
+    const other = await phone.addCard({ balance: 50000 });
+    await phone.tap(other);
+    await expect(screen(phone, 'order')).toContainText(
+      `Hold the one ending in ${card.number.slice(-4)}`,
+    );
+    expect(await phone.cardBalance(other)).toBe(50000);
+    await holdAgain(phone);
+    await expectPaidOnce(phone);
+  });
+
+  test('a proof that was cut off is sent again with no second tap', async ({
+    phone,
+  }) => {
+    await phone.page.route('**/debited', route => route.abort());
+    await phone.tap(card);
+    await expect(screen(phone, 'order')).toContainText('may have been charged');
+    await phone.page.unrouteAll();
+    await expectPaidOnce(phone);
+  });
+});

@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+import { completeSignIn } from './account.js';
+import { button } from './cardScreens.js';
+
+export const screen = ({ app }, testId) => app.getByTestId(testId);
+
+/** From Home, as a guest, to Reward cash. Resolves to the number. */
+export async function signInToRewards(phone, sandbox) {
+  await screen(phone, 'reward-cash').click();
+  const number = await completeSignIn(phone, sandbox);
+  await expect(screen(phone, 'offer-checkIn')).toBeVisible();
+  return number;
+}
+
+/** From Home, and back to it, signed in and holding `won` of reward cash. */
+export async function signInWithCash(phone, sandbox, won) {
+  const number = await signInToRewards(phone, sandbox);
+  if (won) {
+    await sandbox.giveRewardCash(number, won);
+  }
+  await phone.restart();
+  await expect(screen(phone, 'reward-cash')).toContainText(
+    `₩${won.toLocaleString('en')}`,
+  );
+  return number;
+}
+
+export const openShop = phone => button(phone, /^(Shop|쇼핑)$/).click();
+
+/** From Home to a product's page. */
+export async function openProduct(phone, name) {
+  await openShop(phone);
+  await screen(phone, 'product-tile').filter({ hasText: name }).click();
+  await expect(screen(phone, 'product')).toBeVisible();
+}
+
+/** On the purchase form: presses Pay, and confirms. */
+export async function payAndConfirm(phone) {
+  await screen(phone, 'purchase-pay').click();
+  await screen(phone, 'dialog').getByRole('button').last().click();
+}
