@@ -107,14 +107,14 @@ test('Support answers, and calls only with the phone permission', async ({
   await expect(limits).toBeVisible();
   await phone.expectAccessible();
 
-  await button(phone, 'Call 02-0000-0000').click();
+  await button(phone, 'Call support').click();
   expect((await phone.events()).at(-1)).toMatchObject({
     type: 'dial',
     value: '02-0000-0000',
   });
 
   await phone.setPermission('phone', 'blocked');
-  await expect(button(phone, /^Call 02/)).toBeDisabled();
+  await expect(button(phone, 'Call support')).toBeDisabled();
   await button(phone, /Calling from the app needs/).click();
   expect((await phone.events()).at(-1).type).toBe('openSettings');
 });
@@ -157,7 +157,7 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   await openDeletion(phone);
   const screen = phone.app.getByTestId('delete-account');
   await expect(screen).toContainText(
-    /Reward cash₩700Wallet items1Saved cards.*1Requests you sent0/,
+    /Reward cash₩700Wallet items1Cards and their history1Requests you sent0/,
   );
   await expect(screen).toContainText('₩30,000 is waiting to be loaded');
   await phone.expectAccessible();

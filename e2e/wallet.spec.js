@@ -80,18 +80,18 @@ test('the form names each mistake, and keeps what was typed', async ({
 }) => {
   const error = phone.app.getByTestId('wallet-form').getByRole('alert');
   await signInToWallet(phone, sandbox);
-  await button(phone, 'Add card or coupon').click();
+  await button(phone, 'Add to wallet').click();
 
   await submitItem(phone, {
     name: 'Bakery',
     barcode: 'A-쿠폰',
     expiry: '07/09/2031',
   });
-  await expect(error).toHaveText([/Put the year first/, /“쿠” cannot go/]);
+  await expect(error).toHaveText([/“쿠” cannot go/, /Put the year first/]);
   await phone.expectAccessible();
   await submitItem(phone, { barcode: '4006381333932', expiry: '2031-02-29' });
   await choose(phone, 'EAN-13');
-  await expect(error).toHaveText([/no such date/, /A digit is wrong/]);
+  await expect(error).toHaveText([/A digit is wrong/, /no such date/]);
 
   await phone.back();
   await button(phone, 'Keep editing').click();

@@ -41,7 +41,7 @@ export async function submitItem(phone, { kind, format, ...typed }) {
 }
 
 export async function addItem(phone, item) {
-  await button(phone, /^(Add card or coupon|멤버십·쿠폰 추가)$/).click();
+  await button(phone, /^(Add to wallet|멤버십·쿠폰 추가)$/).click();
   await submitItem(phone, { barcode: '12345678', ...item });
   await expect(tile(phone, item.name)).toBeVisible();
 }

@@ -16,7 +16,7 @@ export default function Barcode({ format, value, room, label }) {
       testID="barcode"
       style={[styles.frame, frame]}
     >
-      <View style={turned && styles.turned}>
+      <View style={[{ width, height }, turned && styles.turned]}>
         <BarcodeSymbol {...{ format, value, width, height }} />
       </View>
     </View>

@@ -31,7 +31,7 @@ export default {
     lost: 'What you will lose',
     rewardCash: 'Reward cash',
     walletItems: 'Wallet items',
-    cards: 'Saved cards, with their history',
+    cards: 'Cards and their history',
     requestsSent: 'Requests you sent',
     ownVouchers: 'Your unused vouchers',
     copyCodes:

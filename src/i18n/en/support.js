@@ -1,7 +1,7 @@
 export default {
   title: 'Support',
   questions: 'Common questions',
-  call: 'Call {{number}}',
+  call: 'Call support',
   cannotCall: 'This phone could not start a call. Dial {{number}}.',
   phoneRefused: 'Calling from the app needs the phone permission.',
   faq: {

@@ -1,6 +1,6 @@
 export default {
   title: 'Wallet',
-  add: 'Add card or coupon',
+  add: 'Add to wallet',
   edit: 'Edit',
   saved: 'Saved to your wallet',
   kinds: { MEMBERSHIP: 'Membership', COUPON: 'Coupon' },
@@ -24,18 +24,17 @@ export default {
   },
   form: {
     about: 'Card or coupon',
-    code: 'Barcode',
     kind: 'Kind',
     name: 'Name',
     nameExample: 'Corner bakery',
     expiry: 'Expiry (optional)',
-    format: 'Format',
+    format: 'Barcode format',
     barcode: 'Barcode number',
   },
   formats: {
     CODE128: {
       name: 'Code 128',
-      hint: 'Most cards and coupons. It is saved exactly as typed, so leave out spaces that are printed only for reading.',
+      hint: 'Most cards use this. Leave out spaces that are only there for reading.',
     },
     QR: {
       name: 'QR',

@@ -1,7 +1,7 @@
 export default {
   title: '고객센터',
   questions: '자주 묻는 질문',
-  call: '전화 상담 {{number}}',
+  call: '전화 상담',
   cannotCall: '전화를 걸지 못했어요. {{number}}번으로 전화해 주세요.',
   phoneRefused: '앱에서 전화를 걸려면 전화 권한이 필요해요.',
   faq: {

@@ -22,19 +22,18 @@ export default {
     message: '다시 연결되면 자동으로 동기화돼요.',
   },
   form: {
-    about: '기본 정보',
-    code: '바코드',
+    about: '멤버십·쿠폰 정보',
     kind: '종류',
     name: '이름',
     nameExample: '예: 동네 빵집',
     expiry: '유효기간 (선택)',
-    format: '형식',
+    format: '바코드 형식',
     barcode: '바코드 번호',
   },
   formats: {
     CODE128: {
       name: 'Code 128',
-      hint: '멤버십과 쿠폰 대부분이 이 형식이에요. 입력한 그대로 저장되니, 보기 좋게 띄어 쓴 칸은 빼고 입력해 주세요.',
+      hint: '대부분 이 형식이에요. 읽기 쉽게 띄어 둔 칸은 빼고 입력해 주세요.',
     },
     QR: {
       name: 'QR',

@@ -11,7 +11,14 @@ import {
   REQUEST_LIFETIME,
   WALLET_LIMITS,
 } from '../../../core/rules/index.js';
-import { Button, Notice, Screen, SectionTitle, toast } from '../../components';
+import {
+  Button,
+  Notice,
+  Screen,
+  SectionTitle,
+  Text,
+  toast,
+} from '../../components';
 import { space } from '../../constants';
 import { dial } from '../../device/dialler';
 import { openSystemSettings } from '../../device/permissions';
@@ -46,13 +53,18 @@ export default function Support() {
       title={t('support.title')}
       testID="support"
       footer={
-        <Button
-          kind="gold"
-          icon="phone-outline"
-          label={t('support.call', { number })}
-          disabled={phoneRefused}
-          onPress={call}
-        />
+        <>
+          <Text center selectable variant="strong">
+            {number}
+          </Text>
+          <Button
+            kind="gold"
+            icon="phone-outline"
+            label={t('support.call')}
+            disabled={phoneRefused}
+            onPress={call}
+          />
+        </>
       }
     >
       {phoneRefused && (

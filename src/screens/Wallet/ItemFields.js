@@ -28,53 +28,49 @@ export default function ItemFields({ form }) {
   const { control } = form;
   const format = useWatch({ control, name: 'format' });
   return (
-    <>
-      <BandedCard title={t('wallet.form.about')} icon="wallet-outline">
-        <Choice
-          control={control}
-          name="kind"
-          options={WALLET_KINDS.map(value => ({
-            value,
-            label: t(`wallet.kinds.${value}`),
-            icon: KIND_ICONS[value],
-          }))}
-        />
-        <Typed
-          control={control}
-          name="name"
-          validate={validateWith(parseWalletName)}
-          placeholder={t('wallet.form.nameExample')}
-        />
-        <Typed
-          control={control}
-          name="expiry"
-          validate={validateWith(parseWalletExpiry)}
-          placeholder="2030-03-01"
-          keyboardType={DATE_KEYS}
-        />
-      </BandedCard>
-      <BandedCard title={t('wallet.form.code')} icon="barcode">
-        <Choice
-          control={control}
-          name="format"
-          options={BARCODE_FORMATS.map(value => ({
-            value,
-            label: t(`wallet.formats.${value}.name`),
-          }))}
-          onChosen={() => form.getValues('barcode') && form.trigger('barcode')}
-        />
-        <Typed
-          control={control}
-          name="barcode"
-          validate={validateBarcode}
-          hint={t(`wallet.formats.${format}.hint`)}
-          keyboardType={format === 'EAN13' ? 'number-pad' : CODE_KEYS}
-          autoCapitalize="none"
-          autoCorrect={false}
-          smartInsertDelete={false}
-        />
-      </BandedCard>
-    </>
+    <BandedCard title={t('wallet.form.about')} icon="wallet-outline">
+      <Choice
+        control={control}
+        name="kind"
+        options={WALLET_KINDS.map(value => ({
+          value,
+          label: t(`wallet.kinds.${value}`),
+          icon: KIND_ICONS[value],
+        }))}
+      />
+      <Typed
+        control={control}
+        name="name"
+        validate={validateWith(parseWalletName)}
+        placeholder={t('wallet.form.nameExample')}
+      />
+      <Choice
+        control={control}
+        name="format"
+        options={BARCODE_FORMATS.map(value => ({
+          value,
+          label: t(`wallet.formats.${value}.name`),
+        }))}
+        onChosen={() => form.getValues('barcode') && form.trigger('barcode')}
+      />
+      <Typed
+        control={control}
+        name="barcode"
+        validate={validateBarcode}
+        hint={t(`wallet.formats.${format}.hint`)}
+        keyboardType={format === 'EAN13' ? 'number-pad' : CODE_KEYS}
+        autoCapitalize="none"
+        autoCorrect={false}
+        smartInsertDelete={false}
+      />
+      <Typed
+        control={control}
+        name="expiry"
+        validate={validateWith(parseWalletExpiry)}
+        placeholder="2030-03-01"
+        keyboardType={DATE_KEYS}
+      />
+    </BandedCard>
   );
 }
 

@@ -15,10 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock(
-  'react-native-barcode-creator/src/BarcodeCreatorNativeComponent',
-  () => 'NativeBarcode',
-);
 jest.mock('../../device/links', () => ({
   getLaunchUrl: async () => 'transitcard://wallet',
   onUrl: () => {},
@@ -64,7 +60,7 @@ test('the shortcut shows a barcode though the keychain, permissions and server n
   );
   fireEvent.press(await screen.findByText('Latte'));
 
-  expect(screen.UNSAFE_getByType('NativeBarcode').props).toMatchObject({
+  expect(screen.UNSAFE_getByType('BarcodeCreatorView').props).toMatchObject({
     format: 'EAN_13',
     value: item.barcode,
     background: '#FFFFFF',
