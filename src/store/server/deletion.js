@@ -34,7 +34,7 @@ async function countStakes(client) {
   };
 }
 
-export const { useDeletionStakesQuery } = serverApi.injectEndpoints({
+export const deletionApi = serverApi.injectEndpoints({
   endpoints: build => ({
     /** What deleting the account would cost, counted afresh by the server. */
     deletionStakes: build.query({
@@ -50,6 +50,8 @@ export const { useDeletionStakesQuery } = serverApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useDeletionStakesQuery } = deletionApi;
 
 // With the reply lost, a token that has just stopped working is the confirmation.
 async function deleteOnServer(client) {

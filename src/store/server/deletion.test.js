@@ -4,7 +4,7 @@ import records from '../../api/memoryRecords';
 import { selectCards } from '../cards';
 import { startApp } from '../testing/phone';
 import { saveWalletItem, selectWalletItems } from '../wallet';
-import { deleteAccount } from './deletion';
+import { deleteAccount, deletionApi } from './deletion';
 import { selectProfile, signedIn } from './session';
 import { syncWallet } from './wallet';
 
@@ -54,4 +54,41 @@ test('it says so when storage keeps something, and still ends the session', asyn
 
   expect(await app.run(deleteAccount(() => {}))).toBe(false);
   expect(app.select(selectProfile)).toBeNull();
+});
+
+test('what is at stake counts every page, and leaves out gifts and settled money', async () => {
+  const recharges = [
+    { status: 'PAID', amount: 10000 },
+    { status: 'PAID', amount: 1000, refund: {} },
+    { status: 'CREATED', amount: 2000 },
+    { status: 'LOADING', amount: 5000 },
+  ];
+  const orders = [{ status: 'DEBITING', amount: 300 }];
+  const own = { status: 'ACTIVE' };
+  const gift = { ...own, recipientPhone: '+821020002000' };
+  const app = await startApp(undefined, {
+    createClient: () => ({
+      ...createMemoryClient({
+        getAccount: { reply: { ...records.getAccount, recharges, orders } },
+      }),
+      listVouchers: async ({ before }) =>
+        before
+          ? { items: [own, { status: 'USED' }], next: null }
+          : { items: [own, gift], next: 'more' },
+    }),
+  });
+  await app.run(signedIn(profile));
+
+  const { data } = await app.run(
+    deletionApi.endpoints.deletionStakes.initiate(),
+  );
+
+  expect(data).toEqual({
+    rewardCash: 3000,
+    requestsSent: 1,
+    requestsWaiting: 1,
+    ownVouchers: 2,
+    toRefund: 10000,
+    unsettled: 5300,
+  });
 });
