@@ -82,6 +82,8 @@ test('what is at stake counts every page, and leaves out gifts and settled money
   const { data } = await app.run(
     deletionApi.endpoints.deletionStakes.initiate(),
   );
+  // The store tells its listeners of a query on the next frame.
+  await new Promise(requestAnimationFrame);
 
   expect(data).toEqual({
     rewardCash: 3000,
