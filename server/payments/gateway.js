@@ -1,13 +1,10 @@
-import pTimeout from 'p-timeout';
-import { MINUTE } from '../../core/rules/index.js';
+import { inTime } from '../providers/inTime.js';
 
 /** Calls the gateway about a payment. An error or silence is UNKNOWN, never a failure. */
 export async function askGateway(ctx, operation, payment, extra) {
   const order = { orderId: payment.id, amount: payment.charged, ...extra };
   try {
-    return await pTimeout(ctx.providers.gateway[operation](order), {
-      milliseconds: MINUTE,
-    });
+    return await inTime(ctx.providers.gateway[operation](order));
   } catch (err) {
     ctx.log.warn({ err, operation }, 'no answer from the gateway');
     return { outcome: 'UNKNOWN' };

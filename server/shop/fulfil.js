@@ -8,7 +8,11 @@ import {
 import { claimDue, findById, insertRow, updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
 import { briefly } from '../payments/progress.js';
+import { inTime } from '../providers/inTime.js';
 import { cancelOrder, lockOrder, moveOrder, TIME_TO_TAP } from './state.js';
+
+const askSupplier = (ctx, operation, { id, productId }) =>
+  inTime(ctx.providers.supplier[operation]({ orderId: id, productId }));
 
 const ifUnchanged = (ctx, { id, status }, change) =>
   ctx.transaction(async trx => {
@@ -39,8 +43,7 @@ async function handOver(ctx, trx, locked, code) {
 }
 
 async function reserve(ctx, order) {
-  const wanted = { orderId: order.id, productId: order.productId };
-  if (await ctx.providers.supplier.reserve(wanted)) {
+  if (await askSupplier(ctx, 'reserve', order)) {
     return true;
   }
   await ifUnchanged(ctx, order, (trx, locked) =>
@@ -68,9 +71,7 @@ const STEPS = {
   async PAID(ctx, order) {
     // A card was debited only after its stock was set aside.
     if (order.payWith === 'CARD' || (await reserve(ctx, order))) {
-      const { code } = await ctx.providers.supplier.issue({
-        orderId: order.id,
-      });
+      const { code } = await askSupplier(ctx, 'issue', order);
       await ifUnchanged(ctx, order, (trx, locked) =>
         handOver(ctx, trx, locked, code),
       );
@@ -78,7 +79,7 @@ const STEPS = {
   },
 
   async CANCELLED(ctx, order) {
-    await ctx.providers.supplier.release({ orderId: order.id });
+    await askSupplier(ctx, 'release', order);
     await updateById(ctx.db, 'orders', order.id, { dueAt: null });
   },
 };
