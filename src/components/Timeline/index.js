@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, LARGE_TEXT, space, tones } from '../../constants';
+import { colors, LARGE_TEXT, radius, space, tones } from '../../constants';
 import Icon from '../Icon';
 import Text from '../Text';
 
 const DOT = 22;
+const MOST_DOT_SCALE = 1.6;
 const LOOKS = {
   done: { icon: 'check', fill: tones.success.color },
   stopped: { icon: 'close', fill: tones.neutral.color },
@@ -28,6 +29,7 @@ export default function Timeline({ steps, ...props }) {
 function Step({ title, note, time, state, next }) {
   const { fontScale } = useWindowDimensions();
   const stacked = fontScale > LARGE_TEXT;
+  const size = DOT * Math.min(fontScale, MOST_DOT_SCALE);
   const { icon, fill, edge = fill, ring = 0 } = LOOKS[state];
   return (
     <View accessible role="listitem" style={styles.step}>
@@ -35,10 +37,11 @@ function Step({ title, note, time, state, next }) {
         <View
           style={[
             styles.dot,
+            { width: size, height: size },
             { backgroundColor: fill, borderColor: edge, borderWidth: ring },
           ]}
         >
-          {icon && <Icon name={icon} color={colors.white} size={14} />}
+          {icon && <Icon name={icon} color={colors.white} size={size - 8} />}
         </View>
         {next && (
           <View style={[styles.line, next.state === 'done' && styles.passed]} />
@@ -73,11 +76,9 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center' },
   dot: {
-    width: DOT,
-    height: DOT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: DOT / 2,
+    borderRadius: radius.pill,
   },
   line: { flex: 1, width: 2, backgroundColor: colors.gold },
   passed: { backgroundColor: tones.success.color },

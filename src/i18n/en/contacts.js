@@ -2,7 +2,7 @@ export default {
   open: 'Choose from contacts',
   title: 'Contacts',
   search: 'Search by name or number',
-  searchExample: 'Mina, ㄱㅁㅅ or 1234',
+  searchExample: 'Mina, ㄱㅁㅅ, 1234',
   clear: 'Clear the search',
   recent: 'Recent',
   all: 'All contacts',

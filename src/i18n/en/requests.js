@@ -63,7 +63,8 @@ export default {
   sent: {
     justSent: {
       title: 'We texted them the link',
-      message: 'You can also share it in a chat. Only their number can pay.',
+      message:
+        'You can share it in a chat too. It opens only for their number.',
     },
     paying: {
       title: 'They are paying now',
@@ -75,7 +76,7 @@ export default {
     },
     held: {
       title: 'This cannot be loaded now',
-      message: 'It is being refunded or checked. History has the details.',
+      message: 'It is being refunded or checked. The receipt says more.',
     },
     LOADED: {
       title: 'The money is on your card',
@@ -149,7 +150,7 @@ export default {
     },
   },
   checkout: { title: 'Pay for a recharge', for: 'For', card: 'Card' },
-  receipt: { open: 'View receipt' },
+  receipt: 'View receipt',
   new: {
     title: 'New request',
     who: 'Who to ask',
@@ -160,6 +161,7 @@ export default {
     messageExample: 'For the bus to school',
     name: 'Your name (optional)',
     nameHint: 'Always shown with your number, {{phone}}.',
+    noPayer: 'Enter the number of the person to ask.',
     yourself: 'That is your own number. Choose someone else to ask.',
     noCard: 'Choose the card to recharge.',
     notSaved: 'This card is not saved on this phone. Scan it, or use another.',

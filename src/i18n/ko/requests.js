@@ -74,7 +74,8 @@ export default {
     },
     held: {
       title: '지금은 충전할 수 없어요',
-      message: '환불 또는 확인 중이에요. 자세한 내용은 내역에서 볼 수 있어요.',
+      message:
+        '환불 또는 확인 중이에요. 자세한 내용은 영수증에서 볼 수 있어요.',
     },
     LOADED: {
       title: '카드에 충전됐어요',
@@ -148,7 +149,7 @@ export default {
     },
   },
   checkout: { title: '대신 결제', for: '요청한 분', card: '충전할 카드' },
-  receipt: { open: '영수증 보기' },
+  receipt: '영수증 보기',
   new: {
     title: '새 요청',
     who: '부탁할 사람',
@@ -159,6 +160,7 @@ export default {
     messageExample: '학교 갈 버스비가 부족해요',
     name: '내 이름 (선택)',
     nameHint: '항상 내 번호({{phone}})와 함께 보여요.',
+    noPayer: '부탁할 분의 번호를 입력해 주세요.',
     yourself: '내 번호예요. 다른 분께 요청해 주세요.',
     noCard: '충전할 카드를 선택해 주세요.',
     notSaved:

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
@@ -7,13 +6,12 @@ import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { useContacts } from '../../utils/contacts';
 import ButtonPair from './ButtonPair';
-import PayerReceipt from './PayerReceipt';
 import RequestPage from './RequestPage';
 import useOtherParty from './useOtherParty';
+import useReceiptButton from './useReceiptButton';
 import useRequestAction from './useRequestAction';
 
 const NOTICES = {
-  stranger: { tone: 'pending', icon: 'shield-alert-outline' },
   paying: { tone: 'pending' },
   unfinished: { tone: 'pending' },
   PAID: { tone: 'info', icon: 'cellphone-nfc' },
@@ -22,9 +20,9 @@ const NOTICES = {
 };
 
 /** A request as the person who is asked to pay sees it. */
-export default function ReceivedRequest({ request, showReceipt }) {
+export default function ReceivedRequest({ request }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const receipt = useReceiptButton();
   const open = useMoneyAction();
   const online = useSelector(selectOnline);
   const button = useRequestAction(request);
@@ -33,10 +31,8 @@ export default function ReceivedRequest({ request, showReceipt }) {
   const { id, status, paying, payment, blocked, amount } = request;
 
   const payable = status === 'SENT' && !paying;
-  const paid = payment?.status === 'PAID';
   const unfinished = ['CODE', 'APPROVAL'].includes(payment?.waitingFor);
   const notices = [
-    payable && knowsContacts && !isContact && 'stranger',
     paying && (unfinished ? 'unfinished' : 'paying'),
     status,
     blocked && 'blocked',
@@ -47,17 +43,27 @@ export default function ReceivedRequest({ request, showReceipt }) {
     disabled: !payable || !online,
     onPress: () => open('PayRequest', { id }),
   };
-  const receipt = {
-    kind: 'outline',
-    icon: 'receipt-text-outline',
-    label: t('requests.receipt.open'),
-    onPress: () => navigation.setParams({ showReceipt: true }),
-  };
-  const main = paid ? receipt : unfinished ? button('cancelPayment') : pay;
+  const main = request.rechargeId
+    ? receipt
+    : unfinished
+    ? button('cancelPayment')
+    : pay;
 
   return (
     <RequestPage
       request={request}
+      warning={
+        payable &&
+        knowsContacts &&
+        !isContact && (
+          <Notice
+            tone="pending"
+            icon="shield-alert-outline"
+            title={t('requests.received.stranger.title')}
+            message={t('requests.received.stranger.message')}
+          />
+        )
+      }
       notices={notices.map(name => (
         <Notice
           key={name}
@@ -67,22 +73,17 @@ export default function ReceivedRequest({ request, showReceipt }) {
         />
       ))}
       actions={
-        <Button kind="text" {...button(blocked ? 'unblock' : 'block')} />
+        <Button
+          compact
+          kind="text"
+          {...button(blocked ? 'unblock' : 'block')}
+        />
       }
       footer={
         <ButtonPair
           main={main}
           lesser={payable && { ...button('decline'), icon: null }}
         />
-      }
-      overlay={
-        paid && (
-          <PayerReceipt
-            request={request}
-            visible={Boolean(showReceipt)}
-            onClose={() => navigation.setParams({ showReceipt: false })}
-          />
-        )
       }
     />
   );

@@ -19,7 +19,7 @@ export default function Request({ route: { params } }) {
   return <OneRequest key={params.id} {...params} />;
 }
 
-function OneRequest({ id, ...arrival }) {
+function OneRequest({ id, justSent }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { data, error, isFetching, refetch } = useRequestQuery(id);
@@ -39,7 +39,7 @@ function OneRequest({ id, ...arrival }) {
 
   if (request) {
     const Side = request.role === 'PAYER' ? ReceivedRequest : SentRequest;
-    return <Side request={request} {...arrival} />;
+    return <Side request={request} justSent={justSent} />;
   }
   return (
     <Screen needsNetwork title={t('requests.one')} testID="request">

@@ -8,9 +8,10 @@ import { BandedCard, Icon, StatusBadge, Text } from '../../components';
 import { colors, LARGE_TEXT, space } from '../../constants';
 import { requestKnown } from '../../store/server/requests';
 import { formatDateTime } from '../../utils/dates';
+import { labelOf } from '../Recharge/looks';
 import Person from './Person';
 import useOtherParty from './useOtherParty';
-import { badgeOf, cardOf, standingOf } from './words';
+import { badgeOf, standingOf } from './words';
 
 const ICONS = { SENT: 'timer-sand', PAID: 'cellphone-nfc' };
 
@@ -56,7 +57,7 @@ export default memo(function RequestCard({ request }) {
         </View>
         {request.reason ? null : (
           <Text variant="caption" color={colors.textSoft}>
-            {cardOf(request)}
+            {labelOf(request)}
           </Text>
         )}
       </View>

@@ -1,5 +1,6 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   BandedCard,
@@ -11,14 +12,23 @@ import {
 import Timeline from '../../components/Timeline';
 import { colors, space } from '../../constants';
 import { selectCard } from '../../store/cards';
-import { cardLabel } from '../../utils/cardWords';
+import RechargeReceipt from '../Recharge/RechargeReceipt';
+import { labelOf } from '../Recharge/looks';
 import Ask from './Ask';
 import useOtherParty from './useOtherParty';
-import { badgeOf, cardOf, reasonOf, stepsOf, timeLeft } from './words';
+import { badgeOf, reasonOf, stepsOf, timeLeft } from './words';
 
-/** What both sides see of a request, around their own `notices` and lesser `actions`. */
-export default function RequestPage({ request, notices, actions, ...screen }) {
+/** What both sides see of a request, around their own notices and lesser `actions`. */
+export default function RequestPage({
+  request,
+  warning,
+  notices,
+  actions,
+  ...screen
+}) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showReceipt } = useRoute().params;
   const { role, status, reason, paying, amount, message, card } = request;
   const { name, number } = useOtherParty(request);
   const saved = useSelector(state => selectCard(state, card.number));
@@ -33,8 +43,18 @@ export default function RequestPage({ request, notices, actions, ...screen }) {
       testID="request"
       title={t('requests.one')}
       contentStyle={styles.content}
+      overlay={
+        showReceipt &&
+        request.rechargeId && (
+          <RechargeReceipt
+            id={request.rechargeId}
+            onClose={() => navigation.setParams({ showReceipt: false })}
+          />
+        )
+      }
       {...screen}
     >
+      {warning}
       <Ask
         own={role === 'REQUESTER'}
         badge={<StatusBadge {...badgeOf(request)} />}
@@ -43,7 +63,7 @@ export default function RequestPage({ request, notices, actions, ...screen }) {
         message={message}
         card={{
           type: card.type,
-          label: saved ? cardLabel(saved) : cardOf(request),
+          label: labelOf(request, saved),
         }}
       />
       {reason && <Notice tone="neutral" title={reasonOf(request)} />}
@@ -55,12 +75,11 @@ export default function RequestPage({ request, notices, actions, ...screen }) {
       >
         <Timeline testID="timeline" steps={stepsOf(request)} />
       </BandedCard>
-      <View style={styles.actions}>{actions}</View>
+      {actions}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: space.md },
-  actions: { gap: space.xs },
 });

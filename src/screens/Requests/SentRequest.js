@@ -8,6 +8,7 @@ import { selectNfc, selectOnline } from '../../store/device';
 import { selectWaiting } from '../../store/server/session';
 import ButtonPair from './ButtonPair';
 import RequestPage from './RequestPage';
+import useReceiptButton from './useReceiptButton';
 import useRequestAction from './useRequestAction';
 import { shareWords } from './words';
 
@@ -26,6 +27,7 @@ export default function SentRequest({ request, justSent }) {
   const online = useSelector(selectOnline);
   const nfc = useSelector(selectNfc);
   const button = useRequestAction(request);
+  const receipt = useReceiptButton();
   const { recharges } = useSelector(selectWaiting);
   const { status, paying, remindedAt, card, amount, payerPhone } = request;
 
@@ -46,7 +48,7 @@ export default function SentRequest({ request, justSent }) {
     icon: 'cellphone-nfc',
     label: t('requests.loadNow'),
     disabled: !online || nfc === 'UNSUPPORTED',
-    onPress: () => navigation.navigate('Scan'),
+    onPress: () => navigation.navigate('Load', { id: request.rechargeId }),
   };
   const askAgain = {
     icon: 'refresh',
@@ -63,11 +65,15 @@ export default function SentRequest({ request, justSent }) {
   const main = {
     SENT: share,
     PAID: loadNow,
+    held: receipt,
     LOADED: askAgain,
     DECLINED: askAgain,
     EXPIRED: askAgain,
   }[stage];
   const unanswered = stage === 'SENT';
+  const lesser = unanswered
+    ? button('withdraw')
+    : request.rechargeId && !held && receipt;
 
   return (
     <RequestPage
@@ -84,7 +90,7 @@ export default function SentRequest({ request, justSent }) {
           {stage === 'PAID' && <NfcNotice />}
         </>
       }
-      actions={unanswered && <Button kind="text" {...button('withdraw')} />}
+      actions={lesser && <Button {...lesser} compact kind="text" />}
       footer={
         main && (
           <ButtonPair

@@ -1,7 +1,11 @@
 export default [
   { name: 'Requests', getComponent: () => require('./Requests').default },
   { name: 'NewRequest', getComponent: () => require('./NewRequest').default },
-  { name: 'PayRequest', getComponent: () => require('./PayRequest').default },
+  {
+    name: 'PayRequest',
+    ownsCard: true,
+    getComponent: () => require('./PayRequest').default,
+  },
   {
     name: 'Request',
     link: 'r/:id',

@@ -60,6 +60,7 @@ export default function useRequestForm(params, sent) {
 
   const fields = {
     payerPhone: useField(control, 'payerPhone', {
+      required: t('requests.new.noPayer'),
       validate: {
         mobile: validateWith(parsePhone),
         someoneElse: text =>

@@ -1,7 +1,7 @@
 import { formatWon } from '../../../core/rules/index.js';
 import i18n from '../../i18n';
-import { cardTypeName } from '../../utils/cardWords';
 import { formatDateTime } from '../../utils/dates';
+import { labelOf } from '../Recharge/looks';
 
 const say = (key, values) => i18n.t(`requests.${key}`, values);
 
@@ -22,12 +22,10 @@ export const badgeOf = ({ status, paying }) => ({
 export const reasonOf = ({ reason }) =>
   reason && i18n.t(`rules.requestReasons.${reason}`);
 
-export const cardOf = ({ card }) => `${cardTypeName(card.type)} ${card.masked}`;
-
 /** DetailRows' rows for a payer: `who` asked, and for which card. */
 export const partiesOf = (request, who) => [
   { label: say('checkout.for'), value: who },
-  { label: say('checkout.card'), value: cardOf(request) },
+  { label: say('checkout.card'), value: labelOf(request) },
 ];
 
 /** Rounded down, so that it never promises time that is not there. */
