@@ -1,0 +1,162 @@
+import {
+  completeSignIn,
+  confirmAndPay,
+  payByTestCard,
+} from './testing/account.js';
+import { button } from './testing/cardScreens.js';
+import { expect, test as base } from './testing/fixtures.js';
+import {
+  answerDialog,
+  askSomeone,
+  payerField,
+  requestPage,
+  reviewAndSend,
+} from './testing/requestScreens.js';
+
+// A has asked B for ₩10,000, and both have the request on their screens.
+const test = base.extend({
+  async asked({ phone: a, newPhone, sandbox }, provide) {
+    const sent = await askSomeone(a, sandbox, { message: 'For the bus' });
+    const b = await newPhone();
+    await Promise.all([a.openLink(sent.link), b.openLink(sent.link)]);
+    await completeSignIn(b, sandbox, sent.payerPhone);
+    await expect(requestPage(b)).toContainText('For the bus');
+    await provide({ a, b, ...sent });
+  },
+});
+
+async function act(phone, label, answer = label) {
+  await button(phone, label).click();
+  await answerDialog(phone, answer);
+}
+
+const expectBothToSee = ({ a, b }, words) =>
+  Promise.all([a, b].map(one => expect(requestPage(one)).toContainText(words)));
+
+test('a declined request tells both why, and can be asked again', async ({
+  asked,
+}) => {
+  const { a, b, payerPhone } = asked;
+
+  await act(b, 'Decline');
+
+  await expectBothToSee(asked, 'The payer declined this request.');
+  await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
+  await button(a, 'Ask again').click();
+  await expect(payerField(a)).toHaveValue(new RegExp(payerPhone.slice(-4)));
+  await reviewAndSend(a);
+  await expect(requestPage(a)).toContainText(/Waiting.+For the bus/);
+});
+
+test('the requester reminds once, then withdraws', async ({
+  asked,
+  sandbox,
+}) => {
+  const { a, b, payerPhone } = asked;
+  await a.expectAccessible();
+
+  await act(a, 'Remind');
+  await expectBothToSee(asked, 'Reminder sent');
+  await expect(button(a, 'Remind')).toHaveCount(0);
+  expect((await sandbox.messages(payerPhone))[0].text).toMatch(/still waiting/);
+
+  await act(a, 'Withdraw request', 'Withdraw');
+  await expectBothToSee(asked, 'The requester withdrew this request.');
+  await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
+});
+
+test('a blocked requester is refused until the payer unblocks them', async ({
+  asked: { a, b },
+}) => {
+  await act(b, 'Block this number', 'Block');
+  await expect(requestPage(b)).toContainText('You blocked this number');
+
+  await button(a, 'Ask again').click();
+  await reviewAndSend(a);
+  await expect(a.app.getByText(/cannot take requests from you/)).toBeVisible();
+
+  await button(b, 'Unblock this number').click();
+  await expect(button(b, 'Block this number')).toBeVisible();
+  await button(a, 'Send request').click();
+  await expect(requestPage(a)).toContainText('We texted them the link');
+});
+
+test('the payer spends their own reward cash, and the requester loads from the request', async ({
+  asked: { a, b, card, payerPhone },
+  sandbox,
+}) => {
+  await sandbox.giveRewardCash(payerPhone, 3000);
+  await b.background();
+  await b.foreground();
+
+  await button(b, 'Pay ₩10,000').click();
+  await button(b, 'Use all').click();
+  await payByTestCard(b);
+  await expect(b.app.getByTestId('receipt')).toContainText(/₩3,000/);
+  await expect(b.app.getByTestId('receipt')).toContainText(/₩7,000/);
+
+  await button(a, 'Load now').click();
+  await a.waitForScan();
+  await a.tap(card);
+  await button(a, 'Done').click();
+  await expect(requestPage(a)).toContainText('The money is on your card');
+  expect(await a.cardBalance(card)).toBe(card.balance + 10000);
+});
+
+test('a paid request that is not loaded in 24 hours is refunded, and both see it', async ({
+  asked,
+  sandbox,
+}) => {
+  const { a, b } = asked;
+  const refunds = async () =>
+    (await sandbox.charges()).filter(({ status }) => status === 'REFUNDED');
+  await button(b, 'Pay ₩10,000').click();
+  await payByTestCard(b);
+  await button(b, 'Close').click();
+  await expect(button(a, 'Load now')).toBeEnabled();
+  const before = (await refunds()).length;
+
+  await sandbox.advance(24 * 3600 + 60);
+
+  await expectBothToSee(asked, 'the payer was refunded');
+  await expect(button(a, 'Ask again')).toBeEnabled();
+  expect((await refunds()).length).toBeGreaterThan(before);
+  await button(b, 'View receipt').click();
+  await expect(b.app.getByTestId('receipt')).toContainText('Refunded');
+});
+
+test('while a payment is in progress the request cannot be withdrawn or paid twice', async ({
+  asked: { a, b, link },
+}) => {
+  await button(b, 'Pay ₩10,000').click();
+  await b.app.getByTestId('method').click();
+  await b.app.getByRole('radio', { name: /Mobile payment/ }).click();
+  await confirmAndPay(b);
+
+  await expect(requestPage(a)).toContainText('They are paying now');
+  await expect(button(a, 'Withdraw request')).toHaveCount(0);
+  await b.close();
+  await b.openLink(link);
+  await expect(requestPage(b)).toContainText('You have a payment under way');
+  await expect(button(b, 'Pay ₩10,000')).toHaveCount(0);
+
+  await act(b, 'Cancel payment');
+  await expect(button(b, 'Pay ₩10,000')).toBeEnabled();
+  await expect(button(a, 'Withdraw request')).toBeEnabled();
+});
+
+test('offline, a request can be read but not answered, and opens again on reconnecting', async ({
+  asked: { b, link },
+}) => {
+  await b.setNetwork(false);
+  await expect(requestPage(b).getByTestId('offline-banner')).toBeVisible();
+  await expect(requestPage(b)).toContainText('For the bus');
+  await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
+  await expect(button(b, 'Decline')).toBeDisabled();
+
+  await b.close();
+  await b.openLink(link);
+  await expect(requestPage(b)).toContainText('could not be opened');
+  await b.setNetwork(true);
+  await expect(button(b, 'Pay ₩10,000')).toBeEnabled();
+});
