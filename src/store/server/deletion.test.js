@@ -8,6 +8,9 @@ import { deleteAccount, deletionApi } from './deletion';
 import { selectProfile, signedIn } from './session';
 import { syncWallet } from './wallet';
 
+// The query cache sets timers that would outlive the tests.
+jest.useFakeTimers({ advanceTimers: true });
+
 const profile = records.updateProfile;
 const coupon = name => ({ kind: 'COUPON', name, format: 'QR', barcode: 'A' });
 const everything = app => JSON.stringify([...app.storage.items]);
@@ -82,8 +85,6 @@ test('what is at stake counts every page, and leaves out gifts and settled money
   const { data } = await app.run(
     deletionApi.endpoints.deletionStakes.initiate(),
   );
-  // The store tells its listeners of a query on the next frame.
-  await new Promise(requestAnimationFrame);
 
   expect(data).toEqual({
     rewardCash: 3000,
