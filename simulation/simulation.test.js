@@ -28,7 +28,10 @@ function command(...args) {
   );
 }
 
-async function firstBroken(mutant) {
+const found = {};
+const firstBroken = mutant => (found[mutant] ??= searchFor(mutant));
+
+async function searchFor(mutant) {
   for (const seed of seeds(CI_RUNS)) {
     const result = await simulate(host, seed, { mutant });
     if (result.problems.length > 0) {
