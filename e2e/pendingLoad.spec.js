@@ -31,7 +31,7 @@ test('any later check of the card finishes a waiting load in the same tap', asyn
 
   await check(phone, card);
 
-  await expect(text(phone, 'Pending load found').first()).toBeVisible();
+  await expect(receipt(phone)).toContainText('Pending load found');
   await expect(receipt(phone)).toContainText('New balance₩8,000');
   await phone.expectAccessible();
   await button(phone, 'Done').click();

@@ -30,7 +30,7 @@ export default {
   },
   load: {
     title: '카드에 충전',
-    paid: '{{amount}} 결제 완료',
+    paid: '결제 완료 · 충전할 금액 {{amount}}',
     hold: '카드를 다시 대 주세요',
     holdHint: '{{card}} 카드를 휴대폰 뒷면에 대고 기다려 주세요.',
     writing: '충전 중이에요. 떼지 마세요',

@@ -100,6 +100,7 @@ function Form({
         {error && (
           <Trouble error={error} onOtherMethod={() => show('methods')} />
         )}
+        <SandboxNotice />
         <Total charged={choice.charged} detail={detail} />
         {choice.rewardCash > 0 && <RewardCard choice={choice} />}
         <MethodCard
@@ -107,7 +108,6 @@ function Form({
           onChange={() => show('methods')}
           onSubmit={review}
         />
-        <SandboxNotice />
       </Screen>
       <MethodSheet
         visible={sheet === 'methods'}

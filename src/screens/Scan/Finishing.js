@@ -79,7 +79,12 @@ export default function Finishing({ card, retry, onDone, ...outcome }) {
 
   return (
     <Screen needsNetwork title={t('scan.title')} testID="scan" footer={footer}>
-      <HoldCard compact cardType={card.type} {...words}>
+      <HoldCard
+        compact
+        cardType={card.type}
+        {...words}
+        title={recharge ? t('scan.done') : words.title}
+      >
         <ScannedBalance card={{ ...card, balance: balance ?? card.balance }} />
       </HoldCard>
       {orders
@@ -102,7 +107,9 @@ export default function Finishing({ card, retry, onDone, ...outcome }) {
           known={recharge}
           onClose={closeReceipt}
           onLeave={() => setReceiptsSeen(recharges.length)}
-        />
+        >
+          <Notice icon="cellphone-nfc" title={t('scan.pending.load')} />
+        </RechargeReceipt>
       )}
     </Screen>
   );
