@@ -54,6 +54,20 @@ test('an ad pays only when it is watched to its end', async ({
   await expect(screen(phone, 'offer-ads')).toContainText('9 of 10 left');
 });
 
+test('an earning that ends after the screen is left still counts', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInToRewards(phone, sandbox);
+  await phone.page.route('**/rewards/checkin', async route => {
+    await phone.back();
+    await expect(screen(phone, 'rewards')).toHaveCount(0);
+    await route.continue();
+  });
+  await button(phone, 'Check in').click();
+  await expect(screen(phone, 'reward-cash')).toContainText('₩50');
+});
+
 test('offline, the balance stays and nothing can be earned', async ({
   phone,
   sandbox,

@@ -63,18 +63,21 @@ export default {
     cancelled: 'Nothing was bought',
     rewardReturned: 'Your reward cash was returned.',
     backToShop: 'Back to the shop',
+    paying: 'Paying from the card',
+    confirming: 'Confirming the payment',
+    confirmingHint:
+      'You can put the card away. The code comes as soon as the server has its answer.',
     notFinished: 'The payment is not finished',
     onlyOnce: 'You pay only once, however often you hold it.',
+    anotherWay: 'Pay another way',
     holdAgain: 'Hold card again',
     states: {
       PENDING: {
-        badge: 'Checking',
         title: 'Checking your order',
         message:
           'The reply did not arrive. Do not buy it again: if it went through, it will be in My vouchers.',
       },
       CREATED: {
-        badge: 'Checking',
         title: 'Checking the stock',
         message:
           'The supplier is slow to answer. Your card is not charged yet.',

@@ -66,18 +66,21 @@ export default {
     cancelled: '구매하지 못했어요',
     rewardReturned: '리워드 캐시는 돌려드렸어요.',
     backToShop: '쇼핑으로 돌아가기',
+    paying: '결제하고 있어요',
+    confirming: '결제를 확인하고 있어요',
+    confirmingHint:
+      '카드는 떼도 돼요. 서버에서 확인되는 대로 교환권이 발급돼요.',
     notFinished: '결제가 끝나지 않았어요',
     onlyOnce: '여러 번 대도 한 번만 결제돼요.',
+    anotherWay: '다른 방법으로 결제하기',
     holdAgain: '카드 다시 대기',
     states: {
       PENDING: {
-        badge: '확인 중',
         title: '주문을 확인하고 있어요',
         message:
           '응답을 받지 못했어요. 결제됐다면 내 교환권에 들어오니 다시 구매하지 마세요.',
       },
       CREATED: {
-        badge: '확인 중',
         title: '재고를 확인하고 있어요',
         message: '판매처 응답이 늦어지고 있어요. 아직 결제되지 않았어요.',
       },

@@ -12,7 +12,7 @@ import {
 import { selectCard } from '../../store/cards';
 import { selectOnline } from '../../store/device';
 import { formatDateTime } from '../../utils/dates';
-import { unfinishedWords } from './orderWords';
+import { needsCard, unfinishedWords } from './orderWords';
 
 /** A purchase that has, or may have, taken money and has no code yet. */
 export default function UnfinishedOrder({ order }) {
@@ -40,7 +40,7 @@ export default function UnfinishedOrder({ order }) {
           onPress={() => navigation.navigate('Support')}
         />
       )}
-      {order.status === 'DEBITING' && !order.withOperator && (
+      {needsCard(order) && (
         <Button
           compact
           icon="cellphone-nfc"

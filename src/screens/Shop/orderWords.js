@@ -2,8 +2,11 @@ import { maskCardNumber } from '../../../core/rules/index.js';
 import i18n from '../../i18n';
 import { cardLabel } from '../../utils/cardWords';
 
+export const needsCard = order =>
+  ['RESERVED', 'DEBITING'].includes(order.status) && !order.withOperator;
+
 /** The order's card as this phone knows it: `saved` may be missing. */
-export const payingCardLabel = (order, saved) =>
+const payingCardLabel = (order, saved) =>
   saved ? cardLabel(saved) : order.card && maskCardNumber(order.card.number);
 
 /** { badge, title, message } for an order that has no voucher yet. */

@@ -1,68 +1,47 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectCard } from '../../store/cards';
-import { money } from '../../store/server/account';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { money, recover } from '../../store/server/account';
+import { outcomeTold } from '../../store/server/session';
+import useEvery from '../../utils/useEvery';
 
 const ASK_EVERY_MS = 2000;
 
-export const needsCard = order =>
-  ['RESERVED', 'DEBITING'].includes(order.status) && !order.withOperator;
-
-/** Follows an order to its end, waiting for its card when that is the next step. */
+/** Follows an order to its end. `debit(tap)` pays it from its card. */
 export default function useOrder(placed) {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
-  const focused = useIsFocused();
   const [order, setOrder] = useState(placed);
-  const [hold, setHold] = useState({ wanted: true });
-  const card = useSelector(state => selectCard(state, order.card?.number));
-  const holding = focused && hold.wanted && needsCard(order);
-  const following = !holding && !['ISSUED', 'CANCELLED'].includes(order.status);
+  const [debiting, setDebiting] = useState(false);
+  const ended = ['ISSUED', 'CANCELLED'].includes(order.status);
 
-  const debit = useEffectEvent(signal => {
-    const tap = { aid: card.aid, signal, prompt: t('shop.order.hold') };
-    dispatch(money('debit', order, tap)).then(
-      next => {
-        setOrder(next);
-        setHold({});
-      },
-      error => signal.aborted || setHold({ error }),
+  async function check() {
+    if (order.status === 'DEBITING') {
+      // The card's proof may still be on the phone.
+      await dispatch(recover());
+    }
+    const next = await dispatch(
+      money('check', { ...order, kind: 'ORDER' }),
+    ).catch(error =>
+      error.didNothing ? { ...order, status: 'CANCELLED', error } : order,
     );
-  });
-  useEffect(() => {
-    const controller = new AbortController();
-    if (holding) {
-      debit(controller.signal);
-    }
-    return () => controller.abort();
-  }, [holding]);
+    // A debit that ended meanwhile knows better.
+    setOrder(current => (current === order ? next : current));
+  }
+  useEvery(!ended && !debiting && ASK_EVERY_MS, check);
 
-  const check = useEffectEvent(() =>
-    dispatch(money('check', { ...order, kind: 'ORDER' })).catch(refusal =>
-      refusal.didNothing ? { ...order, status: 'CANCELLED', refusal } : order,
-    ),
-  );
   useEffect(() => {
-    let timer;
-    let stopped = !following;
-    async function ask() {
-      const next = await check();
-      if (!stopped) {
-        setOrder(next);
-        timer = setTimeout(ask, ASK_EVERY_MS);
-      }
+    if (ended && placed.key) {
+      dispatch(outcomeTold(placed.key));
     }
-    if (following) {
-      ask();
-    }
-    return () => {
-      stopped = true;
-      clearTimeout(timer);
-    };
-  }, [following]);
+  }, [ended, placed.key, dispatch]);
 
-  const holdAgain = () => setHold({ wanted: true });
-  return { order, card, holding, error: hold.error, holdAgain };
+  async function debit(tap) {
+    setDebiting(true);
+    const next = await dispatch(money('debit', order, tap)).finally(() =>
+      setDebiting(false),
+    );
+    setOrder(next);
+    return next.status !== 'RESERVED';
+  }
+
+  return { order, debit };
 }
