@@ -190,6 +190,7 @@ test('methods that cannot be used say why, and fields say what is wrong', async 
   ).toBeDisabled();
   await phone.expectAccessible();
   await phone.back();
+  await expect(phone.app.getByRole('radio')).toHaveCount(0);
   const errors = phone.app.getByTestId('checkout').getByRole('alert');
 
   await detail(phone, 'number').pressSequentially('424242424242424');

@@ -45,6 +45,8 @@ export async function enterAmount(phone, amount) {
 export async function chooseMethod({ app }, name) {
   await app.getByTestId('method').click();
   await app.getByRole('radio', { name }).click();
+  // A sheet keeps the focus until it has faded.
+  await expect(app.getByRole('radio')).toHaveCount(0);
 }
 
 export const expectHoldAgain = ({ app }) =>

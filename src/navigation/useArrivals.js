@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { getLaunchUrl, onUrl } from '../device/links';
 import { logError } from '../device/log';
 import { onCardPresented } from '../device/nfc';
+import { offerHeldCard } from './heldCard';
 import { routeForUrl } from './links';
 import { navigationRef, topRoute } from './navigationRef';
 import routes from './routes';
@@ -35,7 +36,9 @@ export default function useArrivals() {
   useEffect(() => {
     function openScan() {
       const top = routes.find(route => route.name === topRoute()?.name);
-      if (top && !top.ownsCard) {
+      if (top?.ownsCard) {
+        offerHeldCard();
+      } else if (top) {
         navigationRef.navigate('Scan', { presentedAt: Date.now() });
       }
     }

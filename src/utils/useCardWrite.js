@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { logError } from '../device/log';
-import { onCardPresented } from '../device/nfc';
+import { onCardHeld } from '../navigation/heldCard';
 
 /**
  * Waits for the card and writes to it, while `active`. `write(session)` is given
@@ -53,7 +53,7 @@ export default function useCardWrite({ active, write }) {
   useEffect(
     () =>
       state === 'failed' && active
-        ? onCardPresented(() => setAttempt({ presented: true }))
+        ? onCardHeld(() => setAttempt({ presented: true }))
         : undefined,
     [state, active],
   );
