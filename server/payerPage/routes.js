@@ -49,6 +49,7 @@ export default async function payerPageRoutes(app, { ctx }) {
   app.register(staticFiles, {
     root: folder('assets'),
     prefix: '/r/assets/',
+    maxAge: '10m',
     wildcard: false,
     decorateReply: false,
   });

@@ -165,7 +165,9 @@ main {
   padding-top: 12px;
 }
 footer {
+  margin-top: 12px;
   padding-bottom: 24px;
+  border-top: 1px solid var(--goldEdge);
   color: var(--textSoft);
   font-size: 0.8125rem;
 }
@@ -193,6 +195,7 @@ footer {
   gap: 6px;
   padding: 8px;
   text-align: center;
+  text-wrap: balance;
 }
 .intro p,
 .hint,
@@ -227,11 +230,15 @@ footer {
   height: 36px;
   border-radius: 12px;
 }
+#rewards {
+  scroll-margin: 12px;
+}
 .well svg {
   width: 20px;
 }
 .centred {
   text-align: center;
+  text-wrap: balance;
 }
 .whole {
   display: inline-block;
@@ -317,7 +324,7 @@ h2.band,
   display: flex;
   align-items: center;
   gap: 2px;
-  color: var(--success);
+  color: var(--goldText);
   font-size: 0.75rem;
   font-weight: 700;
 }
@@ -327,9 +334,9 @@ h2.band,
 }
 blockquote {
   overflow: hidden;
-  padding: 10px 14px;
-  border-radius: 4px 16px 16px;
-  background: var(--white);
+  padding: 2px 0 2px 12px;
+  border-left: 3px solid var(--gold);
+  font-size: 1rem;
 }
 dl div {
   display: flex;
@@ -391,7 +398,8 @@ summary {
   gap: 8px;
   padding: 14px 16px;
 }
-.sum small {
+.sum small,
+.who small {
   color: var(--textSoft);
 }
 

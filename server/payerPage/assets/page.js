@@ -22,6 +22,9 @@ addEventListener('submit', event => {
 });
 addEventListener('pageshow', release);
 
+const toCorrect = document.querySelector('input[autofocus]');
+toCorrect?.setSelectionRange(toCorrect.value.length, toCorrect.value.length);
+
 const { step, watch } = document.body.dataset;
 
 async function hasMovedOn() {

@@ -67,7 +67,8 @@ export default {
   request: {
     title: 'Pay for a recharge',
     verified: 'Verified number',
-    caution: 'Anyone can choose a name. Pay only if you know this number.',
+    anyName: 'Anyone can choose a name.',
+    caution: 'Pay only if you know this number.',
     methods: amount => `Pay ${amount} with`,
     decline: 'Decline',
   },

@@ -67,7 +67,8 @@ export default {
   request: {
     title: '교통카드 충전 부탁',
     verified: '인증된 번호',
-    caution: '이름은 누구나 정할 수 있어요. 아는 번호일 때만 결제해 주세요.',
+    anyName: '이름은 누구나 정할 수 있어요.',
+    caution: '아는 번호일 때만 결제해 주세요.',
     methods: amount => `${amount} 결제 수단`,
     decline: '거절하기',
   },
