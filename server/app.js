@@ -8,6 +8,7 @@ import { Refusal } from '../core/rules/index.js';
 import accountRoutes from './accounts/routes.js';
 import signInRoutes from './auth/routes.js';
 import { requireSession } from './auth/sessions.js';
+import { limitNesting } from './http/nesting.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
 import keyRoutes from './keys/routes.js';
@@ -67,6 +68,11 @@ export async function buildApp(ctx) {
     loggerInstance: ctx.log,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 30000,
+    // An Idempotency-Key is looked up by path.
+    routerOptions: { maxParamLength: 600 },
+    // Raised before a request has its language.
+    frameworkErrors: (error, { log }, reply) =>
+      sendRefusal(error, { log, t: translator('en') }, reply),
     trustProxy: ctx.settings.TRUST_PROXY || false,
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
   });
@@ -100,6 +106,7 @@ export async function buildApp(ctx) {
     errorResponseBuilder: () => new Refusal('TOO_MANY_CALLS'),
   });
   app.addHook('onRequest', app.rateLimit());
+  app.addHook('preValidation', limitNesting);
 
   app.get(
     '/health',

@@ -1,47 +1,20 @@
 import { expect } from '@playwright/test';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { previewDir, projectDir } from './buildPreview.js';
+import { spawnServer } from '../../server/testing/serverProcess.js';
+import { previewDir } from './buildPreview.js';
 
 async function startServer() {
   const dataDir = await mkdtemp(join(tmpdir(), 'transit-e2e-'));
-  const server = spawn(process.execPath, ['cli/index.js', 'demo'], {
-    cwd: projectDir,
-    env: {
-      ...process.env,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      DATA_DIR: dataDir,
-      DATABASE_URL: undefined,
-      PUBLIC_URL: undefined,
-      PREVIEW_DIR: previewDir,
-    },
-  });
-  const exited = once(server, 'exit');
-  let output = '';
-  const url = await new Promise((resolve, reject) => {
-    const read = chunk => {
-      output += chunk;
-      const [address] = output.match(/http:\/\/127\.0\.0\.1:[1-9]\d*/) ?? [];
-      if (address) {
-        resolve(address);
-      }
-    };
-    server.stdout.on('data', read);
-    server.stderr.on('data', read);
-    exited.then(() => reject(new Error(`The server stopped:\n${output}`)));
-  });
+  const server = await spawnServer({ DATA_DIR: dataDir, PREVIEW_DIR: previewDir }, ['demo']);
   return {
-    url,
-    log: () => output,
+    url: server.url,
+    log: server.log,
     async stop() {
-      const wasRunning = server.kill('SIGTERM');
-      await exited;
+      const wasRunning = await server.stop();
       await rm(dataDir, { recursive: true });
-      expect(wasRunning, `the server outlived its tests:\n${output}`).toBe(
+      expect(wasRunning, `the server outlived its tests:\n${server.log()}`).toBe(
         true,
       );
     },

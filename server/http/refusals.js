@@ -3,6 +3,7 @@ import { explain } from '../text/index.js';
 
 const STATUS_CODES = {
   BAD_REQUEST: 400,
+  BODY_TOO_DEEP: 400,
   KEY_REQUIRED: 400,
   SIGNED_OUT: 401,
   NOT_FOUND: 404,

@@ -7,19 +7,20 @@ import { openPool } from '../db/open.js';
 /** With this set, tests run on that PostgreSQL server; without it, on PGlite in memory. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function runSql(url, statement) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
-/** A new, empty database on the PostgreSQL server: its `url`, and `drop`. */
-export async function createPostgresDatabase() {
+/** A new database beside `serverUrl`'s, empty or a copy of `template`. */
+export async function createPostgresDatabase(serverUrl, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await runSql(serverUrl, `create database ${name} template ${template}`);
   return {
-    url: Object.assign(new URL(POSTGRES_URL), { pathname: name }).href,
-    drop: () => administer(`drop database ${name} with (force)`),
+    name,
+    url: Object.assign(new URL(serverUrl), { pathname: name }).href,
+    drop: () => runSql(serverUrl, `drop database ${name} with (force)`),
   };
 }
 
@@ -27,6 +28,6 @@ export async function openTestDatabase() {
   if (!POSTGRES_URL) {
     return { pool: poolOfOne(await PGlite.create()), drop: async () => {} };
   }
-  const { url, drop } = await createPostgresDatabase();
+  const { url, drop } = await createPostgresDatabase(POSTGRES_URL);
   return { pool: await openPool({ DATABASE_URL: url }), drop };
 }

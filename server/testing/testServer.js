@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { sql } from 'kysely';
 import { SECOND } from '../../core/rules/index.js';
-import { createSimulatedCard } from '../../core/simulator/index.js';
 import { buildApp } from '../app.js';
 import { createContext } from '../context.js';
 import { createLog } from '../log.js';
 import { TEST_DETAILS } from '../providers/gateway/testDetails.js';
 import { readSettings } from '../settings.js';
+import { createCallers } from './callers.js';
 import { openTestDatabase } from './database.js';
 
 // Ten in the morning in Seoul, clear of the banks' downtime and of a month's end.
@@ -43,62 +42,17 @@ export async function openTestServer(env = {}) {
     log: createLog('info', { write: line => logged.push(line) }),
   });
   const app = await buildApp(ctx);
-  let serial = 0;
-
-  /** `key: null` sends no Idempotency-Key; otherwise each call has a new one. */
-  async function call(method, url, body, options = {}) {
-    const { token, key = randomUUID(), language = 'en' } = options;
-    const response = await app.inject({
-      method,
-      url,
-      body,
-      headers: {
-        'accept-language': language,
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(key && { 'idempotency-key': key }),
-      },
-    });
+  const callers = createCallers(async request => {
+    const response = await app.inject(request);
     return { statusCode: response.statusCode, body: response.json() };
-  }
-
-  const texts = async phone =>
-    (await call('GET', `/sandbox/messages?phone=${phone}`)).body.map(
-      message => message.text,
-    );
-  const lastCode = async phone => (await texts(phone))[0].match(/\d{6}/)[0];
-  const newPhone = () => `+82103${String(++serial).padStart(7, '0')}`;
-
-  async function signIn({ phone = newPhone(), rewardCash } = {}) {
-    await call('POST', '/auth/otp', { phone });
-    const code = await lastCode(phone);
-    const { body } = await call('POST', '/auth/verify', { phone, code });
-    if (rewardCash) {
-      await call('POST', '/sandbox/rewards', { phone, amount: rewardCash });
-    }
-    const token = body.accessToken;
-    const send = (method, url, fields, options) =>
-      call(method, url, fields, { token, ...options });
-    const get = async url => (await send('GET', url)).body;
-    return {
-      ...body.profile,
-      token,
-      send,
-      get,
-      post: async (...args) => (await send('POST', ...args)).body,
-      rewardCash: async () => (await get('/account')).profile.rewardCash,
-    };
-  }
+  });
+  const { call } = callers;
 
   return {
     app,
     ctx,
     logged,
-    call,
-    texts,
-    lastCode,
-    newPhone,
-    signIn,
-    newCard: options => createSimulatedCard({ seed: ++serial, ...options }),
+    ...callers,
     advance: span =>
       call('POST', '/sandbox/clock', { advanceSeconds: span / SECOND }),
 

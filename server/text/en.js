@@ -2,6 +2,7 @@ export default {
   refusals: {
     BAD_REQUEST: 'The request is not valid: {{cause}}.',
     BODY_TOO_LARGE: 'The request is too large.',
+    BODY_TOO_DEEP: 'The request is nested more than {{limit}} levels deep.',
     NOT_FOUND: 'We could not find that.',
     SERVER_ERROR: 'Something went wrong on our side. Try again shortly.',
     TOO_MANY_CALLS: 'Too many requests. Wait a minute, then try again.',

@@ -2,6 +2,7 @@ export default {
   refusals: {
     BAD_REQUEST: '요청 형식이 올바르지 않아요: {{cause}}.',
     BODY_TOO_LARGE: '요청이 너무 커요.',
+    BODY_TOO_DEEP: '요청의 중첩이 {{limit}}단계를 넘어요.',
     NOT_FOUND: '찾을 수 없어요.',
     SERVER_ERROR: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
     TOO_MANY_CALLS: '요청이 너무 많아요. 1분 뒤에 다시 시도해 주세요.',

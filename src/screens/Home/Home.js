@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components';
@@ -12,7 +13,20 @@ import Greeting from './Greeting';
 import RecentActivity from './RecentActivity';
 import Tiles from './Tiles';
 
+const DRAW_BENEATH_AFTER_MS = 1000;
+
+// A screen opened by a link or the shortcut is drawn before the Home beneath it.
 export default function Home() {
+  const focused = useIsFocused();
+  const [isDue, setDue] = useState(focused);
+  useEffect(() => {
+    const timer = setTimeout(setDue, focused ? 0 : DRAW_BENEATH_AFTER_MS, true);
+    return () => clearTimeout(timer);
+  }, [focused]);
+  return (focused || isDue) && <HomePage />;
+}
+
+function HomePage() {
   const { bottom } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(64);
   const clearOfBar = { paddingBottom: bottom + barHeight + space.xl };

@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+export const CLI = fileURLToPath(new URL('../../cli/index.js', import.meta.url));
+
+/** The real command in a process of its own, on a free loopback port. */
+export async function spawnServer(env, args = ['serve', '--sandbox'], cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...args], {
+    env: { HOST: '127.0.0.1', PORT: '0', ...env },
+  });
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    const read = chunk => {
+      output += chunk;
+      const [address] = `${chunk}`.match(/http:\/\/127\.0\.0\.1:[1-9]\d*/) ?? [];
+      if (address) {
+        resolve(address);
+      }
+    };
+    child.stdout.on('data', read);
+    child.stderr.on('data', read);
+    exited.then(() => reject(new Error(`The server stopped:\n${output}`)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    log: () => output,
+    /** Resolves to whether it was still running. */
+    async stop(signal = 'SIGTERM') {
+      const wasRunning = child.kill(signal);
+      await exited;
+      return wasRunning;
+    },
+  };
+}
