@@ -31,20 +31,32 @@ const realMoney = adapter => ({
 });
 
 it('starts only with adapters and PostgreSQL, or as a sandbox on loopback', async () => {
-  await assert.rejects(spawnServer({}, ['serve']), /Set SMS_ADAPTER.*--sandbox/);
-  assert.throws(() => readSettings({ ...realMoney('a.js'), DATABASE_URL: '' }), /Set DATABASE_URL/);
+  await assert.rejects(
+    spawnServer({}, ['serve']),
+    /Set SMS_ADAPTER.*--sandbox/,
+  );
+  assert.throws(
+    () => readSettings({ ...realMoney('a.js'), DATABASE_URL: '' }),
+    /Set DATABASE_URL/,
+  );
   assert.equal(readSettings({}, { sandbox: true }).HOST, '127.0.0.1');
 });
 
 it('uses the named adapters, and then has no sandbox routes', async t => {
   const adapter = path.join(await scratch(t), 'adapter.mjs');
-  await writeFile(adapter, 'export default () => ({ cardTypes: async () => [] });');
+  await writeFile(
+    adapter,
+    'export default () => ({ cardTypes: async () => [] });',
+  );
   const { pool, drop } = await openTestDatabase();
   const ctx = await createContext(readSettings(realMoney(adapter)), { pool });
   t.after(() => ctx.close().then(drop));
   const app = await buildApp(ctx);
 
-  assert.deepEqual((await app.inject('/service')).json(), { sandbox: false, cardTypes: [] });
+  assert.deepEqual((await app.inject('/service')).json(), {
+    sandbox: false,
+    cardTypes: [],
+  });
   assert.doesNotMatch(app.printRoutes({ commonPrefix: false }), /sandbox/);
 });
 
@@ -61,7 +73,9 @@ it('locks the embedded database, reopens it whole after SIGKILL, and serves the 
     await beginLoad(user, card, torn);
     const confirmed = [];
     const pay = async () => {
-      while (confirmed.push((await recharge(user, callers.newCard())).id) !== 20) {}
+      while (
+        confirmed.push((await recharge(user, callers.newCard())).id) !== 20
+      ) {}
       await server.stop('SIGKILL');
     };
     await Promise.allSettled([pay(), pay(), pay()]);
@@ -74,10 +88,30 @@ it('locks the embedded database, reopens it whole after SIGKILL, and serves the 
     await server.stop();
 
     const operator = async (...args) =>
-      (await promisify(execFile)(process.execPath, [CLI, 'operator', '--sandbox', ...args], { env })).stdout;
-    assert.match(await operator('cases'), new RegExp(`${torn.id}.*LOAD.*₩10,000`));
-    await operator('resolve', torn.id, 'refunded', '--by', 'on-call', '--note', 'Not in the file');
-    assert.match(await operator('record'), /refunded.*on-call.*Not in the file/);
+      (
+        await promisify(execFile)(
+          process.execPath,
+          [CLI, 'operator', '--sandbox', ...args],
+          { env },
+        )
+      ).stdout;
+    assert.match(
+      await operator('cases'),
+      new RegExp(`${torn.id}.*LOAD.*₩10,000`),
+    );
+    await operator(
+      'resolve',
+      torn.id,
+      'refunded',
+      '--by',
+      'on-call',
+      '--note',
+      'Not in the file',
+    );
+    assert.match(
+      await operator('record'),
+      /refunded.*on-call.*Not in the file/,
+    );
   } finally {
     await server.stop();
   }

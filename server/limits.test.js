@@ -46,8 +46,14 @@ describe('input past a limit is refused', () => {
   });
 
   it('when it is not JSON, or its address is broken', async () => {
-    assert.deepEqual(await postRaw('/auth/otp', '{"phone'), [400, 'BAD_REQUEST']);
-    assert.deepEqual(await postRaw('/recharges/%E0%A4/pay', '{}'), [400, 'BAD_REQUEST']);
+    assert.deepEqual(await postRaw('/auth/otp', '{"phone'), [
+      400,
+      'BAD_REQUEST',
+    ]);
+    assert.deepEqual(await postRaw('/recharges/%E0%A4/pay', '{}'), [
+      400,
+      'BAD_REQUEST',
+    ]);
   });
 });
 
@@ -64,12 +70,21 @@ async function recordJourney(firstSerial) {
   }, firstSerial);
   const user = await callers.signIn({ rewardCash: 3000 });
   await everyCall(callers, user, await callers.signIn());
-  return { user, said, sent: sent.filter(({ url }) => !/^\/sandbox/.test(url)) };
+  return {
+    user,
+    said,
+    sent: sent.filter(({ url }) => !/^\/sandbox/.test(url)),
+  };
 }
 
 const pathsIn = value =>
   value && typeof value === 'object'
-    ? [[], ...Object.entries(value).flatMap(([key, inner]) => pathsIn(inner).map(path => [key, ...path]))]
+    ? [
+        [],
+        ...Object.entries(value).flatMap(([key, inner]) =>
+          pathsIn(inner).map(path => [key, ...path]),
+        ),
+      ]
     : [[]];
 
 const withValueAt = (value, [key, ...rest], replacement) =>
@@ -81,27 +96,56 @@ it("answers any call with neither a 500 nor another user's data", async () => {
   const victim = await recordJourney(100000);
   const stranger = await recordJourney(200000);
   const victimIds = [...new Set(victim.said.match(UUID))];
-  const secrets = [...victimIds, ...victim.said.match(/\d{4}-\d{4}-\d{4}(?=")/g)];
+  const secrets = [
+    ...victimIds,
+    ...victim.said.match(/\d{4}-\d{4}-\d{4}(?=")/g),
+  ];
 
   const routes = Object.entries(server.app.swagger().paths)
     .filter(([path]) => !path.startsWith('/sandbox'))
-    .flatMap(([path, methods]) => Object.keys(methods).map(method => [method.toUpperCase(), path]));
+    .flatMap(([path, methods]) =>
+      Object.keys(methods).map(method => [method.toUpperCase(), path]),
+    );
   const shapeOf = url => url.split('?')[0].replace(UUID, '{}');
   const examplesOf = ([method, path]) => {
     const shape = path.replace(/{\w+}/, '{}');
-    const seen = stranger.sent.filter(r => r.method === method && shapeOf(r.url) === shape);
-    return seen.length > 0 ? seen : [{ method, url: shape.replace('{}', victimIds[0]), body: {} }];
+    const seen = stranger.sent.filter(
+      r => r.method === method && shapeOf(r.url) === shape,
+    );
+    return seen.length > 0
+      ? seen
+      : [{ method, url: shape.replace('{}', victimIds[0]), body: {} }];
   };
   const oddValue = fc.oneof(
     fc.jsonValue({ maxDepth: 2 }),
     fc.string({ unit: 'binary', maxLength: 40 }),
-    fc.constantFrom(null, -1, 2 ** 31, 1e308, '\0', '\ud800', "';--", '__proto__', '$t(texts.gift)', ...victimIds.slice(0, 5)),
+    fc.constantFrom(
+      null,
+      -1,
+      2 ** 31,
+      1e308,
+      '\0',
+      '\ud800',
+      "';--",
+      '__proto__',
+      '$t(texts.gift)',
+      ...victimIds.slice(0, 5),
+    ),
   );
   const changes = fc.record({
     pick: fc.nat(),
     value: fc.option(oddValue, { nil: undefined, freq: 3 }),
-    id: fc.option(fc.oneof(fc.constantFrom(...victimIds), fc.webSegment()), { nil: undefined, freq: 2 }),
-    query: fc.constantFrom('', `?before=${victimIds[1]}`, '?before=%00', '?box=a&box=b', '?charge=1e9'),
+    id: fc.option(fc.oneof(fc.constantFrom(...victimIds), fc.webSegment()), {
+      nil: undefined,
+      freq: 2,
+    }),
+    query: fc.constantFrom(
+      '',
+      `?before=${victimIds[1]}`,
+      '?before=%00',
+      '?box=a&box=b',
+      '?charge=1e9',
+    ),
   });
 
   for (const route of routes) {
@@ -110,7 +154,10 @@ it("answers any call with neither a 500 nor another user's data", async () => {
     const isSafe = async ({ pick, value, id, query }) => {
       const { method, url, body } = examples[pick % examples.length];
       const paths = pathsIn(body);
-      const sent = value === undefined ? body : withValueAt(body, paths[pick % paths.length], value);
+      const sent =
+        value === undefined
+          ? body
+          : withValueAt(body, paths[pick % paths.length], value);
       const address = url.split('?')[0].replace(UUID, own => id ?? own) + query;
       const { token } = endsSession ? await server.signIn() : stranger.user;
       const reply = await server.app.inject({
@@ -125,9 +172,15 @@ it("answers any call with neither a 500 nor another user's data", async () => {
       });
       const given = JSON.stringify(sent ?? '');
       assert.ok(reply.statusCode < 500, `${method} ${address}: ${reply.body}`);
-      assert.deepEqual(secrets.filter(s => reply.body.includes(s) && !given.includes(s)), []);
+      assert.deepEqual(
+        secrets.filter(s => reply.body.includes(s) && !given.includes(s)),
+        [],
+      );
     };
-    await fc.assert(fc.asyncProperty(changes, isSafe), { seed: 6, numRuns: endsSession ? 5 : 60 });
+    await fc.assert(fc.asyncProperty(changes, isSafe), {
+      seed: 6,
+      numRuns: endsSession ? 5 : 60,
+    });
   }
   assert.ok(routes.length >= 35);
 });

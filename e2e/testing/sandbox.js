@@ -7,16 +7,20 @@ import { previewDir } from './buildPreview.js';
 
 async function startServer() {
   const dataDir = await mkdtemp(join(tmpdir(), 'transit-e2e-'));
-  const server = await spawnServer({ DATA_DIR: dataDir, PREVIEW_DIR: previewDir }, ['demo']);
+  const server = await spawnServer(
+    { DATA_DIR: dataDir, PREVIEW_DIR: previewDir },
+    ['demo'],
+  );
   return {
     url: server.url,
     log: server.log,
     async stop() {
       const wasRunning = await server.stop();
       await rm(dataDir, { recursive: true });
-      expect(wasRunning, `the server outlived its tests:\n${server.log()}`).toBe(
-        true,
-      );
+      expect(
+        wasRunning,
+        `the server outlived its tests:\n${server.log()}`,
+      ).toBe(true);
     },
   };
 }

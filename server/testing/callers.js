@@ -9,9 +9,15 @@ export const overHttp =
     const response = await request(address + url, {
       method,
       body: body && JSON.stringify(body),
-      headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+      headers: {
+        ...headers,
+        ...(body && { 'content-type': 'application/json' }),
+      },
     });
-    return { statusCode: response.statusCode, body: await response.body.json() };
+    return {
+      statusCode: response.statusCode,
+      body: await response.body.json(),
+    };
   };
 
 /** Guests and signed-in users of a sandbox server. `deliver(request)` gives { statusCode, body }. */
@@ -33,7 +39,8 @@ export function createCallers(deliver, firstSerial = 0) {
     (await call('GET', `/sandbox/messages?phone=${phone}`)).body.map(
       message => message.text,
     );
-  const lastCode = async phone => (await texts(phone)).join().match(/\b\d{6}\b/)[0];
+  const lastCode = async phone =>
+    (await texts(phone)).join().match(/\b\d{6}\b/)[0];
   const newPhone = () => `+82103${String(++serial).padStart(7, '0')}`;
 
   function holderOf(token) {
@@ -59,7 +66,8 @@ export function createCallers(deliver, firstSerial = 0) {
     return { ...body.profile, ...holderOf(body.accessToken) };
   }
 
-  const newCard = options => createSimulatedCard({ seed: ++serial, ...options });
+  const newCard = options =>
+    createSimulatedCard({ seed: ++serial, ...options });
 
   return { call, texts, lastCode, newPhone, newCard, holderOf, signIn };
 }

@@ -35,7 +35,11 @@ export async function startCluster(settings = {}) {
     ...settings,
   }).map(([name, value]) => `-c ${name}=${value}`);
   const control = (...args) =>
-    run(path.join(bin, 'pg_ctl'), ['-D', 'data', '-l', 'log', '-w', ...args], options);
+    run(
+      path.join(bin, 'pg_ctl'),
+      ['-D', 'data', '-l', 'log', '-w', ...args],
+      options,
+    );
 
   await control('init', '-o', '-U postgres -A trust -E UTF8 --no-sync');
   await control('start', '-o', flags.join(' '));

@@ -14,7 +14,10 @@ export async function runSql(url, statement) {
 }
 
 /** A new database beside `serverUrl`'s, empty or a copy of `template`. */
-export async function createPostgresDatabase(serverUrl, template = 'template1') {
+export async function createPostgresDatabase(
+  serverUrl,
+  template = 'template1',
+) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await runSql(serverUrl, `create database ${name} template ${template}`);
   return {

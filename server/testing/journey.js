@@ -23,8 +23,15 @@ export async function everyCall(callers, user, payer) {
 
   let request;
   for (const steps of [
-    [[user, 'remind'], [user, 'withdraw']],
-    [[payer, 'decline'], [payer, 'block'], [payer, 'unblock']],
+    [
+      [user, 'remind'],
+      [user, 'withdraw'],
+    ],
+    [
+      [payer, 'decline'],
+      [payer, 'block'],
+      [payer, 'unblock'],
+    ],
     [[payer, 'pay', byCard]],
   ]) {
     request = await ask(user, payer, card, { message: 'For the bus' });
@@ -35,10 +42,16 @@ export async function everyCall(callers, user, payer) {
 
   const americano = { productId: 'americano', recipientPhone: payer.phone };
   await user.post('/vouchers', { ...americano, payWith: 'REWARD_CASH' });
-  const order = await user.post('/vouchers', { ...americano, payWith: 'CARD', card: described(card) });
+  const order = await user.post('/vouchers', {
+    ...americano,
+    payWith: 'CARD',
+    card: described(card),
+  });
   const { tap, send } = await hold(card, order.amount, 'DEBIT');
   const { command } = await user.post(`/orders/${order.id}/debit`, tap);
-  await user.post(`/orders/${order.id}/debited`, { proof: await send(command) });
+  await user.post(`/orders/${order.id}/debited`, {
+    proof: await send(command),
+  });
 
   await user.post('/rewards/checkin');
   await user.post('/rewards/ad-tickets');

@@ -2,10 +2,16 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-export const CLI = fileURLToPath(new URL('../../cli/index.js', import.meta.url));
+export const CLI = fileURLToPath(
+  new URL('../../cli/index.js', import.meta.url),
+);
 
 /** The real command in a process of its own, on a free loopback port. */
-export async function spawnServer(env, args = ['serve', '--sandbox'], cli = CLI) {
+export async function spawnServer(
+  env,
+  args = ['serve', '--sandbox'],
+  cli = CLI,
+) {
   const child = spawn(process.execPath, [cli, ...args], {
     env: { HOST: '127.0.0.1', PORT: '0', ...env },
   });
@@ -14,7 +20,8 @@ export async function spawnServer(env, args = ['serve', '--sandbox'], cli = CLI)
   const url = await new Promise((resolve, reject) => {
     const read = chunk => {
       output += chunk;
-      const [address] = `${chunk}`.match(/http:\/\/127\.0\.0\.1:[1-9]\d*/) ?? [];
+      const [address] =
+        `${chunk}`.match(/http:\/\/127\.0\.0\.1:[1-9]\d*/) ?? [];
       if (address) {
         resolve(address);
       }
