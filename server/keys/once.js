@@ -32,6 +32,10 @@ export async function claimKey(ctx, db, { userId, key }, values) {
 
 async function replay(ctx, call, fingerprint, present) {
   const first = await findKey(ctx, call);
+  if (!first) {
+    // The account was deleted meanwhile, and its keys with it.
+    throw new Refusal('SIGNED_OUT');
+  }
   if (first.fingerprint === null) {
     throw new Refusal('KEY_CLOSED');
   }

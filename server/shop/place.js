@@ -26,6 +26,9 @@ export async function placeOrder(ctx, caller, body, commit) {
     throw new Refusal('PRODUCT_GONE');
   }
   const { price } = product;
+  if (price !== (body.expectedPrice ?? price)) {
+    throw new Refusal('PRICE_CHANGED');
+  }
   const byCard = body.payWith === 'CARD';
   const now = ctx.now();
   const order = {

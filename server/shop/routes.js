@@ -8,7 +8,7 @@ import { listVouchers, orderSchema, showOrder, voucherSchema } from './view.js';
 const purchase = {
   ...s.object(
     { productId: s.typed, payWith: orderSchema.properties.payWith },
-    { card: s.card, recipientPhone: s.orNull(s.typed) },
+    { card: s.card, expectedPrice: s.won, recipientPhone: s.orNull(s.typed) },
   ),
   if: { properties: { payWith: { enum: ['CARD'] } } },
   then: { required: ['card'] },

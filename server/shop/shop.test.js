@@ -31,6 +31,15 @@ describe('paying from reward cash', () => {
     assert.equal(await user.rewardCash(), 2000);
   });
 
+  it('is refused if the price is not the one that the user confirmed', async () => {
+    const user = await shopper();
+    const { body } = await buy(user, { expectedPrice: 2500 });
+    assert.deepEqual(
+      [body.code, await user.rewardCash()],
+      ['PRICE_CHANGED', 5000],
+    );
+  });
+
   it('cannot overspend when raced', async () => {
     const user = await shopper();
     await times(5, () => buy(user));

@@ -96,6 +96,8 @@ export default {
     REQUEST_CLOSED: 'This request is no longer open.',
 
     PRODUCT_GONE: 'This product is no longer on sale.',
+    PRICE_CHANGED:
+      'The price has changed. Nothing was charged. Check the shop again.',
     SOLD_OUT: 'This product is sold out, so the order was cancelled.',
     ORDER_LAPSED: 'The card was not charged, so the order was cancelled.',
     ADS_WATCHED: "You have had today's {{limit}} ad rewards.",

@@ -95,6 +95,8 @@ export default {
     REQUEST_CLOSED: '이미 끝난 요청이에요.',
 
     PRODUCT_GONE: '판매가 끝난 상품이에요.',
+    PRICE_CHANGED:
+      '가격이 바뀌어 결제하지 않았어요. 상품을 다시 확인해 주세요.',
     SOLD_OUT: '품절되어 주문을 취소했어요.',
     ORDER_LAPSED: '카드에서 결제되지 않아 주문을 취소했어요.',
     ADS_WATCHED: '오늘 광고 적립 {{limit}}번을 모두 받았어요.',

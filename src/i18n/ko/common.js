@@ -19,7 +19,7 @@ export default {
   },
   phoneRefused: {
     title: '지금은 카드 조회만 할 수 있어요',
-    message: '가입, 결제, 리워드 캐시, 고객센터에는 전화 권한이 필요해요.',
+    message: '가입, 결제, 적립금, 고객센터에는 전화 권한이 필요해요.',
   },
   nfc: {
     UNSUPPORTED: {

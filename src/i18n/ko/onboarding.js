@@ -5,7 +5,7 @@ export default {
   continue: '시작하기',
   phone: {
     name: '전화',
-    purpose: '가입, 결제, 리워드 캐시, 고객센터 연결',
+    purpose: '가입, 결제, 적립금, 고객센터 연결',
     without: '카드 조회만 할 수 있어요.',
   },
   contacts: {

@@ -1,5 +1,5 @@
 export default {
-  title: '리워드 캐시',
+  title: '적립금',
   uses: '충전과 쇼핑에 쓸 수 있어요.',
   earn: '오늘의 적립',
   resets: '매일 자정(한국 시간)에 다시 적립할 수 있어요.',

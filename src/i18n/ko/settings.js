@@ -6,7 +6,7 @@ export default {
   joined: '{{date}} 가입',
   groups: { services: '서비스', app: '앱', account: '계정' },
   vouchers: '내 교환권',
-  rewards: '리워드 캐시',
+  rewards: '적립금',
   language: '언어',
   followPhone: '휴대폰 설정에 맞춤',
   version: '버전',
@@ -29,7 +29,7 @@ export default {
   deletion: {
     title: '회원 탈퇴',
     lost: '탈퇴하면 사라져요',
-    rewardCash: '리워드 캐시',
+    rewardCash: '적립금',
     walletItems: '지갑 항목',
     cards: '저장한 카드와 이용 내역',
     requestsSent: '보낸 충전 요청',
@@ -40,7 +40,7 @@ export default {
     balancesStay: '이미 카드에 충전된 잔액은 그대로예요.',
     refunds: '결제 후 아직 충전되지 않은 금액은 결제한 분께 환불돼요.',
     refundOf:
-      '충전 대기 중인 {{amount}}은 결제한 분께 환불돼요. 내 리워드 캐시로 낸 금액은 돌려받을 수 없어요.',
+      '충전 대기 중인 {{amount}}은 결제한 분께 환불돼요. 내 적립금으로 낸 금액은 돌려받을 수 없어요.',
     declined: '결제를 기다리는 받은 요청 {{requests}}건은 거절 처리돼요.',
     giftsStay: '보낸 선물은 유효기간까지 쓸 수 있어요.',
     unsettled: {

@@ -73,6 +73,7 @@ export default function Purchase({ navigation, route }) {
     const { payWith, card } = source;
     const fields = {
       productId: product.id,
+      expectedPrice: product.price,
       payWith,
       recipientPhone,
       card: card && {
