@@ -58,6 +58,7 @@ export default {
     PAID: {
       badge: 'Ready to load',
       title: 'Paid, not on the card yet',
+      titlePayer: 'Paid, not on the card yet',
       note: 'Hold the card to this phone to load it.',
       notePayer: 'It is loaded when they hold their card to their phone.',
     },

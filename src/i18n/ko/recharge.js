@@ -58,6 +58,7 @@ export default {
     PAID: {
       badge: '충전 대기',
       title: '카드를 대면 충전돼요',
+      titlePayer: '결제를 마쳤어요',
       note: '결제는 끝났어요. 휴대폰에 카드를 대 주세요.',
       notePayer: '요청한 분이 휴대폰에 카드를 대면 충전돼요.',
     },

@@ -102,7 +102,9 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
     navigation.navigate(name, params);
   };
 
+  const done = { label: t('common.done'), onPress: () => onClose() };
   const actions = [
+    state === 'PAID' && role === 'PAYER' && done,
     awaitsTap(recharge) &&
       role !== 'PAYER' && {
         label: t('recharge.loadNow'),
@@ -118,25 +120,26 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
       onPress: goTo('Support'),
     },
   ].filter(Boolean);
-  const note = t(
-    [role === 'PAYER' && `${words}.notePayer`, `${words}.note`].filter(Boolean),
-  );
+  const wording = part =>
+    t(
+      [role === 'PAYER' && `${words}.${part}Payer`, `${words}.${part}`].filter(
+        Boolean,
+      ),
+    );
 
   return (
     <Receipt
       visible
       tone={tone}
       icon={icon}
-      title={t(`${words}.title`)}
+      title={wording('title')}
       amount={amount}
       date={recharge.loadedAt ?? recharge.paidAt ?? recharge.createdAt}
       rows={rowsOf(t, recharge, card, state)}
-      note={(state === 'FAILED' && payment?.refusal?.message) || note}
-      actions={
-        actions.length > 0
-          ? actions
-          : [{ label: t('common.done'), onPress: () => onClose() }]
+      note={
+        (state === 'FAILED' && payment?.refusal?.message) || wording('note')
       }
+      actions={actions.length > 0 ? actions : [done]}
       onClose={() => onClose()}
     >
       {actions.length > 0 && <OfflineBanner />}
