@@ -14,6 +14,8 @@ const HARMLESS = [
   /\/i18next\.js: Intl\.(PluralRules|Locale|RelativeTimeFormat|ListFormat)$/,
   // Each calls it only when it exists.
   /^node_modules\/(uuid|react-hook-form)\/.*: randomUUID$/,
+  // Only in fetchBaseQuery, which the app does not use.
+  /^node_modules\/@reduxjs\/toolkit\/.*rtk-query.*: AbortSignal\.abort$/,
   // Only in bytesToUtf8, which hashing does not call.
   /^node_modules\/@noble\/hashes\/.*utils\.js: TextDecoder$/,
 ];
