@@ -70,9 +70,11 @@ export async function buildApp(ctx) {
     requestTimeout: 30000,
     // An Idempotency-Key is looked up by path.
     routerOptions: { maxParamLength: 600 },
-    // Raised before a request has its language.
-    frameworkErrors: (error, { log }, reply) =>
-      sendRefusal(error, { log, t: translator('en') }, reply),
+    // Raised before a request has its language. /r explains a broken link in a page.
+    frameworkErrors: (error, { log, url }, reply) =>
+      url.startsWith('/r/')
+        ? reply.redirect('/r', 303)
+        : sendRefusal(error, { log, t: translator('en') }, reply),
     trustProxy: ctx.settings.TRUST_PROXY || false,
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
   });

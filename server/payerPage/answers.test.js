@@ -267,8 +267,21 @@ describe('the receipt', () => {
       proof: await loading.write(),
     });
     const { text } = await reload();
-    assert.match(text, RegExp(`It arrived.*•••• ${card.number.slice(-4)}`));
+    assert.match(
+      text,
+      RegExp(`It arrived.*T-money •••• ${card.number.slice(-4)}`),
+    );
     assert.ok(!text.includes(card.number));
+  });
+
+  it('says that staff have it, once the gateway has refused every refund', async () => {
+    const { browser, phone, reload } = await tried('CREDIT_CARD', 'NO_REFUND');
+    for (let round = 0; round < 15; round++) {
+      await server.advance(5 * HOUR);
+    }
+    await reload();
+    const { text } = await browser.signIn(phone);
+    assert.match(text, /looking into it.*₩10,000 Being checked.*Check again/);
   });
 
   for (const [outcome, expected] of [

@@ -111,6 +111,27 @@ describe('signing in', () => {
     assert.equal((await server.texts(phone)).length, 2);
   });
 
+  it('takes a double tap on the code, but not that code from another browser', async () => {
+    const phone = server.newPhone();
+    const [browser, other] = [newBrowser(server), newBrowser(server)];
+    for (const one of [browser, other]) {
+      await one.load(`/r/${randomUUID()}`);
+      await one.submit('phone', { phone });
+    }
+    const code = await server.lastCode(phone);
+    const { page: form } = browser;
+    const cookiesAtTheTap = { ...browser.cookies };
+
+    await browser.submit('code', { code });
+    browser.cookies = cookiesAtTheTap;
+
+    assert.equal(
+      (await browser.submit('code', { code }, form)).step,
+      'notYours',
+    );
+    assert.equal((await other.submit('code', { code })).step, 'code');
+  });
+
   it('ends after 30 minutes, in the database too, however much it is used', async () => {
     const { browser, phone, reload, choose, charges } = await openedRequest(
       server,
@@ -215,6 +236,7 @@ describe('every page', () => {
       [200, await browser.load(`${path}/pay`)],
       [404, await browser.load(path.slice(0, -3))],
       [404, await browser.load('/r')],
+      [404, await browser.load(`${path}%E0%A4%A`)],
       [404, await browser.load(`${path}/nothing`, {})],
       [400, await browser.load(`${path}?method=BARTER`)],
       [413, await browser.load(`${path}/phone`, { phone: '0'.repeat(20000) })],

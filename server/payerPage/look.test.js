@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { readdirSync, readFileSync } from 'node:fs';
 import { it } from 'node:test';
+import { capabilityOf } from '../../core/card/index.js';
 import { colors, tones } from '../../src/constants/colors.js';
+import cardsEn from '../../src/i18n/en/cards.js';
+import cardsKo from '../../src/i18n/ko/cards.js';
 import words from './text/index.js';
 
-const css = await readFile(new URL('assets/page.css', import.meta.url), 'utf8');
+const assets = new URL('assets/', import.meta.url);
+const css = readdirSync(assets)
+  .filter(name => name.endsWith('.css'))
+  .map(name => readFileSync(new URL(name, assets), 'utf8'))
+  .join('');
 
 it("uses the app's colours and no others", () => {
   const COLOUR = /#[0-9a-f]{3,8}\b|rgba?\(.+?\)/;
@@ -24,4 +31,16 @@ it('has every phrase in both languages', () => {
       ? Object.entries(value).map(([key, inner]) => [key, shapeOf(inner)])
       : typeof value;
   assert.deepEqual(shapeOf(words.ko), shapeOf(words.en));
+});
+
+it('names every card that can be recharged as the app does', () => {
+  for (const [lang, { types }] of Object.entries({
+    en: cardsEn,
+    ko: cardsKo,
+  })) {
+    const rechargeable = Object.entries(types).filter(
+      ([type]) => capabilityOf(type) === 'FULL',
+    );
+    assert.deepEqual(words[lang].cardTypes, Object.fromEntries(rechargeable));
+  }
 });

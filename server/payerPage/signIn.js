@@ -3,6 +3,7 @@ import { sendCode } from '../auth/codes.js';
 import { signIn, signOut } from '../auth/sessions.js';
 import { statusCodeOf } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
+import { shareDoubleTaps } from './doubleTap.js';
 import { codeField, messageOf } from './fields.js';
 import { formRoute } from './guards.js';
 import { backToPage, sendPage } from './render.js';
@@ -71,13 +72,16 @@ export default async function signInForms(app, { ctx }) {
       : backToPage(reply, { notice: 'codeResent' });
   });
 
-  formRoute(app, 'code', typed('code'), async ({ visit, body }, reply) => {
+  const share = shareDoubleTaps();
+  formRoute(app, 'code', typed('code'), async (request, reply) => {
+    const { visit, body, cookies } = request;
     if (!visit.phone) {
       return backToPage(reply);
     }
     const proof = { phone: visit.phone, code: body.code, language: visit.lang };
-    const { value, refusal } = await attempt(
-      signIn(ctx, proof, VISIT_LIFETIME),
+    const { value, refusal } = await share(
+      ctx.keyedHash('codeForm', cookies.visit, body.code),
+      () => attempt(signIn(ctx, proof, VISIT_LIFETIME)),
     );
     if (refusal) {
       const error = messageOf(visit.t, refusal);

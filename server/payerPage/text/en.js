@@ -54,6 +54,12 @@ export default {
     title: 'This is your own request',
     text: 'This page is for the person you asked. You can follow the request in the app.',
   },
+  cardTypes: {
+    TMONEY: 'T-money',
+    CASHBEE: 'Cashbee',
+    HANPAY: 'Hanpay',
+    YUPAY: 'Yupay',
+  },
   rows: {
     from: 'From',
     card: 'Transit card',
@@ -135,6 +141,7 @@ export default {
     },
     checking: {
       title: 'We are looking into it',
+      status: 'Being checked',
       note: 'Our staff are checking this payment. It will be either on the card or returned to you.',
     },
     refunding: {

@@ -54,6 +54,12 @@ export default {
     title: '내가 보낸 요청이에요',
     text: '요청을 받은 분이 결제하는 페이지예요. 진행 상황은 앱에서 볼 수 있어요.',
   },
+  cardTypes: {
+    TMONEY: '티머니',
+    CASHBEE: '캐시비',
+    HANPAY: '한페이',
+    YUPAY: '유페이',
+  },
   rows: {
     from: '보낸 분',
     card: '교통카드',
@@ -134,8 +140,9 @@ export default {
       note: '충전이 시작됐어요. 보낸 분이 카드를 한 번 더 대면 확인돼요.',
     },
     checking: {
-      title: '확인하고 있어요',
-      note: '담당자가 이 결제를 확인하고 있어요. 카드에 충전되지 않았다면 환불해 드려요.',
+      title: '담당자가 확인하고 있어요',
+      status: '담당자 확인 중',
+      note: '자동으로 처리하지 못했어요. 카드에 충전되지 않았다면 환불해 드려요.',
     },
     refunding: {
       title: '환불 중이에요',
