@@ -27,33 +27,32 @@ test('a check-in earns once a day, and Home shows it', async ({
   await expect(balance(phone)).toHaveText('₩100');
 });
 
-// Known to fail: one of these ways of leaving does not stop the ad, and it pays.
-test.fixme(
-  'an ad pays only when it is watched to its end',
-  async ({ phone, sandbox }) => {
-    const ad = screen(phone, 'ad-rewarded');
-    await signInToRewards(phone, sandbox);
+test('an ad pays only when it is watched to its end', async ({
+  phone,
+  sandbox,
+}) => {
+  const ad = screen(phone, 'ad-rewarded');
+  await signInToRewards(phone, sandbox);
 
-    for (const leave of [
-      () => button(phone, 'Leave without the reward').click(),
-      () => phone.back(),
-      () => phone.background().then(() => phone.foreground()),
-    ]) {
-      await button(phone, 'Watch ad').click();
-      await expect(ad).toBeVisible();
-      await leave();
-      await expect(ad).toHaveCount(0);
-      await expect(screen(phone, 'toast')).toContainText('nothing was earned');
-    }
-
+  for (const leave of [
+    () => button(phone, 'Leave without the reward').click(),
+    () => phone.back(),
+    () => phone.background().then(() => phone.foreground()),
+  ]) {
     await button(phone, 'Watch ad').click();
     await expect(ad).toBeVisible();
-    await phone.expectAccessible();
-    await expect(balance(phone)).toHaveText('₩20');
-    await expect(entries(phone)).toHaveText([/Ad watched\+₩20/]);
-    await expect(screen(phone, 'offer-ads')).toContainText('9 of 10 left');
-  },
-);
+    await leave();
+    await expect(ad).toHaveCount(0);
+    await expect(screen(phone, 'toast')).toContainText('nothing was earned');
+  }
+
+  await button(phone, 'Watch ad').click();
+  await expect(ad).toBeVisible();
+  await phone.expectAccessible();
+  await expect(balance(phone)).toHaveText('₩20');
+  await expect(entries(phone)).toHaveText([/Ad watched\+₩20/]);
+  await expect(screen(phone, 'offer-ads')).toContainText('9 of 10 left');
+});
 
 test('an earning that ends after the screen is left still counts', async ({
   phone,

@@ -22,7 +22,7 @@ export function drivePhone(page) {
   const state = () => page.evaluate(() => window.workbench.phones.A.state);
   const describeCard = card => onCards('describe')(card.id);
 
-  // A Modal that is still fading in is faint, has no role and ignores the back key.
+  // A Modal that is still fading in is faint and has no role.
   const settle = () =>
     app.locator('#root').evaluate(async () => {
       await new Promise(requestAnimationFrame);
@@ -47,13 +47,13 @@ export function drivePhone(page) {
         'restart',
         'close',
         'reinstall',
+        'back',
         'background',
         'foreground',
         'openShortcut',
         'openLink',
       ].map(method => [method, onPhone(method)]),
     ),
-    back: () => settle().then(() => onPhone('back')()),
     events: async () => (await state()).events,
 
     addCard: (options = {}) => onCards('add')(options),
