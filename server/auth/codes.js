@@ -7,6 +7,7 @@ import {
   Refusal,
   SECOND,
 } from '../../core/rules/index.js';
+import { askProvider } from '../providers/ask.js';
 import { spendQuota } from '../quotas.js';
 import { translator } from '../text/index.js';
 
@@ -49,7 +50,7 @@ export async function sendCode(ctx, { phone: typed, address, language }) {
 
   // Sent at once and not through the outbox, so the code is never stored.
   const text = translator(language)('texts.signInCode', { code });
-  await ctx.providers.sms.send({ to: phone, text }).catch(err => {
+  await askProvider(ctx, 'sms', 'send', { to: phone, text }).catch(err => {
     ctx.log.error({ err }, 'sign-in code not sent');
     throw new Refusal('TEXT_NOT_SENT');
   });

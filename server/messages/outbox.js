@@ -1,6 +1,6 @@
 import { after, DAY, MINUTE } from '../../core/rules/index.js';
 import { claimDue } from '../db/queries.js';
-import { inTime } from '../providers/inTime.js';
+import { askProvider } from '../providers/ask.js';
 import { translator } from '../text/index.js';
 
 /** Queued in the caller's transaction, so a text goes out only if its news is true. */
@@ -22,7 +22,7 @@ export async function queueText(ctx, trx, to, name, values, until) {
 export const sendTexts = {
   due: ctx => claimDue(ctx, 'outbox', MINUTE),
   async run(ctx, { id, phone, text }) {
-    await inTime(ctx.providers.sms.send({ to: phone, text }));
+    await askProvider(ctx, 'sms', 'send', { to: phone, text });
     await ctx.db.deleteFrom('outbox').where('id', '=', id).execute();
   },
 };

@@ -8,6 +8,7 @@ import {
 } from '../../core/rules/index.js';
 import { statusIn } from '../db/queries.js';
 import * as s from '../http/schemas.js';
+import { askProvider } from '../providers/ask.js';
 
 /** The card as the app read it, if the issuer can write to it. Checked before any payment. */
 export async function acceptCard(ctx, card) {
@@ -15,7 +16,9 @@ export async function acceptCard(ctx, card) {
   if (capabilityOf(card.type) !== 'FULL') {
     throw new Refusal('CARD_READ_ONLY');
   }
-  if (!(await ctx.providers.issuer.serves({ number, type: card.type }))) {
+  if (
+    !(await askProvider(ctx, 'issuer', 'serves', { number, type: card.type }))
+  ) {
     throw new Refusal(
       ctx.settings.sandbox ? 'CARD_NOT_SIMULATED' : 'CARD_NOT_SERVED',
     );

@@ -1,5 +1,6 @@
 import { PRODUCT_CATEGORIES } from '../../core/rules/index.js';
 import * as s from '../http/schemas.js';
+import { askProvider } from '../providers/ask.js';
 
 const product = s.object({
   id: s.string,
@@ -22,7 +23,7 @@ export default async function catalogueRoutes(app, { ctx }) {
       },
     },
     async ({ lang }) =>
-      (await ctx.providers.supplier.catalogue()).map(item => ({
+      (await askProvider(ctx, 'supplier', 'catalogue')).map(item => ({
         ...item,
         brand: item.brands[lang],
         name: item.names[lang],
@@ -41,7 +42,7 @@ export default async function catalogueRoutes(app, { ctx }) {
     },
     async () => ({
       sandbox: ctx.settings.sandbox,
-      cardTypes: await ctx.providers.issuer.cardTypes(),
+      cardTypes: await askProvider(ctx, 'issuer', 'cardTypes'),
     }),
   );
 }

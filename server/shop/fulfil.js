@@ -8,11 +8,11 @@ import {
 import { claimDue, findById, insertRow, updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
 import { briefly } from '../payments/progress.js';
-import { inTime } from '../providers/inTime.js';
+import { askProvider } from '../providers/ask.js';
 import { cancelOrder, lockOrder, moveOrder, TIME_TO_TAP } from './state.js';
 
 const askSupplier = (ctx, operation, { id, productId }) =>
-  inTime(ctx.providers.supplier[operation]({ orderId: id, productId }));
+  askProvider(ctx, 'supplier', operation, { orderId: id, productId });
 
 const ifUnchanged = (ctx, { id, status }, change) =>
   ctx.transaction(async trx => {

@@ -8,6 +8,7 @@ import {
 } from '../../core/rules/index.js';
 import { lockCaller } from '../accounts/users.js';
 import { insertRow } from '../db/queries.js';
+import { askProvider } from '../providers/ask.js';
 import { acceptCard } from '../recharges/cards.js';
 import { spendReward } from '../rewards/ledger.js';
 import { advanceNow } from './fulfil.js';
@@ -20,7 +21,7 @@ async function cardToPay(ctx, card, price) {
 
 /** Pays at once from reward cash, or sets stock aside for a tap of `body.card`. */
 export async function placeOrder(ctx, caller, body, commit) {
-  const products = await ctx.providers.supplier.catalogue();
+  const products = await askProvider(ctx, 'supplier', 'catalogue');
   const product = products.find(({ id }) => id === body.productId);
   if (!product) {
     throw new Refusal('PRODUCT_GONE');

@@ -1,4 +1,3 @@
-import pTimeout from 'p-timeout';
 import { SECOND, seoulDay } from '../../core/rules/index.js';
 import {
   embed,
@@ -9,6 +8,7 @@ import {
 } from '../db/queries.js';
 import { found } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
+import { askProvider } from '../providers/ask.js';
 import { attemptSchema, presentAttempt } from '../taps/view.js';
 import { explain } from '../text/index.js';
 
@@ -108,13 +108,12 @@ export async function listOpenOrders(ctx, viewer) {
 // The codes matter more than their status, so a slow supplier does not hold up the list.
 async function noteUsed(ctx, orders) {
   const unused = orders.filter(order => !order.voucher.used);
-  const asking = ctx.providers.supplier.findUsed(unused.map(({ id }) => id));
-  const usedIds = await pTimeout(asking, { milliseconds: 2 * SECOND }).catch(
-    err => {
-      ctx.log.warn({ err }, 'no answer from the supplier');
-      return [];
-    },
-  );
+  const ids = unused.map(({ id }) => id);
+  const asking = askProvider(ctx, 'supplier', 'findUsed', ids, 2 * SECOND);
+  const usedIds = await asking.catch(err => {
+    ctx.log.warn({ err }, 'no answer from the supplier');
+    return [];
+  });
   for (const order of unused.filter(({ id }) => usedIds.includes(id))) {
     order.voucher = await updateById(ctx.db, 'vouchers', order.id, {
       used: true,

@@ -1,5 +1,6 @@
 import { Refusal } from '../../core/rules/index.js';
 import { statusIn } from '../db/queries.js';
+import { askProvider } from '../providers/ask.js';
 import { loading } from '../recharges/loading.js';
 import { debiting } from '../shop/debiting.js';
 
@@ -40,7 +41,7 @@ export async function closeAttempt(ctx, trx, attempt, outcome, balanceAfter) {
 
 /** False unless this is the card's signed answer to this attempt's own challenge. */
 export async function settleByAnswer(ctx, attempt, answer) {
-  const verdict = await ctx.providers.issuer.verifyAnswer({
+  const verdict = await askProvider(ctx, 'issuer', 'verifyAnswer', {
     reference: JSON.parse(attempt.reference),
     nonce: attempt.nonce,
     answer,
@@ -59,7 +60,7 @@ export async function settleByProof(ctx, attempt, proof) {
   }
   const verdict =
     attempt.reference &&
-    (await ctx.providers.issuer.verifyProof({
+    (await askProvider(ctx, 'issuer', 'verifyProof', {
       reference: JSON.parse(attempt.reference),
       proof,
     }));

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../core/rules/index.js';
 import { findById } from '../db/queries.js';
 import { found } from '../http/refusals.js';
+import { askProvider } from '../providers/ask.js';
 import {
   cardHashOf,
   findOpenAttempt,
@@ -15,7 +16,7 @@ const DONE = { step: 'DONE', command: null };
 async function authorise(ctx, name, subject, { selectReply, initReply }) {
   const { rows } =
     await sql`select nextval('attempt_serials') as serial`.execute(ctx.db);
-  const grant = await ctx.providers.issuer.authorise({
+  const grant = await askProvider(ctx, 'issuer', 'authorise', {
     operation: name,
     serial: rows[0].serial,
     cardNumber: subject.cardNumber,
@@ -44,7 +45,10 @@ async function openAttempt(ctx, name, subject, grant, commit) {
     terminal,
     reference: JSON.stringify(reference),
     nonce,
-    challenge: await ctx.providers.issuer.challenge({ reference, nonce }),
+    challenge: await askProvider(ctx, 'issuer', 'challenge', {
+      reference,
+      nonce,
+    }),
     createdAt: ctx.now(),
   };
   return commit(attempt.id, async trx => {
