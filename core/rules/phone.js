@@ -16,7 +16,9 @@ export function parsePhone(input) {
   const dialled = text.replace(/[^\d+]/g, '');
   const phone = parsePhoneNumberFromString(dialled, HOME);
   // 010 numbers have had eleven digits since they began; ten is a slip of the thumb.
-  const lostADigit = /^\+8210\d{0,7}$/.test(phone?.number);
+  const lostADigit = [dialled, phone?.number].some(digits =>
+    /^(\+?82)?0?10\d{0,7}$/.test(digits),
+  );
   if (phone?.isValid() && !lostADigit) {
     return phone.number;
   }
