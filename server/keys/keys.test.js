@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY, MINUTE } from '../../core/rules/index.js';
+import { deleteAccount } from '../accounts/deletion.js';
 import { byCard, rechargeBody, replace, times } from '../testing/steps.js';
 import { serverForThisFile } from '../testing/testServer.js';
+import { once } from './once.js';
 
 const server = serverForThisFile();
 const key = { key: 'the-key' };
@@ -105,4 +107,20 @@ describe('an idempotency key', () => {
     assert.deepEqual(await user.post('/vouchers', purchase, key), first);
     assert.deepEqual((await user.get('/keys/the-key')).refusal, first);
   });
+});
+
+it('signs out a repeat whose account is deleted before it finds the first reply', async () => {
+  const { user, pay } = await unpaid();
+  await pay();
+  const repeat = once(
+    server.ctx,
+    { userId: user.id, ...key, content: [] },
+    {
+      act: commit =>
+        commit(user.id, assert.fail).finally(() =>
+          deleteAccount(server.ctx, user),
+        ),
+    },
+  );
+  await assert.rejects(repeat, { code: 'SIGNED_OUT' });
 });
