@@ -6,6 +6,8 @@ export const CLI = fileURLToPath(
   new URL('../../cli/index.js', import.meta.url),
 );
 
+export const UNTHROTTLED = { CALLS_PER_MINUTE: 1e9, CODES_PER_ADDRESS: 1e9 };
+
 /** The real command in a process of its own, on a free loopback port. */
 export async function spawnServer(
   env,
