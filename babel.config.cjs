@@ -7,4 +7,11 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // Otherwise the first screen loads every component, and Reanimated with them.
+      test: path => /src[\\/]components[\\/]index\.js$/.test(path),
+      plugins: [['@babel/transform-modules-commonjs', { lazy: () => true }]],
+    },
+  ],
 };
