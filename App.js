@@ -12,7 +12,7 @@ import { keepTextsCurrent } from './src/i18n';
 import { navigationRef } from './src/navigation/navigationRef';
 import Navigator from './src/navigation/Navigator';
 import { createStore } from './src/store';
-import { watchDevice } from './src/store/device';
+import { watchConnection, watchDevice } from './src/store/device';
 import { watchServer } from './src/store/server/account';
 import { watchWallet } from './src/store/server/wallet';
 import { parts } from './src/store/parts';
@@ -22,6 +22,7 @@ keepTextsCurrent(store);
 
 function Upkeep() {
   const shortcutTitle = useTranslation().t('wallet.title');
+  useEffect(() => store.dispatch(watchConnection()), []);
   useEffect(() => store.dispatch(watchServer(store.subscribe)), []);
   useEffect(() => store.dispatch(watchWallet(store.subscribe)), []);
   useEffect(() => {

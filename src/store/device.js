@@ -56,8 +56,11 @@ export const watchDevice = () => (dispatch, _getState, parts) => {
   look();
   const watches = [
     parts.onNfcStatusChange(nfcChanged),
-    parts.onConnectionChange(online => dispatch(connectionChanged(online))),
     parts.onForegroundChange(inFront => inFront && look()),
   ];
   return () => watches.forEach(stop => stop());
 };
+
+/** Apart from `watchDevice`, since it calls the server. Returns the function that stops. */
+export const watchConnection = () => (dispatch, _getState, parts) =>
+  parts.onConnectionChange(online => dispatch(connectionChanged(online)));
