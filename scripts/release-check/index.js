@@ -24,7 +24,7 @@ const chosen = checks.filter(({ name }) =>
 let failed = 0;
 for (const { name, check } of chosen) {
   try {
-    const note = check();
+    const note = await check();
     console.log(`ok    ${name}${note ? ` (${note})` : ''}`);
   } catch (error) {
     failed += 1;
