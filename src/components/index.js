@@ -1,4 +1,8 @@
+// Barcode is imported by its path, so that its encoders load only with the
+// screen that draws one and the wallet opens without them.
 export { default as ActivityRow } from './ActivityRow';
+export { default as AdBanner } from './AdBanner';
+export { default as AdRewarded } from './AdRewarded';
 export { default as AmountPanel, amountAsTyped } from './AmountPanel';
 export { default as BandedCard } from './BandedCard';
 export { default as Button } from './Button';
@@ -25,6 +29,7 @@ export { default as PagedList } from './PagedList';
 export { default as Panel } from './Panel';
 export { default as PhoneField } from './PhoneField';
 export { default as Receipt } from './Receipt';
+export { default as RowLabel } from './RowLabel';
 export { default as Screen } from './Screen';
 export { default as SectionTitle } from './SectionTitle';
 export { default as Sheet } from './Sheet';

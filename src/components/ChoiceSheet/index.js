@@ -3,8 +3,8 @@ import { colors, space } from '../../constants';
 import Icon from '../Icon';
 import IconWell from '../IconWell';
 import Panel from '../Panel';
+import RowLabel from '../RowLabel';
 import Sheet from '../Sheet';
-import Text from '../Text';
 
 /**
  * Pick one of `options`: [{value, label, hint, icon, leading, disabled}].
@@ -49,16 +49,11 @@ function Choice({ option, chosen, onPress }) {
           style={chosen && styles.chosenWell}
         />
       )}
-      <View style={styles.words}>
-        <Text variant="strong" color={disabled ? colors.textSoft : colors.text}>
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color={colors.textSoft}>
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        hint={hint}
+        color={disabled ? colors.textSoft : colors.text}
+      />
       {chosen && <Icon name="check-circle" color={colors.goldText} />}
     </Panel>
   );
@@ -80,5 +75,4 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
     backgroundColor: colors.clear,
   },
-  words: { flex: 1 },
 });

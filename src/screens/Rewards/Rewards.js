@@ -2,8 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
-import { Header, Screen, SectionTitle, Text } from '../../components';
-import PagedList from '../../components/PagedList';
+import {
+  Header,
+  PagedList,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components';
 import { colors, space } from '../../constants';
 import { useRewardsInfiniteQuery } from '../../store/server/rewards';
 import { selectProfile } from '../../store/server/session';

@@ -1,6 +1,13 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconWell, Panel, Text, Touchable } from '../../components';
+import {
+  Icon,
+  IconWell,
+  Panel,
+  RowLabel,
+  Text,
+  Touchable,
+} from '../../components';
 import { colors, space } from '../../constants';
 
 /** Rows on one white panel, under a small heading. */
@@ -34,19 +41,11 @@ export function Row({ icon, tone, label, hint, opens, onPress }) {
   return (
     <Frame accessible onPress={onPress} style={styles.row}>
       <IconWell icon={icon} tone={tone} size={36} />
-      <View style={styles.words}>
-        <Text
-          variant="strong"
-          color={tone === 'error' ? colors.error : colors.text}
-        >
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color={colors.textSoft}>
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        hint={hint}
+        color={tone === 'error' ? colors.error : colors.text}
+      />
       {opens && <Icon name="chevron-right" color={colors.textSoft} />}
     </Frame>
   );
@@ -63,5 +62,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 11,
   },
-  words: { flex: 1 },
 });
