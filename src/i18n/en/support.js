@@ -18,7 +18,7 @@ export default {
     history: {
       question: 'Why are some rides or dates missing?',
       answer:
-        'A card keeps only about its last ten rides. Each check adds them to this phone, up to {{rides}} rides a card, so check often. Cards record no date for most shop payments, and bus stops show only their number.',
+        'A card keeps only its last few rides. Each check adds them to this phone, up to {{rides}} rides a card, so check often. Cards record no date for most shop payments, and bus stops show only their number.',
     },
     limits: {
       question: 'How much can I recharge?',
@@ -43,7 +43,7 @@ export default {
     rewards: {
       question: 'How does reward cash work?',
       answer:
-        'Earn it by checking in once a day and by watching up to 10 ads a day. It can pay for all or part of a recharge, or for a voucher in the shop.',
+        'Earn it by checking in each day and by watching ads; the Reward cash screen shows how much is left to earn today. It can pay for all or part of a recharge, or for a voucher in the shop.',
     },
     gifts: {
       question: 'Does someone need the app to get my gift?',
