@@ -106,8 +106,11 @@ export function datesFromTaps(paymentRecords, tapRecords, hasTurnedOver) {
 
   const dates = new Map();
   for (const { key } of undated) {
-    const [tap, ...rivals] = paid.get(key);
-    if (tap && rivals.length === 0 && withFreeTaps.get(key).has(tap)) {
+    const [tap, ...rivals] = new Set([
+      ...paid.get(key),
+      ...withFreeTaps.get(key),
+    ]);
+    if (tap && rivals.length === 0) {
       dates.set(key, tap.at);
     }
   }
