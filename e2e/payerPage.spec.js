@@ -102,6 +102,9 @@ test('goes to the mobile payment provider and back, without scripts', async ({
     await press(page, 'Pay ₩10,000');
     await press(page, "Go to the provider's page");
     await press(page, answer);
+    await expect(page.getByRole('main')).toContainText(
+      answer === 'Cancel' ? 'was not made' : 'You approved',
+    );
     await press(page, 'Go back');
     await expect(page.getByRole('main')).toContainText(
       answer === 'Cancel' ? 'Nothing was charged' : 'Reference',
@@ -171,6 +174,7 @@ for (const [locale, width] of [
     const { link, payerPhone } = request;
     await sandbox.messages(payerPhone);
     await page.goto(link.slice(0, -1)).then(() => check('problem'));
+    await page.goto(`${link}%E0%A`).then(() => check('problem'));
     await page.goto(link).then(() => check('phone'));
     await send(page, { phone: '010-12' }).then(() => check('phone'));
     await send(page, { phone: payerPhone }).then(() => check('code'));

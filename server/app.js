@@ -70,10 +70,10 @@ export async function buildApp(ctx) {
     requestTimeout: 30000,
     // An Idempotency-Key is looked up by path.
     routerOptions: { maxParamLength: 600 },
-    // Raised before a request has its language. /r explains a broken link in a page.
+    // Raised before a request has its language. A payer is shown the bad-link page.
     frameworkErrors: (error, { log, url }, reply) =>
       url.startsWith('/r/')
-        ? reply.redirect('/r', 303)
+        ? reply.redirect('/r/broken', 303)
         : sendRefusal(error, { log, t: translator('en') }, reply),
     trustProxy: ctx.settings.TRUST_PROXY || false,
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },

@@ -240,7 +240,7 @@ describe('a closed request', () => {
     await requester.post(`/requests/${id}/withdraw`);
     assert.match(
       (await browser.submit('pay', goodCard)).text,
-      /withdrew this request/,
+      /₩10,000 Withdrawn The requester withdrew this request/,
     );
     assert.deepEqual(await charges(), []);
   });

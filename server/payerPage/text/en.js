@@ -122,6 +122,7 @@ export default {
     TIMED_OUT: 'This request has expired',
     WITHDRAWN: 'This request was withdrawn',
     other: 'This request is closed',
+    withdrawnStatus: 'Withdrawn',
     nothingCharged: 'Nothing was charged.',
   },
   block: {

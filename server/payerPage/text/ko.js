@@ -21,7 +21,7 @@ export default {
   signedInAs: phone => `${phone} 인증됨`,
   signOut: '로그아웃',
   codeLabel: length => `인증번호 ${length}자리`,
-  sentBefore: '이미 한 번 보낸 화면이에요. 내용을 확인하고 다시 결제해 주세요.',
+  sentBefore: '이미 처리된 화면이에요. 내용을 확인하고 다시 결제해 주세요.',
   sandbox: {
     notice: '테스트 서버예요. 실제 돈은 나가지 않아요.',
     texts: '테스트 문자 보기',
@@ -66,9 +66,9 @@ export default {
     timeLeft: '남은 시간',
     amount: '충전 금액',
     charged: '결제 금액',
-    remainder: '상품권 잔액',
+    remainder: '상품권 남은 금액',
     paidAt: '결제 일시',
-    reference: '거래 번호',
+    reference: '승인 번호',
   },
   request: {
     title: '교통카드 충전 부탁',
@@ -82,7 +82,7 @@ export default {
     band: amount => `내 적립금 ${amount}`,
     label: '사용할 적립금',
     apply: '적용',
-    useAll: '모두 사용',
+    useAll: '전액 사용',
   },
   pay: {
     summary: '결제 내용',
@@ -122,12 +122,13 @@ export default {
     TIMED_OUT: '만료된 요청이에요',
     WITHDRAWN: '취소된 요청이에요',
     other: '이미 끝난 요청이에요',
+    withdrawnStatus: '취소됨',
     nothingCharged: '결제된 금액은 없어요.',
   },
   block: {
     add: '이 번호 차단하기',
     remove: '차단 해제',
-    blocked: '차단한 번호예요. 이 번호로는 요청이 오지 않아요.',
+    blocked: '차단한 번호예요. 이 번호에서 오는 요청은 받지 않아요.',
   },
   receipt: {
     paid: {
@@ -156,7 +157,7 @@ export default {
     refunded: {
       title: '환불했어요',
       status: '환불 완료',
-      note: '카드에 충전되지 않아 결제하신 수단으로 돌려 드렸어요.',
+      note: '카드에 충전되지 않아 결제하신 수단으로 돌려드렸어요.',
     },
   },
   problems: {
