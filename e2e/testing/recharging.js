@@ -42,6 +42,13 @@ export async function enterAmount(phone, amount) {
   await button(phone, /^(Continue|다음)$/).click();
 }
 
+/** As startRecharge, then on to Checkout for ₩5,000. */
+export async function atCheckout(phone, sandbox, options) {
+  const started = await startRecharge(phone, sandbox, options);
+  await enterAmount(phone, 5000);
+  return started;
+}
+
 export async function chooseMethod({ app }, name) {
   await app.getByTestId('method').click();
   await app.getByRole('radio', { name }).click();
@@ -54,8 +61,7 @@ export const expectHoldAgain = ({ app }) =>
 
 /** As startRecharge, then pays ₩5,000 and stops at "Hold card again". */
 export async function paidRecharge(phone, sandbox, details) {
-  const started = await startRecharge(phone, sandbox);
-  await enterAmount(phone, 5000);
+  const started = await atCheckout(phone, sandbox);
   await payByTestCard(phone, details);
   await expectHoldAgain(phone);
   return started;
@@ -87,3 +93,14 @@ export const loseReply = (phone, url) =>
     },
     { times: 1 },
   );
+
+/** As atCheckout, then pays by card and loses the reply. The phone is left offline. */
+export async function paidUnanswered(phone, sandbox, details) {
+  const started = await atCheckout(phone, sandbox);
+  await loseReply(phone, '**/pay');
+  await payByTestCard(phone, details);
+  await expect(phone.app.getByTestId('payment-pending')).toContainText(
+    'Checking your payment',
+  );
+  return started;
+}

@@ -5,15 +5,24 @@ import { Screen, StateView } from '../components';
 import { openSystemSettings } from '../device/permissions';
 import { selectRefused } from '../store/device';
 import { selectProfile } from '../store/server/session';
+import { KeptFor } from './kept';
 
 /**
  * Stands around a screen that `needsAccount`. Sign-in takes the screen's place,
  * so however the user came to be there, they go on from the same spot.
  */
 export default function AccountGate({ children }) {
+  const userId = useSelector(state => selectProfile(state)?.id);
+  return (
+    <KeptFor userId={userId}>
+      <Gate signedIn={Boolean(userId)}>{children}</Gate>
+    </KeptFor>
+  );
+}
+
+function Gate({ signedIn, children }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const signedIn = useSelector(state => Boolean(selectProfile(state)));
   const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
 
   if (phoneRefused) {

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import {
   chargeAfterReward,
@@ -8,6 +8,7 @@ import {
   tryRule,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components';
+import { useKeptForm } from '../../navigation/kept';
 import { useListPaymentMethodsQuery } from '../../store/server/recharges';
 import { selectProfile } from '../../store/server/session';
 import { selectLastMethod } from '../../store/settings';
@@ -21,7 +22,9 @@ export default function useChoice(amount) {
     state => selectProfile(state)?.rewardCash ?? 0,
   );
   const lastMethod = useSelector(selectLastMethod);
-  const form = useForm({ defaultValues: { method: lastMethod, reward: '' } });
+  const form = useKeptForm({
+    defaultValues: { method: lastMethod, reward: '' },
+  });
   const [chosen, reward] = useWatch({
     control: form.control,
     name: ['method', 'reward'],

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { onForegroundChange } from '../../device/appState';
 import { onUrl, openUrl } from '../../device/links';
 import { logError } from '../../device/log';
+import { useKeptState } from '../../navigation/kept';
 import { money } from '../../store/server/account';
 import { outcomesFound, outcomeTold } from '../../store/server/session';
 import useEvery from '../../utils/useEvery';
@@ -24,7 +25,8 @@ export const openApproval = ({ approvalUrl }) =>
  */
 export default function usePayment({ pay, onPaid }) {
   const dispatch = useDispatch();
-  const [payment, setPayment] = useState(null);
+  // Kept with the form, so that an open payment is followed and not offered again.
+  const [payment, setPayment] = useKeptState('payment', null);
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
   const [tries, setTries] = useState(0);

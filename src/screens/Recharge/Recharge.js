@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components';
+import { useKeptState } from '../../navigation/kept';
 import { money } from '../../store/server/account';
 import { amountUsed, selectLastAmount } from '../../store/settings';
 import { cardLabel } from '../../utils/cardWords';
@@ -13,10 +13,10 @@ export default function Recharge({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const lastAmount = useSelector(selectLastAmount);
-  const [number, setNumber] = useState(route.params?.number);
-  const [typed, setTyped] = useState(amountAsTyped(lastAmount));
+  const [number, setNumber] = useKeptState('number', route.params?.number);
+  const [typed, setTyped] = useKeptState('typed', amountAsTyped(lastAmount));
   // Fixed on leaving the first step, so that what is confirmed cannot shift.
-  const [order, setOrder] = useState(null);
+  const [order, setOrder] = useKeptState('order', null);
 
   if (!order) {
     return (

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPhone } from '../../../core/rules/index.js';
 import {
@@ -22,9 +22,12 @@ import PayerCard from './PayerCard';
 import ReviewSheet from './ReviewSheet';
 import useRequestForm from './useRequestForm';
 
+const MESSAGE_HEIGHT = 76;
+
 /** Params, all optional: {number, amount, payerPhone, message}. */
 export default function NewRequest({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const online = useSelector(selectOnline);
   const profile = useSelector(selectProfile);
   const { data } = useRequestsInfiniteQuery({ box: 'sent' });
@@ -47,9 +50,6 @@ export default function NewRequest({ navigation, route: { params = {} } }) {
   function review(checked) {
     Keyboard.dismiss();
     setDraft(checked);
-    // Should the session have ended, the form begins from these after sign-in.
-    const { payerPhone, amount, message, card } = checked;
-    navigation.setParams({ payerPhone, amount, message, number: card.number });
   }
 
   // A text field at fault takes the focus. These two may be scrolled out of sight.
@@ -94,7 +94,10 @@ export default function NewRequest({ navigation, route: { params = {} } }) {
           returnKeyType="done"
           label={t('requests.new.message')}
           placeholder={t('requests.new.messageExample')}
-          inputStyle={styles.message}
+          inputStyle={[
+            styles.message,
+            { minHeight: MESSAGE_HEIGHT * fontScale },
+          ]}
         />
         <Field
           {...fields.displayName}
@@ -112,5 +115,5 @@ export default function NewRequest({ navigation, route: { params = {} } }) {
 
 const styles = StyleSheet.create({
   content: { gap: space.md },
-  message: { minHeight: 76, paddingTop: space.md, textAlignVertical: 'top' },
+  message: { paddingTop: space.md, textAlignVertical: 'top' },
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { Screen, StateView } from '../../components';
 import { money } from '../../store/server/account';
 import { requestPaid, useRequestQuery } from '../../store/server/requests';
 import Checkout from '../Payment/Checkout';
@@ -9,10 +10,11 @@ import { partiesOf } from './words';
 
 /** Checkout for the request beneath it, which is where the payer returns to. */
 export default function PayRequest({ navigation, route: { params } }) {
+  const { t } = useTranslation();
   const { id } = params;
-  const { data: request } = useRequestQuery(id);
-  // Closed meanwhile, or no longer known after a new sign-in: its page says why.
-  const cannotPay = !request || Boolean(request.reason);
+  const { data: request, isError } = useRequestQuery(id);
+  // Closed meanwhile, or not to be had after a new sign-in: its page says why.
+  const cannotPay = request ? Boolean(request.reason) : isError;
   useEffect(() => {
     if (cannotPay) {
       navigation.popTo('Request', { id });
@@ -24,19 +26,23 @@ export default function PayRequest({ navigation, route: { params } }) {
       request={request}
       onPaid={() => navigation.popTo('Request', { id, showReceipt: true })}
     />
-  ) : null;
+  ) : (
+    <Screen needsNetwork title={t('requests.checkout.title')}>
+      <StateView state="loading" />
+    </Screen>
+  );
 }
 
 function RequestCheckout({ request, onPaid }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { label } = useOtherParty(request);
-  const summary = partiesOf(request, label);
+  const { name, number } = useOtherParty(request);
+  const summary = partiesOf(request, [name, number].filter(Boolean).join('\n'));
   return (
     <Checkout
       title={t('requests.checkout.title')}
       amount={request.amount}
-      detail={summary.map(row => row.value).join(' · ')}
+      detail={summary.map(row => row.value).join('\n')}
       summary={summary}
       pay={choice =>
         dispatch(money('payRequest', { ...choice, id: request.id }))

@@ -1,4 +1,4 @@
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import {
@@ -10,6 +10,7 @@ import {
   TEXT_LIMITS,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components/AmountPanel';
+import { useKeptForm } from '../../navigation/kept';
 import { isRechargeable, selectCards } from '../../store/cards';
 import { selectWaitingAmount } from '../../store/server/recharges';
 import { openRequestFor } from '../../store/server/requests';
@@ -34,7 +35,7 @@ export default function useRequestForm(params, sent) {
   const store = useStore();
   const cards = useSelector(selectCards).filter(isRechargeable);
   const cardOf = number => cards.find(card => card.number === number);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useKeptForm({
     mode: 'onTouched',
     defaultValues: {
       payerPhone: params.payerPhone ? formatPhone(params.payerPhone) : '',
