@@ -1,12 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { List, OfflineBanner, StateView } from '../../components';
+import { OfflineBanner, PagedList } from '../../components';
 import { space } from '../../constants';
 import { refreshServerData } from '../../store/server/account';
-import { itemsOf, useRequestsInfiniteQuery } from '../../store/server/requests';
-import { errorText } from '../../utils/errorText';
+import { useRequestsInfiniteQuery } from '../../store/server/requests';
 import RequestCard from './RequestCard';
 
 const EMPTY_ICONS = { sent: 'hand-coin-outline', received: 'inbox-outline' };
@@ -17,9 +16,7 @@ export default function RequestList({ route: { name: box } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [pulled, setPulled] = useState(false);
-  const { data, error, hasNextPage, fetchNextPage, isFetching, refetch } =
-    useRequestsInfiniteQuery({ box });
-  const requests = useMemo(() => itemsOf(data), [data]);
+  const query = useRequestsInfiniteQuery({ box });
 
   async function pull() {
     setPulled(true);
@@ -27,36 +24,23 @@ export default function RequestList({ route: { name: box } }) {
     setPulled(false);
   }
 
-  const trouble = retry => (
-    <StateView
-      state={error && !isFetching ? 'error' : 'loading'}
-      title={t('requests.listFailed')}
-      message={error && errorText(error)}
-      onRetry={retry}
-    />
-  );
-  const empty = (
-    <StateView
-      icon={EMPTY_ICONS[box]}
-      title={t(`requests.empty.${box}.title`)}
-      message={t(`requests.empty.${box}.message`)}
-    />
-  );
-
   return (
     <>
       <OfflineBanner style={styles.banner} />
-      <List
+      <PagedList
         testID={`${box}-list`}
-        data={requests}
+        query={query}
         renderItem={renderItem}
         initialNumToRender={5}
         refreshing={pulled}
         onRefresh={pull}
-        onEndReached={() => hasNextPage && !error && fetchNextPage()}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={data ? empty : trouble(refetch)}
-        ListFooterComponent={hasNextPage ? trouble(fetchNextPage) : null}
+        failedTitle={t('requests.listFailed')}
+        empty={{
+          icon: EMPTY_ICONS[box],
+          title: t(`requests.empty.${box}.title`),
+          message: t(`requests.empty.${box}.message`),
+        }}
       />
     </>
   );
