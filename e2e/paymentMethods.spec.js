@@ -7,11 +7,10 @@ import {
 import { button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
+  atCheckout,
   chooseMethod,
-  enterAmount,
   expectLoads,
   receipt,
-  startRecharge,
   text,
 } from './testing/recharging.js';
 
@@ -27,9 +26,8 @@ async function giveCode(phone, sandbox, number) {
   await codeField(phone).fill(await sandbox.lastCode(number));
 }
 
-async function atCheckout(phone, sandbox, method, options) {
-  const started = await startRecharge(phone, sandbox, options);
-  await enterAmount(phone, 5000);
+async function withMethod(phone, sandbox, method, options) {
+  const started = await atCheckout(phone, sandbox, options);
   await chooseMethod(phone, method);
   return started;
 }
@@ -51,7 +49,7 @@ const PAID_AT_ONCE = {
 
 for (const [method, details] of Object.entries(PAID_AT_ONCE)) {
   test(`a recharge by ${method}`, async ({ phone, sandbox }) => {
-    const { card, charges } = await atCheckout(phone, sandbox, method);
+    const { card, charges } = await withMethod(phone, sandbox, method);
 
     await fillDetails(phone, details);
     await confirmAndPay(phone);
@@ -70,7 +68,7 @@ test('a recharge by phone billing, after a wrong code', async ({
   phone,
   sandbox,
 }) => {
-  const { card } = await atCheckout(phone, sandbox, 'Phone billing');
+  const { card } = await withMethod(phone, sandbox, 'Phone billing');
   await pick(phone, 'carrier', 'SKT');
   await fillDetails(phone, BILLING);
   await confirmAndPay(phone);
@@ -90,9 +88,11 @@ test('a recharge by account transfer', async ({ phone, sandbox }) => {
   const seoulHour =
     (new Date((await sandbox.advance(1)).now).getUTCHours() + 9) % 24;
   await sandbox.advance([23, 0].includes(seoulHour) ? 2 * 3600 : 1);
-  const { card, number } = await atCheckout(phone, sandbox, 'Account transfer');
-  await pick(phone, 'bank', 'KB Kookmin Bank');
+  const { card, number } = await withMethod(phone, sandbox, 'Account transfer');
   await fillDetails(phone, { account: '110-220-33044055' });
+  // With no bank chosen, Pay asks for one.
+  await button(phone, 'Pay ₩5,000').click();
+  await phone.app.getByRole('radio', { name: 'KB Kookmin Bank' }).click();
   await confirmAndPay(phone);
 
   await giveCode(phone, sandbox, number);
@@ -104,7 +104,7 @@ test('a recharge by mobile payment, approved on the provider’s page', async ({
   phone,
   sandbox,
 }) => {
-  const { card } = await atCheckout(phone, sandbox, 'Mobile payment');
+  const { card } = await withMethod(phone, sandbox, 'Mobile payment');
   const opened = phone.page.context().waitForEvent('page');
   await confirmAndPay(phone);
 
@@ -121,7 +121,7 @@ test('a recharge by reward cash alone charges nothing', async ({
   phone,
   sandbox,
 }) => {
-  const { card, charges } = await atCheckout(phone, sandbox, 'Reward cash', {
+  const { card, charges } = await withMethod(phone, sandbox, 'Reward cash', {
     rewardCash: 6000,
   });
 
@@ -135,7 +135,7 @@ test('after a refusal and a cancelled step, another method pays the same recharg
   phone,
   sandbox,
 }) => {
-  const { card, charges } = await atCheckout(phone, sandbox, 'Credit card');
+  const { card, charges } = await withMethod(phone, sandbox, 'Credit card');
   const refusal = phone.app.getByTestId('refusal');
   await payByTestCard(phone, { number: '4000000000009995' });
   await expect(refusal).toContainText('over its limit');
@@ -153,6 +153,7 @@ test('after a refusal and a cancelled step, another method pays the same recharg
     .getByRole('button', { name: 'Cancel payment' })
     .click();
   await expect(refusal).toContainText('Nothing was charged');
+  await expect(refusal).not.toContainText('did not go through');
   await chooseMethod(phone, 'OK Cashbag');
   await fillDetails(phone, PAID_AT_ONCE['OK Cashbag']);
   await confirmAndPay(phone);
@@ -179,8 +180,7 @@ test('methods that cannot be used say why, and fields say what is wrong', async 
   phone,
   sandbox,
 }) => {
-  await startRecharge(phone, sandbox);
-  await enterAmount(phone, 5000);
+  await atCheckout(phone, sandbox);
   await phone.app.getByTestId('method').click();
   await expect(
     phone.app.getByRole('radio', { name: /Happy Money.+July 2024/ }),

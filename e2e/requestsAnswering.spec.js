@@ -30,8 +30,11 @@ async function act(phone, label, answer = label) {
   await answerDialog(phone, answer);
 }
 
-const expectBothToSee = ({ a, b }, words) =>
-  Promise.all([a, b].map(one => expect(requestPage(one)).toContainText(words)));
+const expectBothToSee = ({ a, b }, asker, payer = asker) =>
+  Promise.all([
+    expect(requestPage(a)).toContainText(asker),
+    expect(requestPage(b)).toContainText(payer),
+  ]);
 
 test('a declined request tells both why, and can be asked again', async ({
   asked,
@@ -40,7 +43,7 @@ test('a declined request tells both why, and can be asked again', async ({
 
   await act(b, 'Decline');
 
-  await expectBothToSee(asked, 'The payer declined this request.');
+  await expectBothToSee(asked, 'The payer declined', 'You declined');
   await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
   await button(a, 'Ask again').click();
   await expect(payerField(a)).toHaveValue(new RegExp(payerPhone.slice(-4)));
@@ -61,7 +64,11 @@ test('the requester reminds once, then withdraws', async ({
   expect((await sandbox.messages(payerPhone))[0].text).toMatch(/still waiting/);
 
   await act(a, 'Withdraw request', 'Withdraw');
-  await expectBothToSee(asked, 'The requester withdrew this request.');
+  await expectBothToSee(
+    asked,
+    /ToWithdrawn.+You withdrew/,
+    /FromWithdrawn.+The requester withdrew/,
+  );
   await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
 });
 
@@ -118,11 +125,17 @@ test('a paid request that is not loaded in 24 hours is refunded, and both see it
 
   await sandbox.advance(24 * 3600 + 60);
 
-  await expectBothToSee(asked, 'the payer was refunded');
+  await expectBothToSee(
+    asked,
+    /ToRefunded.+the payer was refunded/,
+    /FromRefunded.+you were refunded/,
+  );
   await expect(button(a, 'Ask again')).toBeEnabled();
   expect((await refunds()).length).toBeGreaterThan(before);
   await button(b, 'View receipt').click();
-  await expect(b.app.getByTestId('receipt')).toContainText('Refunded');
+  await expect(b.app.getByTestId('receipt')).toContainText('the way you paid');
+  await button(a, 'View receipt').click();
+  await expect(a.app.getByTestId('receipt')).toContainText('person who paid');
 });
 
 test('while a payment is in progress the request cannot be withdrawn or paid twice', async ({
@@ -139,6 +152,11 @@ test('while a payment is in progress the request cannot be withdrawn or paid twi
   await b.openLink(link);
   await expect(requestPage(b)).toContainText('You have a payment under way');
   await expect(button(b, 'Pay ₩10,000')).toHaveCount(0);
+
+  const reopened = b.page.context().waitForEvent('page');
+  await button(b, 'Open the provider’s page').click();
+  await expect((await reopened).getByRole('main')).toContainText('₩10,000');
+  await b.foreground();
 
   await act(b, 'Cancel payment');
   await expect(button(b, 'Pay ₩10,000')).toBeEnabled();

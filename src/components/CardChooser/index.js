@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { colors, space } from '../../constants';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import { isRechargeable, selectCards } from '../../store/cards';
 import { selectNfc } from '../../store/device';
 import { balanceText, cardLabel } from '../../utils/cardWords';
@@ -25,6 +25,7 @@ export default function CardChooser({ value, onChange, error }) {
   const navigation = useNavigation();
   const cards = useSelector(selectCards);
   const nfc = useSelector(selectNfc);
+  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
   const [open, setOpen] = useState(false);
   const [scanOpenedAt, setScanOpenedAt] = useState();
   const usable = cards.filter(isRechargeable);
@@ -66,7 +67,7 @@ export default function CardChooser({ value, onChange, error }) {
           onPress={() => setOpen(true)}
           style={styles.row}
         >
-          <CardFace type={card.type} width={72} />
+          {roomy && <CardFace type={card.type} width={72} />}
           <View style={styles.words}>
             <Text variant="strong">{cardLabel(card)}</Text>
             <Text variant="title" color={colors.navy}>

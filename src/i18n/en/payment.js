@@ -57,7 +57,7 @@ export default {
   code: {
     title: 'Enter the code',
     message:
-      'We texted you 6 digits to confirm {{amount}}. They last 3 minutes.',
+      'We texted you a code to confirm {{amount}}. Enter it within 3 minutes.',
   },
   approval: {
     title: 'Approve the payment',

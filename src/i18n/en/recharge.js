@@ -25,12 +25,12 @@ export default {
     someoneElse: 'The person you asked',
     remainder: 'Left on the certificate',
     refundAt: 'Refunded if not loaded by',
-    refundedAt: 'Refunded',
+    paidAt: 'Paid',
     reference: 'Reference',
   },
   load: {
     title: 'Load the card',
-    paid: '{{amount}} paid, ready to load',
+    paid: '{{amount}} is paid for',
     hold: 'Hold card again',
     holdHint: 'Lay {{card}} on the back of the phone and keep it still.',
     writing: 'Loading. Keep the card still',
@@ -77,19 +77,23 @@ export default {
     REFUNDING: {
       badge: 'Refunding',
       title: 'Being refunded',
-      note: 'The money is on its way back to whoever paid, the way they paid.',
+      note: 'The money is going back the way you paid.',
+      noteRequester: 'The money is going back to the person who paid.',
     },
     REFUNDED: {
       badge: 'Refunded',
       title: 'Refunded',
-      note: 'It was not loaded, so the money went back the way it was paid.',
+      note: 'It was not loaded, so the money went back the way you paid.',
+      noteRequester:
+        'It was not loaded, so the money went back to the person who paid.',
     },
     OPERATOR: {
       badge: 'In review',
       title: 'We are looking into this',
-      note: 'It could not be settled automatically. Our staff will confirm the load or refund it; you need do nothing.',
+      note: 'It could not be settled automatically. Our staff will confirm the load or refund it. There is nothing you need to do.',
     },
   },
+  rewardBack: '{{amount}} of it returns as reward cash.',
   loadNow: 'Load now',
   support: 'Contact support',
   cancel: {

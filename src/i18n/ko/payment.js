@@ -20,13 +20,13 @@ export default {
     choose: '선택해 주세요',
     sheet: '결제 수단 선택',
     hints: {
-      CREDIT_CARD: '국내 발급 신용·체크카드',
+      CREDIT_CARD: '국내 신용카드, 체크카드',
       PHONE_BILLING: '휴대폰 요금과 함께 청구돼요',
       OK_CASHBAG: '1포인트를 1원으로 써요',
       ACCOUNT_TRANSFER: '내 계좌에서 바로 출금돼요',
-      CULTURELAND: '핀 번호로 결제해요',
-      BOOKNLIFE: '핀 번호와 비밀번호로 결제해요',
-      SMART_MUNSANG: '상품권 코드로 결제해요',
+      CULTURELAND: '핀번호로 결제해요',
+      BOOKNLIFE: '핀번호와 비밀번호로 결제해요',
+      SMART_MUNSANG: '상품권 번호로 결제해요',
       HAPPY_MONEY: '상품권',
       MOBILE_PAY: '결제사 화면에서 승인해요',
       REWARD_CASH: '따로 결제할 금액이 없어요',
@@ -56,11 +56,12 @@ export default {
   code: {
     title: '인증번호를 입력해 주세요',
     message:
-      '{{amount}} 결제 인증번호를 문자로 보냈어요. 3분 안에 입력해 주세요.',
+      '{{amount}} 결제 인증번호를 문자로 보냈어요.\n3분 안에 입력해 주세요.',
   },
   approval: {
     title: '결제를 승인해 주세요',
-    message: '결제사 화면에서 {{amount}} 결제를 승인하고 돌아와 주세요.',
+    message:
+      '결제사 화면에서 {{amount}} 결제를 승인한 뒤 앱으로 돌아와 주세요.',
     open: '결제사 화면 열기',
   },
   checking: {
@@ -72,7 +73,8 @@ export default {
   cancel: {
     action: '결제 취소',
     title: '결제를 취소할까요?',
-    message: '돈은 나가지 않고, 다른 결제 수단을 고를 수 있어요.',
+    message:
+      '취소하면 돈은 나가지 않아요. 다른 수단으로 다시 결제할 수 있어요.',
     keep: '계속하기',
   },
   earlier: {

@@ -25,14 +25,14 @@ export default {
     someoneElse: '요청받은 분',
     remainder: '상품권 남은 금액',
     refundAt: '자동 환불 예정',
-    refundedAt: '환불 일시',
+    paidAt: '결제 일시',
     reference: '승인 번호',
   },
   load: {
     title: '카드에 충전',
-    paid: '결제 완료 · 충전할 금액 {{amount}}',
+    paid: '결제 완료 · 충전 금액 {{amount}}',
     hold: '카드를 다시 대 주세요',
-    holdHint: '{{card}} 카드를 휴대폰 뒷면에 대고 기다려 주세요.',
+    holdHint: '{{card}} 카드를 휴대폰 뒷면에 대고 잠시만 기다려 주세요.',
     writing: '충전 중이에요. 떼지 마세요',
     writingHint: '1~2초면 끝나요.',
     unknown: '충전됐는지 아직 알 수 없어요',
@@ -78,12 +78,14 @@ export default {
     REFUNDING: {
       badge: '환불 중',
       title: '환불하고 있어요',
-      note: '결제한 수단으로 돌려 드리고 있어요.',
+      note: '결제한 수단으로 돌려드리고 있어요.',
+      noteRequester: '결제한 분께 환불하고 있어요.',
     },
     REFUNDED: {
       badge: '환불 완료',
       title: '환불됐어요',
-      note: '충전하지 않은 금액을 결제한 수단으로 돌려 드렸어요.',
+      note: '카드에 충전되지 않아 결제한 수단으로 돌려드렸어요.',
+      noteRequester: '카드에 충전되지 않아 결제한 분께 환불했어요.',
     },
     OPERATOR: {
       badge: '담당자 확인 중',
@@ -91,13 +93,14 @@ export default {
       note: '자동으로 처리하지 못했어요. 담당자가 충전 여부를 확인하거나 환불해 드릴게요.',
     },
   },
+  rewardBack: '이 중 {{amount}}은 적립금으로 환불돼요.',
   loadNow: '지금 충전하기',
   support: '고객센터 문의',
   cancel: {
     action: '취소하고 환불받기',
     title: '충전을 취소할까요?',
     message:
-      '카드에 충전하지 않고, {{amount}} 전액을 결제한 수단으로 바로 돌려 드려요.',
+      '카드에 충전하지 않고, {{amount}} 전액을 결제한 수단으로 바로 돌려드려요.',
     keep: '그대로 두기',
   },
   list: {

@@ -6,7 +6,7 @@ export default {
     sent: {
       title: '충전을 부탁해 보세요',
       message:
-        '문자로 링크를 보내 드려요. 상대방이 앱 없이 결제하면, 카드만 대서 충전할 수 있어요.',
+        '문자로 링크를 보내 드려요. 상대방은 앱 없이 결제하고, 나는 카드만 대면 돼요.',
     },
     received: {
       title: '받은 요청이 없어요',
@@ -22,8 +22,16 @@ export default {
     action: '다른 번호로 로그인',
   },
   formerUser: '탈퇴한 회원',
-  verified: '인증된 번호',
+  verified: '인증된\u00a0번호',
   paying: '결제 중',
+  endings: { WITHDRAWN: '취소됨', REFUNDED: '환불 완료' },
+  ownReasons: {
+    PAYER: {
+      DECLINED: '거절한 요청이에요.',
+      REFUNDED: '카드에 충전되지 않아 환불해 드렸어요.',
+    },
+    REQUESTER: { WITHDRAWN: '취소한 요청이에요.' },
+  },
   from: '보낸 분',
   to: '받는 분',
   left: {
@@ -39,12 +47,13 @@ export default {
   progress: '진행 상황',
   steps: {
     SENT: '요청 보냄',
+    received: '요청 받음',
     reminded: '다시 알림',
-    toPay: '결제 기다리는 중',
+    toPay: '결제 대기 중',
     toPayBy: '{{at}}까지 결제할 수 있어요',
     paying: '결제 진행 중',
     PAID: '결제 완료',
-    toLoad: '충전 기다리는 중',
+    toLoad: '충전 대기 중',
     toLoadBy: '{{at}}까지 충전하지 않으면 환불돼요',
     ahead: '결제 후 카드에 충전',
     LOADED: '카드에 충전 완료',
@@ -79,7 +88,7 @@ export default {
     },
     LOADED: {
       title: '카드에 충전됐어요',
-      message: '결제한 분도 충전된 것을 볼 수 있어요.',
+      message: '결제한 분도 충전 결과를 확인할 수 있어요.',
     },
   },
   received: {
@@ -106,7 +115,7 @@ export default {
     },
     blocked: {
       title: '차단한 번호예요',
-      message: '이 번호로는 요청이 오지 않아요.',
+      message: '이 번호에서 오는 요청은 받지 않아요.',
     },
   },
   actions: {

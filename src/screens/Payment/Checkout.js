@@ -142,6 +142,7 @@ function Trouble({ error, onOtherMethod }) {
     earlier.kind === 'ORDER'
       ? navigation.navigate('Vouchers')
       : navigation.navigate('Recharges', { id: earlier.rechargeId });
+  const cancelled = code === 'PAYMENT_CANCELLED';
   const words = earlier
     ? {
         tone: 'pending',
@@ -149,8 +150,8 @@ function Trouble({ error, onOtherMethod }) {
         action: { label: t('payment.earlier.see'), onPress: seeEarlier },
       }
     : {
-        tone: 'error',
-        title: t('payment.refused'),
+        tone: cancelled ? 'info' : 'error',
+        title: !cancelled && t('payment.refused'),
         action: error.fromServer && {
           label: t('payment.otherMethod'),
           onPress: onOtherMethod,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +47,7 @@ export default function DetailField({
   };
 
   if (rule.choices) {
-    return <ChoiceField {...shared} choices={rule.choices} />;
+    return <ChoiceField {...shared} ref={field.ref} choices={rule.choices} />;
   }
   return (
     <Field
@@ -80,9 +80,11 @@ export default function DetailField({
   );
 }
 
-function ChoiceField({ label, value, choices, error, onChange, testID }) {
+function ChoiceField({ label, value, choices, error, onChange, testID, ref }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  // Pay with nothing chosen opens the choices: the field may be out of sight.
+  useImperativeHandle(ref, () => ({ focus: () => setOpen(true) }), []);
   const shown = t(value ? `rules.choices.${value}` : 'payment.method.choose');
   return (
     <View style={styles.field}>

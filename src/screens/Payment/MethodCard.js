@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PAYMENT_METHODS } from '../../../core/rules/index.js';
 import {
   BandedCard,
@@ -10,13 +10,14 @@ import {
   Panel,
   Text,
 } from '../../components';
-import { colors, space } from '../../constants';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import DetailField from './DetailField';
 import { METHOD_ICONS } from './methodIcons';
 
 /** The chosen method, with its form. */
 export default function MethodCard({ choice, onChange, onSubmit }) {
   const { t } = useTranslation();
+  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
   const { form, method } = choice;
   const { fields, secondStep } = PAYMENT_METHODS[method];
   const whyNot = choice.whyNot(method);
@@ -33,10 +34,12 @@ export default function MethodCard({ choice, onChange, onSubmit }) {
         onPress={onChange}
         style={styles.row}
       >
-        <IconWell
-          icon={METHOD_ICONS[method]}
-          tone={whyNot ? 'neutral' : 'gold'}
-        />
+        {roomy && (
+          <IconWell
+            icon={METHOD_ICONS[method]}
+            tone={whyNot ? 'neutral' : 'gold'}
+          />
+        )}
         <View style={styles.words}>
           <Text variant="heading">{name}</Text>
           <Text variant="caption" color={colors.textSoft}>

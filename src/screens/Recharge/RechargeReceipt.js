@@ -13,6 +13,8 @@ import { errorText } from '../../utils/errorText';
 import { labelOf, lookOf } from './looks';
 import useRecharge from './useRecharge';
 
+const ROLE_SUFFIXES = { SELF: '', PAYER: 'Payer', REQUESTER: 'Requester' };
+
 /** The live receipt of a recharge, in any state, with what can be done about it. */
 export default function RechargeReceipt({ id, known, ...receipt }) {
   const { recharge } = useRecharge(id, { known });
@@ -53,7 +55,7 @@ function rowsOf(t, recharge, card, state) {
     row('charged', wasPaid && won(charged)),
     row('remainder', !refund && won(payment?.certificateRemainder)),
     row('refundAt', state === 'PAID' && formatDateTime(refundAt)),
-    row('refundedAt', refund?.doneAt && formatDateTime(refund.doneAt)),
+    row('paidAt', refund?.doneAt && formatDateTime(recharge.paidAt)),
     row('reference', paymentRef),
   ];
 }
@@ -67,7 +69,7 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
   const card = useSelector(state => selectCard(state, recharge.card.number));
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState(null);
-  const { id, amount, payment, role } = recharge;
+  const { id, amount, payment, role, rewardPart } = recharge;
   const { state, tone, icon } = lookOf(recharge);
   const words = `recharge.states.${state}`;
 
@@ -121,11 +123,14 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
     },
   ].filter(Boolean);
   const wording = part =>
-    t(
-      [role === 'PAYER' && `${words}.${part}Payer`, `${words}.${part}`].filter(
-        Boolean,
-      ),
-    );
+    t([`${words}.${part}${ROLE_SUFFIXES[role]}`, `${words}.${part}`]);
+  const refundsReward =
+    recharge.refund && role !== 'REQUESTER' && rewardPart > 0;
+  const notes = [
+    (state === 'FAILED' && payment?.refusal?.message) || wording('note'),
+    refundsReward &&
+      t('recharge.rewardBack', { amount: formatWon(rewardPart) }),
+  ];
 
   return (
     <Receipt
@@ -134,11 +139,14 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
       icon={icon}
       title={wording('title')}
       amount={amount}
-      date={recharge.loadedAt ?? recharge.paidAt ?? recharge.createdAt}
-      rows={rowsOf(t, recharge, card, state)}
-      note={
-        (state === 'FAILED' && payment?.refusal?.message) || wording('note')
+      date={
+        recharge.refund?.doneAt ??
+        recharge.loadedAt ??
+        recharge.paidAt ??
+        recharge.createdAt
       }
+      rows={rowsOf(t, recharge, card, state)}
+      note={notes.filter(Boolean).join(' ')}
       actions={actions.length > 0 ? actions : [done]}
       onClose={() => onClose()}
     >

@@ -11,6 +11,9 @@ const LOOKS = {
   OPERATOR: { tone: 'pending', icon: 'headset' },
 };
 
+// A payer has nothing left to do, so theirs does not call for attention.
+const PAID_FOR_ANOTHER = { tone: 'info', icon: 'check-bold' };
+
 function stateOf({ status, refund, withOperator }) {
   if (withOperator && !['LOADED', 'REFUNDED'].includes(status)) {
     return 'OPERATOR';
@@ -19,10 +22,11 @@ function stateOf({ status, refund, withOperator }) {
 }
 
 /** Where a recharge's money is: {state, tone, icon}. Words are under `recharge.states`. */
-export const lookOf = recharge => ({
-  state: stateOf(recharge),
-  ...LOOKS[stateOf(recharge)],
-});
+export function lookOf(recharge) {
+  const state = stateOf(recharge);
+  const forAnother = state === 'PAID' && recharge.role === 'PAYER';
+  return { state, ...(forAnother ? PAID_FOR_ANOTHER : LOOKS[state]) };
+}
 
 /** The recharge's card, by its nickname if it is `saved` on this phone. */
 export const labelOf = ({ card }, saved) =>

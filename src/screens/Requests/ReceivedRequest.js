@@ -5,6 +5,7 @@ import { Button, Notice } from '../../components';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { useContacts } from '../../utils/contacts';
+import { openApproval } from '../Payment/usePayment';
 import ButtonPair from './ButtonPair';
 import RequestPage from './RequestPage';
 import useOtherParty from './useOtherParty';
@@ -43,11 +44,14 @@ export default function ReceivedRequest({ request }) {
     disabled: !payable || !online,
     onPress: () => open('PayRequest', { id }),
   };
-  const main = request.rechargeId
-    ? receipt
-    : unfinished
-    ? button('cancelPayment')
-    : pay;
+  const approve = payment?.waitingFor === 'APPROVAL' && {
+    label: t('payment.approval.open'),
+    disabled: !online,
+    onPress: () => openApproval(payment),
+  };
+  const cancel = unfinished && button('cancelPayment');
+  const main = request.rechargeId ? receipt : approve || cancel || pay;
+  const lesser = approve ? cancel : payable && button('decline');
 
   return (
     <RequestPage
@@ -80,10 +84,7 @@ export default function ReceivedRequest({ request }) {
         />
       }
       footer={
-        <ButtonPair
-          main={main}
-          lesser={payable && { ...button('decline'), icon: null }}
-        />
+        <ButtonPair main={main} lesser={lesser && { ...lesser, icon: null }} />
       }
     />
   );

@@ -75,7 +75,7 @@ export default function ReviewSheet({ draft, onSent, onClose }) {
         rows={[
           {
             label: t('requests.new.shownAs'),
-            value: sender.filter(Boolean).join(' · '),
+            value: sender.filter(Boolean).join('\n'),
           },
         ]}
       />

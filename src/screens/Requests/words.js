@@ -14,13 +14,20 @@ const TONES = {
 };
 
 /** StatusBadge's props. */
-export const badgeOf = ({ status, paying }) => ({
+export const badgeOf = ({ status, reason, paying }) => ({
   tone: TONES[status],
-  label: paying ? say('paying') : i18n.t(`rules.requestStatuses.${status}`),
+  label: paying
+    ? say('paying')
+    : i18n.t([`requests.endings.${reason}`, `rules.requestStatuses.${status}`]),
 });
 
-export const reasonOf = ({ reason }) =>
-  reason && i18n.t(`rules.requestReasons.${reason}`);
+/** Why it ended, said as "you" where the reader did it or got the money back. */
+export const reasonOf = ({ reason, role }) =>
+  reason &&
+  i18n.t([
+    `requests.ownReasons.${role}.${reason}`,
+    `rules.requestReasons.${reason}`,
+  ]);
 
 /** DetailRows' rows for a payer: `who` asked, and for which card. */
 export const partiesOf = (request, who) => [
@@ -53,7 +60,7 @@ export const shareWords = ({ amount, link }) =>
 /** Timeline's steps: what has happened, then what is still to come. */
 export function stepsOf(request) {
   const { status, reason, createdAt, remindedAt, paidAt, endedAt } = request;
-  const { expiresAt, refundAt, paying } = request;
+  const { role, expiresAt, refundAt, paying } = request;
   const past = (name, at, state = 'done') =>
     at && { title: say(`steps.${name}`), time: formatDateTime(at), state };
   const current = (name, deadline) => ({
@@ -70,7 +77,7 @@ export function stepsOf(request) {
     LOADED: () => [past('LOADED', endedAt)],
   }[status];
   return [
-    past('SENT', createdAt),
+    past(role === 'PAYER' ? 'received' : 'SENT', createdAt),
     past('reminded', remindedAt),
     past('PAID', paidAt),
     ...(rest?.() ?? [past(reason, endedAt, 'stopped')]),
