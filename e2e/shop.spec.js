@@ -188,6 +188,35 @@ test('a sold-out product says so, and returns the reward cash', async ({
   await expectRewardCash(phone, '₩5,000');
 });
 
+test('a gift that came to nothing keeps its number, until one is sent', async ({
+  phone,
+  sandbox,
+}) => {
+  async function giveAnother(name) {
+    await tiles(phone).filter({ hasText: name }).click();
+    await button(phone, 'Send as gift').click();
+  }
+  await signInWithCash(phone, sandbox, 9000);
+  await startBuying(phone, 'Melon soda', 'Send as gift');
+  await recipient(phone).fill('01061113333');
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'order')).toContainText('sold out');
+
+  await phone.back();
+  await button(phone, 'Send as gift').click();
+  await expect(recipient(phone)).toHaveValue('010-6111-3333');
+  await payAndConfirm(phone);
+  await button(phone, 'Back to the shop').click();
+  await giveAnother('Americano');
+  await expect(recipient(phone)).toHaveValue('010-6111-3333');
+  await payAndConfirm(phone);
+  await expect(vouchers(phone)).toHaveText([/Gift for010-6111-3333/]);
+
+  await phone.back();
+  await giveAnother('Americano');
+  await expect(recipient(phone)).toHaveValue('');
+});
+
 test('an order whose reply is lost is looked up, not bought again', async ({
   phone,
   sandbox,

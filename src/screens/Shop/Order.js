@@ -37,7 +37,7 @@ export default function Order({ navigation, route }) {
         order={order}
         action={{
           label: t('shop.order.backToShop'),
-          onPress: () => navigation.popTo('Shop'),
+          onPress: () => navigation.popTo('Shop', undefined, { merge: true }),
         }}
       >
         <StateView

@@ -14,9 +14,9 @@ import {
   confirm,
   Loader,
   Notice,
+  PhoneField,
   Screen,
 } from '../../components';
-import PhoneField from '../../components/PhoneField';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
 import { selectWaiting } from '../../store/server/session';
@@ -25,7 +25,7 @@ import { useContacts } from '../../utils/contacts';
 import { errorText } from '../../utils/errorText';
 import { validateWith } from '../../utils/forms';
 import SandboxNotice from '../Payment/SandboxNotice';
-import { showOutcome } from './outcome';
+import { showOutcome, unsentGiftNumber } from './outcome';
 import PayWith from './PayWith';
 import ProductLine from './ProductLine';
 import useSource from './useSource';
@@ -40,7 +40,7 @@ export default function Purchase({ navigation, route }) {
   const source = useSource(price);
   const { book } = useContacts();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { recipient: '' },
+    defaultValues: { recipient: unsentGiftNumber(navigation) },
   });
   const [paying, setPaying] = useState(false);
   const say = (key, values) => t(`shop.purchase.${key}`, values);

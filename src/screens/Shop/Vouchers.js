@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Screen } from '../../components';
-import PagedList from '../../components/PagedList';
+import { PagedList, Screen } from '../../components';
 import { space } from '../../constants';
 import { refreshServerData } from '../../store/server/account';
 import { selectWaiting } from '../../store/server/session';
