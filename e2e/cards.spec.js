@@ -1,3 +1,4 @@
+import { signIn } from './testing/account.js';
 import {
   button,
   cardDetail,
@@ -5,6 +6,7 @@ import {
   scrollToRow,
 } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
+import { askSomeone, requestsTile } from './testing/requestScreens.js';
 
 const balanceOf = phone => cardDetail(phone).getByTestId('balance');
 const openRides = phone =>
@@ -90,7 +92,7 @@ test('a pass shows its rides and no false zero', async ({ phone }) => {
     await phone.addCard({ type: 'CLIMATE_PASS', rides: 2 }),
   );
 
-  await expect(balanceOf(phone)).toHaveText('No balance on this pass');
+  await expect(balanceOf(phone)).toHaveText('Travel pass, no balance');
   await expect(cardDetail(phone).getByTestId('ride')).toHaveCount(2);
   await expect(button(phone, 'Recharge')).toBeHidden();
 });
@@ -194,6 +196,25 @@ test('damaged storage is told, left alone, and erased only when asked', async ({
 
   await expect.poll(storedCards).toContain(card.number);
   await expect(phone.app.getByTestId('storage-notice')).toHaveCount(0);
+});
+
+test('at 200% text, a tab’s badge is no taller than its title', async ({
+  newPhone,
+  sandbox,
+}) => {
+  const phone = await newPhone({ width: 360, textScale: 2 });
+  const number = await signIn(phone, sandbox);
+  await askSomeone(await newPhone(), sandbox, {
+    amount: 5000,
+    payerPhone: number,
+  });
+
+  await requestsTile(phone).click();
+
+  const tab = phone.app.getByRole('tab', { name: /Received/ });
+  const badge = await tab.getByTestId('tab-badge').boundingBox();
+  const title = await tab.getByText('Received').boundingBox();
+  expect(badge.height).toBeLessThanOrEqual(title.height);
 });
 
 test('a Korean phone at 200% text reads a card in Korean', async ({

@@ -25,7 +25,7 @@ export default function ActivityRow({
   const line = stacked ? styles.stack : styles.line;
   return (
     <Panel accessible {...props}>
-      <View style={styles.row}>
+      <View style={[styles.row, stacked && styles.stack]}>
         <IconWell icon={icon} tone={tone} />
         <View style={styles.lines}>
           <View style={line}>

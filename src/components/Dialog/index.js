@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space, tones } from '../../constants';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { colors, LARGE_TEXT, radius, space, tones } from '../../constants';
 import i18n from '../../i18n';
 import Button from '../Button';
 import IconWell from '../IconWell';
@@ -23,6 +28,7 @@ const ICONS = { success: 'check', error: 'alert-outline' };
 export default function DialogHost() {
   const { t } = useTranslation();
   const question = useQuestion();
+  const { fontScale } = useWindowDimensions();
   if (!question) {
     return null;
   }
@@ -40,7 +46,9 @@ export default function DialogHost() {
       <View testID="dialog" style={styles.dialog}>
         <View style={[styles.strip, { backgroundColor: tones[tone].color }]} />
         <ScrollView contentContainerStyle={styles.content}>
-          <IconWell icon={icon} tone={tone} size={64} style={styles.disc} />
+          {fontScale <= LARGE_TEXT && (
+            <IconWell icon={icon} tone={tone} size={64} style={styles.disc} />
+          )}
           <Text center role="heading" variant="title">
             {title}
           </Text>

@@ -38,6 +38,7 @@ export default function Field({
       <View
         style={[
           styles.box,
+          !suffix && styles.noSuffix,
           focused && styles.focused,
           error && styles.invalid,
           disabled && styles.disabled,
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldEdge,
     backgroundColor: colors.white,
   },
+  noSuffix: { paddingRight: 14 },
   focused: { borderColor: colors.navy },
   invalid: { borderColor: colors.error },
   disabled: { backgroundColor: colors.sand },

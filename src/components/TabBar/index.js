@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants';
+import { colors, radius, space } from '../../constants';
 import Text from '../Text';
 import Touchable from '../Touchable';
+
+// Two tabs share one line, so a title and its badge grow only this far.
+const MAX_SCALE = 1.4;
 
 /** Spread on a bottom-tabs Navigator under a `flush` Header. */
 export const topTabs = {
@@ -32,14 +35,21 @@ export default function TabBar({ state, descriptors, navigation }) {
             <Text
               variant="heading"
               color={selected ? colors.gold : colors.textSoftOnDark}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_SCALE}
               numberOfLines={1}
               style={styles.title}
             >
               {title}
             </Text>
             {tabBarBadge ? (
-              <Text variant="label" color={colors.navy} style={styles.badge}>
+              <Text
+                center
+                variant="label"
+                color={colors.navy}
+                maxFontSizeMultiplier={MAX_SCALE}
+                testID="tab-badge"
+                style={styles.badge}
+              >
                 {tabBarBadge}
               </Text>
             ) : null}
@@ -72,7 +82,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   badge: {
     paddingHorizontal: 6,
-    borderRadius: 9,
+    borderRadius: radius.pill,
     overflow: 'hidden',
     backgroundColor: colors.gold,
   },

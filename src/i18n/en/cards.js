@@ -11,7 +11,7 @@ export default {
   },
   fareClasses: { ADULT: 'Adult', YOUTH: 'Youth', CHILD: 'Child' },
   noBalance: {
-    PASS: 'No balance on this pass',
+    PASS: 'Travel pass, no balance',
     POSTPAID: 'Post-pay card, no balance',
     PREPAID: 'The card gave no balance',
   },

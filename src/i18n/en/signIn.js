@@ -1,7 +1,7 @@
 export default {
   title: 'Sign in',
   headline: 'Start with your number',
-  lead: 'We text you a code. There is no password, and your cards stay as they are.',
+  lead: 'We text you a code, so there is no password.',
   expired: {
     title: 'You were signed out',
     message:
@@ -9,7 +9,7 @@ export default {
   },
   phone: 'Mobile number',
   send: 'Get code',
-  guest: 'Checking a card needs no account.',
+  guest: 'Checking a card needs no account. Signing in keeps your saved cards.',
   code: {
     headline: 'Enter the code',
     sentTo: 'We texted 6 digits to',

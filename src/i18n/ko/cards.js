@@ -11,8 +11,8 @@ export default {
   },
   fareClasses: { ADULT: '일반', YOUTH: '청소년', CHILD: '어린이' },
   noBalance: {
-    PASS: '잔액이 없는 정기권이에요',
-    POSTPAID: '잔액이 없는 후불 카드예요',
+    PASS: '잔액 없이 쓰는 정기권',
+    POSTPAID: '잔액 없이 쓰는 후불 카드',
     PREPAID: '잔액을 확인할 수 없어요',
   },
   expires: '{{month}}까지',
@@ -21,9 +21,9 @@ export default {
   readOnly: '잔액 조회만 지원하는 카드예요',
   viewOnly: '이 앱에서는 충전할 수 없는 카드예요',
   recharge: '충전',
-  scanAgain: '카드 다시 읽기',
+  scanAgain: '카드 다시 조회',
   nickname: '카드 별명',
-  addNickname: '별명 붙이기',
+  addNickname: '별명 추가',
   tabs: { Transactions: '거래 내역', Rides: '승하차 내역' },
   kinds: { RECHARGE: '충전', PAYMENT: '결제' },
   modes: { BUS: '버스', SUBWAY: '지하철', OTHER: '기타 교통' },
@@ -45,18 +45,18 @@ export default {
     txns: {
       title: '거래 내역이 없어요',
       message:
-        '충전하거나 결제한 뒤 카드를 다시 읽어 보세요. 내역을 남기지 않는 카드도 있어요.',
+        '충전하거나 결제한 뒤 다시 조회해 보세요. 내역을 남기지 않는 카드도 있어요.',
     },
     rides: {
       title: '승하차 내역이 없어요',
       message:
-        '버스나 지하철을 탄 뒤 카드를 다시 읽어 보세요. 내역을 남기지 않는 카드도 있어요.',
+        '버스나 지하철을 탄 뒤 다시 조회해 보세요. 내역을 남기지 않는 카드도 있어요.',
     },
   },
   limit: {
-    txns: '카드에는 최근 20건만 남으니 자주 읽어 주세요. 휴대폰에는 거래 내역을 {{limit}}건까지 보관해요.',
+    txns: '카드에는 최근 20건만 남으니 자주 조회해 주세요. 휴대폰에는 거래 내역을 {{limit}}건까지 보관해요.',
     rides:
-      '카드에는 최근 태그 20건만 남으니 자주 읽어 주세요. 휴대폰에는 승하차 내역을 {{limit}}건까지 보관해요.',
+      '카드에는 최근 승하차 태그 20건만 남으니 자주 조회해 주세요. 휴대폰에는 승하차 내역을 {{limit}}건까지 보관해요.',
   },
   historyFailed: {
     title: '이용 내역을 열지 못했어요',

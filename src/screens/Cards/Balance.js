@@ -14,7 +14,7 @@ export default function Balance({ card, dark = true }) {
       <Text
         variant={card.lastBalance === null ? 'heading' : figure}
         color={dark ? colors.white : colors.navy}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={dark ? 1.3 : 1.6}
         testID="balance"
       >
         {balanceText(card)}

@@ -42,7 +42,11 @@ export default function CardItem({ card, onOpen, onRename, onForget }) {
       <Touchable onPress={onOpen} style={styles.row}>
         <CardFace type={card.type} width={84} />
         <View style={styles.words}>
-          {card.nickname ? <Text variant="strong">{card.nickname}</Text> : null}
+          {card.nickname ? (
+            <Text variant="strong" maxFontSizeMultiplier={1.5}>
+              {card.nickname}
+            </Text>
+          ) : null}
           <Balance card={card} dark={false} />
         </View>
         <Icon name="chevron-right" color={colors.goldText} />

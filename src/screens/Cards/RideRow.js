@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeStop, operatorName } from '../../../core/card/index.js';
 import { formatWon, seoulTime } from '../../../core/rules/index.js';
 import { ActivityRow, Text } from '../../components';
-import { colors, space } from '../../constants';
+import { colors, LARGE_TEXT, space } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
 import { MODE_LOOKS } from './modeLooks';
 
@@ -46,6 +46,7 @@ export default memo(RideRow);
 
 function Stop({ stop, at, boarding = false }) {
   const { t, i18n } = useTranslation();
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const { name, line, number } = stop ? describeStop(stop, i18n.language) : {};
   const untapped = boarding ? 'cards.noBoarding' : 'cards.noAlighting';
   const unnamed = stop
@@ -72,7 +73,11 @@ function Stop({ stop, at, boarding = false }) {
           </Text>
         ) : null}
         {at ? (
-          <Text variant="caption" color={colors.textSoft} style={styles.time}>
+          <Text
+            variant="caption"
+            color={colors.textSoft}
+            style={stacked ? styles.timeBeneath : styles.time}
+          >
             {t(boarding ? 'cards.boarded' : 'cards.alighted', {
               time: seoulTime(at),
             })}
@@ -107,4 +112,5 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: '100%' },
   time: { marginLeft: 'auto' },
+  timeBeneath: { width: '100%' },
 });

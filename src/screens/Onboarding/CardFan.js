@@ -11,8 +11,13 @@ const FAN = [
 const REST_OF_PAGE = 540;
 
 export default function CardFan() {
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const height = Math.min(210, Math.max(104, windowHeight - REST_OF_PAGE));
+  const {
+    width: windowWidth,
+    height: windowHeight,
+    fontScale,
+  } = useWindowDimensions();
+  const room = windowHeight - REST_OF_PAGE * fontScale;
+  const height = Math.min(210, Math.max(104, room));
   const width = Math.min(windowWidth * 0.42, 70 + height * 0.42);
   return (
     <Gradient

@@ -43,7 +43,7 @@ export default function PermissionList({ answers }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   well: { backgroundColor: colors.white },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -59,7 +59,7 @@ export default function Settings({ navigation }) {
         />
         <Row
           opens
-          icon="star-circle-outline"
+          icon="star-four-points-circle-outline"
           label={t('settings.rewards')}
           hint={profile && formatWon(profile.rewardCash)}
           onPress={() => open('Rewards')}

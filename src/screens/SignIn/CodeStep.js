@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatPhone, SECOND } from '../../../core/rules/index.js';
 import { Button, CodeInput, Text, toast } from '../../components';
@@ -65,11 +66,12 @@ export default function CodeStep({ phone, resendAt, onResend, onBack }) {
       />
       <Button
         compact
-        kind="outline"
+        kind={wait > 0 ? 'text' : 'outline'}
         label={busy ? t('signIn.code.checking') : resendLabel}
         busy={busy}
         disabled={wait > 0}
         onPress={resend}
+        style={wait > 0 && styles.countdown}
       />
       <Button
         compact
@@ -80,3 +82,6 @@ export default function CodeStep({ phone, resendAt, onResend, onBack }) {
     </Page>
   );
 }
+
+// Disabled, but there to be read.
+const styles = StyleSheet.create({ countdown: { opacity: 0.7 } });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Screen, Text } from '../../components';
-import { colors, radius, space } from '../../constants';
+import { colors, LARGE_TEXT, radius, space } from '../../constants';
 
 /** What both steps share: the sand backdrop, a tile, a headline and a card. */
 export default function Page({
@@ -14,6 +14,8 @@ export default function Page({
   ...screen
 }) {
   const { t } = useTranslation();
+  // Large text needs the tile's room, to keep the field and its error in view.
+  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
   return (
     <Screen needsNetwork title={t('signIn.title')} testID="sign-in" {...screen}>
       <View style={styles.backdrop}>
@@ -22,14 +24,16 @@ export default function Page({
       </View>
       {notice}
       <View style={styles.heading}>
-        <View style={styles.tile}>
-          <Icon name={icon} color={colors.gold} size={30} />
-        </View>
+        {roomy && (
+          <View style={styles.tile}>
+            <Icon name={icon} color={colors.gold} size={30} />
+          </View>
+        )}
         <Text
           center
           role="heading"
           aria-level={2}
-          variant="hero"
+          variant={roomy ? 'hero' : 'title'}
           color={colors.navy}
         >
           {headline}
