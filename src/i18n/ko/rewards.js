@@ -12,7 +12,7 @@ export default {
   },
   ads: {
     title: '광고 보고 적립',
-    terms: '{{amount}}씩 · {{left}}/{{limit}}회 남음',
+    terms: '회당 {{amount}} · {{left}}/{{limit}}회 남음',
     action: '광고 보기',
     spent: '적립 완료',
   },
@@ -32,6 +32,6 @@ export default {
   },
   empty: {
     title: '아직 내역이 없어요',
-    message: '출석 체크나 광고 보기로 캐시를 모아 보세요.',
+    message: '출석 체크나 광고 보기로 적립금을 모아 보세요.',
   },
 };

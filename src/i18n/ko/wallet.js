@@ -33,7 +33,7 @@ export default {
   formats: {
     CODE128: {
       name: 'Code 128',
-      hint: '대부분 이 형식이에요. 읽기 쉽게 띄어 둔 칸은 빼고 입력해 주세요.',
+      hint: '대부분 이 형식이에요. 숫자 사이의 띄어쓰기는 빼고 입력해 주세요.',
     },
     QR: {
       name: 'QR',
