@@ -18,6 +18,19 @@ test('onboarding explains the three permissions, and shows once', async ({
   await expect(phone.app.getByTestId('home')).toBeVisible();
 });
 
+test('at 200% text, the standing notices leave Check card in view', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({
+    width: 360,
+    textScale: 2,
+    permissions: { phone: 'blocked' },
+  });
+
+  await expect(phone.app.getByText('Test mode')).toBeAttached();
+  await expect(button(phone, 'Check card')).toBeInViewport({ ratio: 1 });
+});
+
 test('with the phone permission refused, only the card check works until it is granted', async ({
   newPhone,
 }) => {

@@ -38,6 +38,7 @@ export const gradients = {
   navy: [colors.navy, '#2A2A2A'],
   gold: [colors.sand, colors.gold],
   welcome: ['#FDE4A8', colors.page],
+  pageEnd: [`${colors.page}00`, colors.page, colors.page],
   success: ['#15803D', colors.success],
   pending: ['#B45309', colors.pending],
   error: ['#DC2626', colors.error],

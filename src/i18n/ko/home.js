@@ -2,13 +2,13 @@ export default {
   greeting: {
     morning: '좋은 아침이에요',
     afternoon: '좋은 오후예요',
-    evening: '오늘도 수고했어요',
+    evening: '오늘도 수고하셨어요',
   },
   appName: '교통카드 잔액조회',
   support: '고객센터',
   noCard: {
     title: '아직 조회한 카드가 없어요',
-    message: '카드를 조회하면 여기에 잔액이 보여요.',
+    message: '조회한 잔액이 여기에 보여요.',
   },
   tiles: {
     Scan: '카드 조회',

@@ -1,34 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { maskCardNumber } from '../../../core/rules/index.js';
 import { CardFace, Gradient, Icon, Text, Touchable } from '../../components';
-import { colors, gradients, radius, space } from '../../constants';
+import { colors, gradients, LARGE_TEXT, radius, space } from '../../constants';
 import { selectLastCard } from '../../store/cards';
+import { selectNfc } from '../../store/device';
 import { cardName } from '../../utils/cardWords';
 import Balance from '../Cards/Balance';
 
 export default function BalanceCard() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const card = useSelector(selectLastCard);
   if (!card) {
-    return (
-      <Surface>
-        <View style={styles.row}>
-          <View style={styles.words}>
-            <Text variant="heading" color={colors.white}>
-              {t('home.noCard.title')}
-            </Text>
-            <Text variant="small" color={colors.textSoftOnDark}>
-              {t('home.noCard.message')}
-            </Text>
-          </View>
-          <CardFace type="OTHER" width={84} style={styles.face} />
-        </View>
-      </Surface>
-    );
+    return <NoCard />;
   }
   return (
     <Touchable
@@ -63,6 +49,39 @@ export default function BalanceCard() {
         </View>
       </Surface>
     </Touchable>
+  );
+}
+
+function NoCard() {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const canRead = useSelector(selectNfc) !== 'UNSUPPORTED';
+  return (
+    <Surface>
+      <View style={styles.row}>
+        <View accessible style={styles.words}>
+          <Text
+            variant="heading"
+            color={colors.white}
+            maxFontSizeMultiplier={1.5}
+          >
+            {t('home.noCard.title')}
+          </Text>
+          {canRead && (
+            <Text
+              variant="small"
+              color={colors.textSoftOnDark}
+              maxFontSizeMultiplier={1.5}
+            >
+              {t('home.noCard.message')}
+            </Text>
+          )}
+        </View>
+        {fontScale <= LARGE_TEXT && (
+          <CardFace type="OTHER" width={84} style={styles.face} />
+        )}
+      </View>
+    </Surface>
   );
 }
 
@@ -114,6 +133,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.goldEdge,
   },
-  number: { flexGrow: 1 },
+  number: { flexGrow: 1, flexShrink: 0 },
   face: { marginHorizontal: 2, transform: [{ rotate: '-8deg' }] },
 });

@@ -3,23 +3,20 @@ import { useSelector } from 'react-redux';
 import { NfcNotice, Notice, StorageNotice } from '../../components';
 import { openSystemSettings } from '../../device/permissions';
 import { selectRefused } from '../../store/device';
-import SandboxNotice from '../Payment/SandboxNotice';
 import MoneyBanners from './MoneyBanners';
 
-/** Most pressing first. Each draws nothing unless it has something to say. */
+/** What comes before Check card, most pressing first. Each draws nothing unless it has something to say. */
 export default function Banners() {
   return (
     <>
       <StorageNotice />
       <NfcNotice />
-      <PhoneRefusedNotice />
       <MoneyBanners />
-      <SandboxNotice />
     </>
   );
 }
 
-function PhoneRefusedNotice() {
+export function PhoneRefusedNotice() {
   const { t } = useTranslation();
   const refused = useSelector(state => selectRefused(state, 'phone'));
   return (

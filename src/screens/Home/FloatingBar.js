@@ -14,16 +14,23 @@ export default function FloatingBar({ onLayout }) {
   return (
     <View
       onLayout={onLayout}
-      style={[styles.bar, { bottom: bottom + space.sm }]}
+      style={[styles.dock, { paddingBottom: bottom + space.sm }]}
     >
-      <Item name="Home" icon="home-variant" current onOpen={navigate} />
-      <Item
-        name="Cards"
-        icon="credit-card-multiple-outline"
-        onOpen={navigate}
+      <Gradient
+        colors={gradients.pageEnd}
+        direction="down"
+        style={styles.fade}
       />
-      <Item name="Recharges" icon="receipt-text-outline" onOpen={open} />
-      <Item name="Settings" icon="cog-outline" onOpen={navigate} />
+      <View style={styles.bar}>
+        <Item name="Home" icon="home-variant" current onOpen={navigate} />
+        <Item
+          name="Cards"
+          icon="credit-card-multiple-outline"
+          onOpen={navigate}
+        />
+        <Item name="Recharges" icon="receipt-text-outline" onOpen={open} />
+        <Item name="Settings" icon="cog-outline" onOpen={navigate} />
+      </View>
     </View>
   );
 }
@@ -55,10 +62,18 @@ function Item({ name, icon, current = false, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  dock: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  // The page fades out behind the bar, so that no row runs into the home bar.
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  bar: {
     flexDirection: 'row',
     paddingHorizontal: space.sm,
     borderRadius: radius.hero,

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { seoulTime } from '../../../core/rules/index.js';
 import { Gradient, Icon, IconButton, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 
-function partOfDay(hour) {
+// By Seoul's clock, like every time that the app shows.
+function partOfDay(now) {
+  const hour = parseInt(seoulTime(now), 10);
   if (hour < 5 || hour >= 18) {
     return 'evening';
   }
@@ -29,7 +32,7 @@ export default function Greeting() {
           color={colors.textSoftOnDark}
           maxFontSizeMultiplier={1.3}
         >
-          {t(`home.greeting.${partOfDay(new Date().getHours())}`)}
+          {t(`home.greeting.${partOfDay(new Date())}`)}
         </Text>
         <Text
           role="heading"

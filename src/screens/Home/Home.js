@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AdBanner, Gradient } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
+import SandboxNotice from '../Payment/SandboxNotice';
 import BalanceCard from './BalanceCard';
-import Banners from './Banners';
+import Banners, { PhoneRefusedNotice } from './Banners';
 import Figures from './Figures';
 import FloatingBar from './FloatingBar';
 import Greeting from './Greeting';
 import RecentActivity from './RecentActivity';
-import Tiles from './Tiles';
+import Tiles, { ScanTile } from './Tiles';
 
 const DRAW_BENEATH_AFTER_MS = 1000;
 
@@ -26,9 +26,8 @@ export default function Home() {
 }
 
 function HomePage() {
-  const { bottom } = useSafeAreaInsets();
-  const [barHeight, setBarHeight] = useState(64);
-  const clearOfBar = { paddingBottom: bottom + barHeight + space.xl };
+  const [barHeight, setBarHeight] = useState(0);
+  const clearOfBar = { paddingBottom: barHeight + space.sm };
   return (
     <View testID="home" style={styles.page}>
       <Greeting />
@@ -42,8 +41,11 @@ function HomePage() {
         </Gradient>
         <View style={[styles.body, clearOfBar]}>
           <Banners />
+          <ScanTile />
+          <PhoneRefusedNotice />
           <Tiles />
           <Figures />
+          <SandboxNotice />
           <AdBanner />
           <RecentActivity />
         </View>

@@ -20,31 +20,29 @@ export default function Tiles() {
   const open = useMoneyAction();
   const waiting = useSelector(selectToAnswer) + useSelector(selectToLoad);
   return (
-    <>
-      <ScanTile onPress={() => navigation.navigate('Scan')} />
-      <Panel style={styles.grid}>
-        <Tile name="Recharge" icon="credit-card-plus-outline" onOpen={open} />
-        <Tile name="Shop" icon="gift-outline" onOpen={navigation.navigate} />
-        <Tile
-          name="Requests"
-          icon="hand-coin-outline"
-          badge={waiting}
-          onOpen={open}
-        />
-        <Tile name="Wallet" icon="wallet-outline" onOpen={open} />
-      </Panel>
-    </>
+    <Panel style={styles.grid}>
+      <Tile name="Recharge" icon="credit-card-plus-outline" onOpen={open} />
+      <Tile name="Shop" icon="gift-outline" onOpen={navigation.navigate} />
+      <Tile
+        name="Requests"
+        icon="hand-coin-outline"
+        badge={waiting}
+        onOpen={open}
+      />
+      <Tile name="Wallet" icon="wallet-outline" onOpen={open} />
+    </Panel>
   );
 }
 
-function ScanTile({ onPress }) {
+export function ScanTile() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const nfc = useSelector(selectNfc);
   return (
     <Touchable
       aria-label={t('home.tiles.Scan')}
       disabled={nfc === 'UNSUPPORTED'}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Scan')}
     >
       <Gradient colors={gradients.gold} direction="across" style={styles.scan}>
         <View style={styles.scanWell}>
