@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createSimulatedCard, imageOf } from '../core/simulator/index.js';
+import { signIn } from './testing/account.js';
 import { expect, test } from './testing/fixtures.js';
 import { describeViolations } from './testing/phoneDriver.js';
 
@@ -238,10 +239,10 @@ test.describe('the sandbox', () => {
 
     await request.post(`${sandbox.url}/auth/otp`, { data: { phone } });
     await press(page, `Copy code ${await sandbox.lastCode(phone)}`);
-    const signIn = await request.post(`${sandbox.url}/auth/verify`, {
+    const verified = await request.post(`${sandbox.url}/auth/verify`, {
       data: { phone, code: await copied(page) },
     });
-    const { accessToken } = await signIn.json();
+    const { accessToken } = await verified.json();
 
     await press(page, 'Give ₩3,000');
     await expect(page.getByText('₩3,000 more reward cash')).toBeVisible();
@@ -249,6 +250,16 @@ test.describe('the sandbox', () => {
       headers: { authorization: `Bearer ${accessToken}` },
     });
     expect(await rewards.json()).toMatchObject({ rewardCash: 3000 });
+  });
+
+  test('reward cash that is given shows in the open app', async ({
+    phone,
+    sandbox,
+  }) => {
+    const number = await signIn(phone, sandbox);
+    await phone.page.getByLabel('Reward cash for').fill(number);
+    await press(phone.page, 'Give ₩3,000');
+    await expect(phone.app.getByTestId('reward-cash')).toContainText('₩3,000');
   });
 
   test('test payment details can be chosen and copied', async ({

@@ -19,7 +19,7 @@ const WORDS = {
 export default function EventsPanel({ phone }) {
   const { events } = useSavedState(phone.saved);
   return (
-    <Panel icon="history" title="The app asked the phone to">
+    <Panel icon="history" title="The app asked the phone to" className="events">
       {events.length === 0 && (
         <p className="hint">
           Nothing yet. Calls, shares, copies and brightness changes show here.

@@ -54,7 +54,7 @@ export default function Page() {
           </div>
           <div className="column">
             <MessagesPanel phone={phone} />
-            <SandboxPanel />
+            <SandboxPanel phone={phone} />
             <PhonePanel phone={phone} />
           </div>
         </div>

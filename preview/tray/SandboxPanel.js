@@ -10,14 +10,25 @@ const REWARD = 3000;
 const NO_ACCOUNT = 'No account has that number. Sign in with it first.';
 const REFRESH_MS = 20000;
 
-export default function SandboxPanel() {
+// The app asks the server for news when it comes to the front.
+function letAppCatchUp(phone) {
+  if (phone.state.inFront) {
+    phone.background();
+    phone.foreground();
+  }
+}
+
+export default function SandboxPanel({ phone }) {
   const samples = useSandbox('test-details', REFRESH_MS);
   const clock = useSandbox('clock', REFRESH_MS);
   const [outcome, setOutcome] = useState({});
 
   const post = (path, body, done) =>
     sandbox.post(path, body).then(
-      () => setOutcome({ done }),
+      () => {
+        setOutcome({ done });
+        letAppCatchUp(phone);
+      },
       error =>
         setOutcome({
           problem: error.status === 404 ? NO_ACCOUNT : describeFailure(error),
@@ -29,11 +40,11 @@ export default function SandboxPanel() {
 
   function giveReward(event) {
     event.preventDefault();
-    const phone = new FormData(event.target).get('phone');
+    const number = new FormData(event.target).get('phone');
     post(
       'rewards',
-      { phone, amount: REWARD },
-      `${phone} has ${formatWon(REWARD)} more reward cash.`,
+      { phone: number, amount: REWARD },
+      `${number} has ${formatWon(REWARD)} more reward cash.`,
     );
   }
 

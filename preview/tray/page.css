@@ -90,6 +90,22 @@ h1 span,
   min-width: 0;
 }
 
+/* In one column, the panels that are worked come before the list of events. */
+@media (max-width: 1240px) {
+  .columns {
+    flex-flow: column;
+    align-items: stretch;
+  }
+
+  .column {
+    display: contents;
+  }
+
+  .events {
+    order: 1;
+  }
+}
+
 @media (max-width: 760px) {
   .page {
     flex-direction: column;

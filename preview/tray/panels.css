@@ -56,7 +56,7 @@ h2 {
 
 /* Leaves the controls under the list in view on a laptop. */
 .card-rows {
-  max-height: max(246px, 100vh - 356px);
+  max-height: max(246px, 100vh - 310px);
   overflow-y: auto;
   scrollbar-color: var(--gold) transparent;
   scrollbar-width: thin;
