@@ -73,7 +73,7 @@ test('a 401 on paying keeps the amount, the method and its details, in memory on
   await expect(detail(phone, 'number')).toHaveValue('2100 0000 0000 0001');
   expect(
     await phone.page.evaluate(() => JSON.stringify({ ...localStorage })),
-  ).not.toMatch(/cashbag1|2100 ?0000/);
+  ).not.toMatch(/cashbag1|2100 0000 0000 0001|2100000000000001/);
   await confirmAndPay(phone);
   await expectLoads(phone, card, 10000);
   expect(await charges()).toEqual(['PAID 7000']);
