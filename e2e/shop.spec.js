@@ -217,6 +217,25 @@ test('a gift that came to nothing keeps its number, until one is sent', async ({
   await expect(recipient(phone)).toHaveValue('');
 });
 
+test('a gift’s number outlasts having to sign in again', async ({
+  phone,
+  sandbox,
+}) => {
+  const number = await signInWithCash(phone, sandbox, 9000);
+  await startBuying(phone, 'Americano', 'Send as gift');
+  await recipient(phone).fill('010-6111-4444');
+  // The server ends a token that has gone unused for 90 days.
+  await sandbox.advance(91 * 24 * 3600);
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'dialog')).toContainText('Nothing was bought');
+  await button(phone, 'OK').click();
+  await completeSignIn(phone, sandbox, number);
+
+  await expect(recipient(phone)).toHaveValue('010-6111-4444');
+  await payAndConfirm(phone);
+  await expect(vouchers(phone)).toHaveText([/Gift for010-6111-4444/]);
+});
+
 test('an order whose reply is lost is looked up, not bought again', async ({
   phone,
   sandbox,

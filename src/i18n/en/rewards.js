@@ -24,6 +24,7 @@ export default {
     leftEarly: 'The ad did not finish, so nothing was earned.',
   },
   history: 'History',
+  failed: 'Offers and history did not load',
   reasons: {
     AD: 'Ad watched',
     CHECKIN: 'Daily check-in',

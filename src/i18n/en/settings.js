@@ -28,6 +28,7 @@ export default {
   },
   deletion: {
     title: 'Delete account',
+    unfetched: 'Your account details did not load',
     lost: 'What you will lose',
     rewardCash: 'Reward cash',
     walletItems: 'Wallet items',

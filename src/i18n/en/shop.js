@@ -15,6 +15,7 @@ export default {
     title: 'The shop needs a connection',
     message: 'Products show as soon as you are back online.',
   },
+  failed: 'The products did not load',
   gone: 'This product is no longer on sale',
   buy: 'Buy',
   buyForMe: 'Buy for me',
@@ -43,7 +44,7 @@ export default {
     paying: 'Placing your order',
     confirm: {
       mine: 'Buy {{name}}?',
-      gift: 'Send {{name}} to {{recipient}}?',
+      gift: 'Send {{name}} to\n{{recipient}}?',
       CARD: '{{amount}} comes off {{card}} when you hold it to the phone.',
       REWARD_CASH: '{{amount}} comes off your reward cash.',
       final: 'A gift cannot be taken back, so check the number.',
@@ -103,6 +104,7 @@ export default {
   },
   vouchers: {
     title: 'My vouchers',
+    failed: 'Your vouchers did not load',
     mine: 'For me',
     gift: 'Gift',
     statuses: { ACTIVE: 'Active', USED: 'Used', EXPIRED: 'Expired' },

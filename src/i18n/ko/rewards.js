@@ -24,6 +24,7 @@ export default {
     leftEarly: '광고를 끝까지 봐야 적립돼요.',
   },
   history: '적립·사용 내역',
+  failed: '적립 내역을 불러오지 못했어요',
   reasons: {
     AD: '광고 시청',
     CHECKIN: '출석 체크',

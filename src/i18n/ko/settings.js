@@ -28,6 +28,7 @@ export default {
   },
   deletion: {
     title: '회원 탈퇴',
+    unfetched: '계정 정보를 불러오지 못했어요',
     lost: '탈퇴하면 사라져요',
     rewardCash: '적립금',
     walletItems: '지갑 항목',

@@ -18,6 +18,7 @@ export default {
     title: '인터넷 연결이 필요해요',
     message: '다시 연결되면 상품이 바로 보여요.',
   },
+  failed: '상품을 불러오지 못했어요',
   gone: '판매가 끝난 상품이에요',
   buy: '구매하기',
   buyForMe: '구매하기',
@@ -105,6 +106,7 @@ export default {
   },
   vouchers: {
     title: '내 교환권',
+    failed: '교환권을 불러오지 못했어요',
     mine: '내가 산 교환권',
     gift: '보낸 선물',
     statuses: { ACTIVE: '사용 가능', USED: '사용 완료', EXPIRED: '기간 만료' },

@@ -36,6 +36,7 @@ export default function Rewards() {
       <PagedList
         testID="reward-list"
         query={query}
+        failedTitle={t('rewards.failed')}
         renderItem={renderEntry}
         empty={{
           icon: 'star-four-points-circle-outline',

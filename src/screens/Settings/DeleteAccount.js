@@ -69,6 +69,7 @@ export default function DeleteAccount({ navigation }) {
       ) : (
         <StateView
           state={error ? 'error' : 'loading'}
+          title={t('unfetched')}
           message={error && errorText(error)}
           onRetry={refetch}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,6 +17,7 @@ import {
   PhoneField,
   Screen,
 } from '../../components';
+import { useKeptForm } from '../../navigation/kept';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
 import { selectWaiting } from '../../store/server/session';
@@ -39,7 +40,7 @@ export default function Purchase({ navigation, route }) {
   const unsettled = useSelector(selectWaiting).orders.length > 0;
   const source = useSource(price);
   const { book } = useContacts();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useKeptForm({
     defaultValues: { recipient: unsentGiftNumber(navigation) },
   });
   const [paying, setPaying] = useState(false);

@@ -93,6 +93,7 @@ function NoCatalogue({ online, query: { error, isFetching, refetch } }) {
   return online ? (
     <StateView
       state={error && !isFetching ? 'error' : 'loading'}
+      title={t('shop.failed')}
       message={error && errorText(error)}
       onRetry={refetch}
     />

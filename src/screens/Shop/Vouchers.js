@@ -41,6 +41,7 @@ export default function Vouchers({ navigation }) {
     >
       <PagedList
         query={query}
+        failedTitle={t('shop.vouchers.failed')}
         renderItem={renderVoucher}
         empty={orders.length > 0 ? null : empty}
         initialNumToRender={4}
