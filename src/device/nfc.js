@@ -20,6 +20,7 @@ export const {
   onCardPresented,
   onNfcStatusChange,
   openNfcSettings,
+  wasLaunchedByCard,
 } = reader;
 
 async function connect(session, options) {

@@ -17,22 +17,20 @@ export const onNfcStatusChange = listener =>
 
 export const openNfcSettings = async () => phone.record('openNfcSettings');
 
-export function onCardPresented(listener) {
-  function announce() {
-    const card = phone.antenna.unclaimedCard();
-    if (card && !card.isAnnounced && !phone.state.isScanning) {
-      card.isAnnounced = true;
-      listener();
-    }
+/** True once for each card that is held with no scan open. */
+function takeNewCard() {
+  const card = phone.antenna.unclaimedCard();
+  if (!card || card.isAnnounced || phone.state.isScanning) {
+    return false;
   }
-  // The card that started the app is in the field before anyone listens.
-  const atStart = setTimeout(announce);
-  const stopListening = onPhoneEvent('card', announce);
-  return () => {
-    clearTimeout(atStart);
-    stopListening();
-  };
+  card.isAnnounced = true;
+  return true;
 }
+
+export const wasLaunchedByCard = async () => takeNewCard();
+
+export const onCardPresented = listener =>
+  onPhoneEvent('card', () => takeNewCard() && listener());
 
 async function waitForCard(session) {
   const arrival = Promise.withResolvers();

@@ -126,10 +126,12 @@ export const androidReader = {
     return () => statusListeners.delete(listener);
   },
 
-  /** Subscribe once for each mount of the app: a new listener hears of the launching card. */
+  /** Ask once for each mount of the app. */
+  wasLaunchedByCard: async () => Boolean(await start()),
+
   onCardPresented(listener) {
     cardListeners.add(listener);
-    start().then(tag => tag && cardListeners.has(listener) && listener());
+    listen();
     return () => cardListeners.delete(listener);
   },
 

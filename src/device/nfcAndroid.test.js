@@ -67,9 +67,7 @@ test('a card that only brushes past leaves the scan waiting', async () => {
 
 test('the card that launched the app is read in that same tap', async () => {
   phone.launchWith(card);
-  nfc.onCardPresented(presented);
-  await pass(0);
-  expect(presented).toHaveBeenCalledTimes(1);
+  expect(await nfc.wasLaunchedByCard()).toBe(true);
 
   expect(await scan({ presented: true })).toEqual({ result: 12000 });
   expect(phone.readerMode).toBeNull();

@@ -56,6 +56,7 @@ export const iosReader = {
   cardHoldPosition: 'TOP',
   onNfcStatusChange: neverFires,
   onCardPresented: neverFires,
+  wasLaunchedByCard: async () => false,
   openNfcSettings: async () => {},
   codeOf,
 

@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { Provider } from 'react-redux';
 import { getLaunchUrl, onUrl } from '../device/links';
-import { onCardPresented } from '../device/nfc';
+import { onCardPresented, wasLaunchedByCard } from '../device/nfc';
+import '../i18n';
 import { onboardingFinished } from '../store/settings';
 import { startApp } from '../store/testing/phone';
 import { navigationRef } from './navigationRef';
@@ -15,9 +16,12 @@ jest.mock(
 );
 jest.mock('../device/links', () => ({
   getLaunchUrl: jest.fn(),
-  onUrl: jest.fn(),
+  onUrl: jest.fn(() => () => {}),
 }));
-jest.mock('../device/nfc', () => ({ onCardPresented: jest.fn() }));
+jest.mock('../device/nfc', () => ({
+  onCardPresented: jest.fn(() => () => {}),
+  wasLaunchedByCard: jest.fn(),
+}));
 jest.mock('../device/log', () => ({}));
 jest.mock('../device/permissions', () => ({}));
 jest.mock('./routes', () =>
@@ -39,12 +43,13 @@ const stack = () => navigationRef.getRootState().routes;
 const tell = (subscribe, news) => act(() => subscribe.mock.lastCall[0](news));
 const request = { name: 'Request', params: { id: '7' } };
 
-async function launch({ url = null, onboarded = true } = {}) {
+async function launch({ url = null, onboarded = true, byCard = false } = {}) {
   const app = await startApp();
   if (onboarded) {
     await app.run(onboardingFinished());
   }
   getLaunchUrl.mockResolvedValue(url);
+  wasLaunchedByCard.mockResolvedValue(byCard);
   render(
     <Provider store={app.store}>
       <Navigator />
@@ -75,6 +80,15 @@ test('a link waits through onboarding', async () => {
   await act(() => app.run(onboardingFinished()));
 
   expect(stack()).toMatchObject([{ name: 'Home' }, request]);
+});
+
+test('a card that starts the app opens Scan above Home', async () => {
+  await launch({ byCard: true });
+
+  expect(stack()).toMatchObject([
+    { name: 'Home' },
+    { name: 'Scan', params: { presentedAt: expect.any(Number) } },
+  ]);
 });
 
 test('a held card opens Scan, unless the screen on top owns the card', async () => {

@@ -1,23 +1,36 @@
 import { useEffect, useState } from 'react';
 import { getLaunchUrl, onUrl } from '../device/links';
 import { logError } from '../device/log';
-import { onCardPresented } from '../device/nfc';
+import { onCardPresented, wasLaunchedByCard } from '../device/nfc';
 import { offerHeldCard } from './heldCard';
 import { routeForUrl } from './links';
 import { navigationRef, topRoute } from './navigationRef';
 import routes from './routes';
 
+const scanOfHeldCard = () => ({
+  name: 'Scan',
+  params: { presentedAt: Date.now() },
+});
+
+// Starting on Scan lets the read begin before Home is drawn.
+async function launchRoute() {
+  const byCard = wasLaunchedByCard();
+  const url = await getLaunchUrl().catch(error =>
+    logError(error, 'launch link'),
+  );
+  return routeForUrl(url, routes) ?? ((await byCard) ? scanOfHeldCard() : null);
+}
+
 /**
  * Opens what arrives from outside: a link, the wallet shortcut, or a card held
  * to the phone. Returns the route to start on, above Home: null for none, and
- * undefined until that is known. A link waits there through onboarding.
+ * undefined until that is known. It waits there through onboarding.
  */
 export default function useArrivals() {
   const [start, setStart] = useState();
 
   useEffect(() => {
-    function openLink(url) {
-      const route = routeForUrl(url, routes);
+    function open(route) {
       const top = topRoute();
       if (route && top && top.name !== 'Onboarding') {
         navigationRef.navigate(route.name, route.params);
@@ -25,25 +38,18 @@ export default function useArrivals() {
         setStart(earlier => route ?? earlier ?? null);
       }
     }
-    getLaunchUrl()
-      .catch(error => logError(error, 'launch link'))
-      .then(openLink);
-    return onUrl(openLink);
+    launchRoute().then(open);
+    const stopLinks = onUrl(url => open(routeForUrl(url, routes)));
+    const stopCards = onCardPresented(() =>
+      routes.find(route => route.name === topRoute()?.name)?.ownsCard
+        ? offerHeldCard()
+        : open(scanOfHeldCard()),
+    );
+    return () => {
+      stopLinks();
+      stopCards();
+    };
   }, []);
-
-  // The navigator mounts in the same commit as this, and its effects run first.
-  const started = start !== undefined;
-  useEffect(() => {
-    function openScan() {
-      const top = routes.find(route => route.name === topRoute()?.name);
-      if (top?.ownsCard) {
-        offerHeldCard();
-      } else if (top) {
-        navigationRef.navigate('Scan', { presentedAt: Date.now() });
-      }
-    }
-    return started ? onCardPresented(openScan) : undefined;
-  }, [started]);
 
   return start;
 }

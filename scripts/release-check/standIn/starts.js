@@ -37,7 +37,7 @@ const STARTS = [
     // An iPhone cannot be opened by a card.
     only: 'android',
     launch: () => ({ card: createSimulatedCard({ balance: 20000 }) }),
-    first: 'home',
+    first: 'scan',
     last: 'scanned-balance',
   },
   { name: 'Icon to Home', first: 'home' },

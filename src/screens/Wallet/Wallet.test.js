@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createSimulatedCard } from '../../../core/simulator/index.js';
 import records from '../../api/memoryRecords';
+import '../../i18n';
 import Navigator from '../../navigation/Navigator';
 import { watchDevice } from '../../store/device';
 import { watchServer } from '../../store/server/account';
@@ -17,9 +18,12 @@ jest.mock(
 );
 jest.mock('../../device/links', () => ({
   getLaunchUrl: async () => 'transitcard://wallet',
-  onUrl: () => {},
+  onUrl: () => () => {},
 }));
-jest.mock('../../device/nfc', () => ({ onCardPresented: () => {} }));
+jest.mock('../../device/nfc', () => ({
+  onCardPresented: () => () => {},
+  wasLaunchedByCard: () => new Promise(() => {}),
+}));
 jest.mock('../../device/brightness', () => ({ raiseBrightness: () => {} }));
 jest.mock('../../device/log', () => ({}));
 jest.mock('../../device/permissions', () => ({}));
