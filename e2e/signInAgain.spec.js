@@ -30,6 +30,7 @@ import {
   reviewAndSend,
   sharedLink,
 } from './testing/requestScreens.js';
+import { signInToWallet, tile } from './testing/wallet.js';
 
 const detail = ({ app }, name) => app.getByTestId(`detail-${name}`);
 
@@ -174,4 +175,19 @@ test('a 401 at the start opens sign-in, and deletes nothing', async ({
 
   await expect(phone.app.getByTestId('last-card')).toContainText('₩3,000');
   await expect(moneyBanner(phone)).toContainText('Confirm your ₩5,000 load');
+});
+
+test('a 401 keeps a half-typed wallet item', async ({ phone, sandbox }) => {
+  const number = await signInToWallet(phone, sandbox);
+  await button(phone, 'Add to wallet').click();
+  await textbox(phone, 'Name').fill('Bakery');
+  await textbox(phone, 'Barcode number').fill('12345678');
+  await outliveToken(sandbox);
+
+  await phone.background();
+  await phone.foreground();
+  await signInAgain(phone, sandbox, number);
+  await button(phone, 'Save').click();
+
+  await expect(tile(phone, 'Bakery')).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -10,6 +9,7 @@ import {
   Screen,
   toast,
 } from '../../components';
+import { useKeptForm } from '../../navigation/kept';
 import {
   deleteWalletItem,
   saveWalletItem,
@@ -34,7 +34,10 @@ export default function WalletForm({ navigation, route }) {
   );
   // As it was on opening, so that another phone's change meanwhile is not overwritten.
   const [item] = useState(stored);
-  const form = useForm({ mode: 'onTouched', defaultValues: typedFrom(item) });
+  const form = useKeptForm({
+    mode: 'onTouched',
+    defaultValues: typedFrom(item),
+  });
   const { isDirty } = form.formState;
   const isFinished = useRef(false);
 
