@@ -1,6 +1,6 @@
 export default {
   refusals: {
-    REQUIRED: 'This is needed to go on.',
+    REQUIRED: 'Required.',
     TEXT_TOO_LONG: 'Use {{limit}} characters or fewer.',
     DIGITS_ONLY: 'Use digits only.',
     WRONG_LENGTH: 'This needs {{expected}} digits. You entered {{typed}}.',
@@ -35,6 +35,16 @@ export default {
     BARCODE_HIDDEN_CHARACTER:
       'Character {{place}} is invisible and cannot go in a barcode. Delete it, or type the code by hand.',
     WALLET_FULL: 'A wallet holds {{limit}} items. Delete some to make room.',
+  },
+  cardTypes: {
+    TMONEY: 'T-money',
+    CASHBEE: 'Cashbee',
+    HANPAY: 'Hanpay',
+    YUPAY: 'Yupay',
+    RAILPLUS: 'Rail Plus',
+    HIPASS: 'Hipass',
+    UPASS: 'Upass',
+    OTHER: 'Transit card',
   },
   methods: {
     CREDIT_CARD: 'Credit card',

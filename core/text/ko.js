@@ -1,6 +1,6 @@
 export default {
   refusals: {
-    REQUIRED: '꼭 필요한 항목이에요.',
+    REQUIRED: '필수 항목이에요.',
     TEXT_TOO_LONG: '{{limit}}자 이내로 입력해 주세요.',
     DIGITS_ONLY: '숫자만 입력해 주세요.',
     WRONG_LENGTH: '{{expected}}자리가 필요해요. 지금은 {{typed}}자리예요.',
@@ -36,6 +36,16 @@ export default {
       '{{place}}번째에 보이지 않는 글자가 있어요. 지우거나 번호를 직접 입력해 주세요.',
     WALLET_FULL:
       '지갑에는 {{limit}}개까지 담을 수 있어요. 안 쓰는 항목을 삭제해 주세요.',
+  },
+  cardTypes: {
+    TMONEY: '티머니',
+    CASHBEE: '캐시비',
+    HANPAY: '한페이',
+    YUPAY: '유페이',
+    RAILPLUS: '레일플러스',
+    HIPASS: '하이패스',
+    UPASS: '유패스',
+    OTHER: '교통카드',
   },
   methods: {
     CREDIT_CARD: '신용카드',

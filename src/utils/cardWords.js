@@ -8,7 +8,7 @@ export const isLow = card =>
   card.lastBalance !== null && card.lastBalance < LOW_BALANCE;
 
 export const cardTypeName = type =>
-  i18n.t([`cards.types.${type}`, 'cards.types.OTHER']);
+  i18n.t([`rules.cardTypes.${type}`, 'rules.cardTypes.OTHER']);
 
 /** The nickname, or else the kind of card. */
 export const cardName = card => card.nickname ?? cardTypeName(card.type);

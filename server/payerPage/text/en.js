@@ -54,12 +54,6 @@ export default {
     title: 'This is your own request',
     text: 'This page is for the person you asked. You can follow the request in the app.',
   },
-  cardTypes: {
-    TMONEY: 'T-money',
-    CASHBEE: 'Cashbee',
-    HANPAY: 'Hanpay',
-    YUPAY: 'Yupay',
-  },
   rows: {
     from: 'From',
     card: 'Transit card',

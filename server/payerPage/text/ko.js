@@ -54,12 +54,6 @@ export default {
     title: '내가 보낸 요청이에요',
     text: '요청을 받은 분이 결제하는 페이지예요. 진행 상황은 앱에서 볼 수 있어요.',
   },
-  cardTypes: {
-    TMONEY: '티머니',
-    CASHBEE: '캐시비',
-    HANPAY: '한페이',
-    YUPAY: '유페이',
-  },
   rows: {
     from: '보낸 분',
     card: '교통카드',

@@ -1,14 +1,4 @@
 export default {
-  types: {
-    TMONEY: 'T-money',
-    CASHBEE: 'Cashbee',
-    HANPAY: 'Hanpay',
-    YUPAY: 'Yupay',
-    RAILPLUS: 'Rail Plus',
-    HIPASS: 'Hipass',
-    UPASS: 'Upass',
-    OTHER: 'Transit card',
-  },
   fareClasses: { ADULT: 'Adult', YOUTH: 'Youth', CHILD: 'Child' },
   noBalance: {
     PASS: 'Travel pass, no balance',

@@ -1,14 +1,4 @@
 export default {
-  types: {
-    TMONEY: '티머니',
-    CASHBEE: '캐시비',
-    HANPAY: '한페이',
-    YUPAY: '유페이',
-    RAILPLUS: '레일플러스',
-    HIPASS: '하이패스',
-    UPASS: '유패스',
-    OTHER: '교통카드',
-  },
   fareClasses: { ADULT: '일반', YOUTH: '청소년', CHILD: '어린이' },
   noBalance: {
     PASS: '잔액 없이 쓰는 정기권',

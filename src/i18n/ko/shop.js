@@ -74,7 +74,7 @@ export default {
     notFinished: '결제가 끝나지 않았어요',
     onlyOnce: '여러 번 대도 한 번만 결제돼요.',
     anotherWay: '다른 방법으로 결제하기',
-    holdAgain: '카드 다시 대기',
+    holdAgain: '카드 다시 태그',
     states: {
       PENDING: {
         title: '주문을 확인하고 있어요',
