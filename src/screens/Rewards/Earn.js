@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
-import { BandedCard, Button, IconWell, Text, toast } from '../../components';
-import AdRewarded from '../../components/AdRewarded';
+import {
+  AdRewarded,
+  BandedCard,
+  Button,
+  IconWell,
+  RowLabel,
+  Text,
+  toast,
+} from '../../components';
 import { colors, LARGE_TEXT, space } from '../../constants';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
@@ -74,12 +81,10 @@ function Offer({ name, icon, reward, limit, left, busyWith, onPress }) {
     <View testID={`offer-${name}`} style={stacked ? styles.stack : styles.row}>
       <View accessible style={[styles.row, !stacked && styles.fill]}>
         <IconWell icon={icon} style={styles.well} />
-        <View style={styles.fill}>
-          <Text variant="strong">{say('title')}</Text>
-          <Text variant="caption" color={colors.textSoft}>
-            {say('terms', { amount: formatWon(reward), limit, left })}
-          </Text>
-        </View>
+        <RowLabel
+          label={say('title')}
+          hint={say('terms', { amount: formatWon(reward), limit, left })}
+        />
       </View>
       <Button
         compact
