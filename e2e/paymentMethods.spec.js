@@ -203,8 +203,8 @@ test('methods that cannot be used say why, and fields say what is wrong', async 
   await expect(errors).toHaveText([
     /A digit is wrong/,
     /month comes first/,
-    /needed/,
-    /needed/,
+    /Required/,
+    /Required/,
   ]);
   await expect(detail(phone, 'number')).toBeFocused();
   await phone.back();
