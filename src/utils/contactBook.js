@@ -2,7 +2,11 @@ import { namePattern, spellOut } from './contactNames';
 
 const LOOKS_DIALLED = /^[\d\s()+./\u2010-\u2015\u200e-\u202e\u2066-\u2069-]+$/;
 
-const digitsOf = text => text.normalize('NFKC').replace(/[^\d+]/g, '');
+// Normalising is slow, and changes nothing in plain ASCII and whole syllables.
+const normalized = (text, form) =>
+  /[^ -~가-힣]/.test(text) ? text.normalize(form) : text;
+
+const digitsOf = text => normalized(text, 'NFKC').replace(/[^\d+]/g, '');
 
 // One spelling of a number. Parsing thousands properly would hold the picker up,
 // so only the rows on show are parsed.
@@ -13,15 +17,14 @@ const keyOf = number =>
 
 // Hangul, then Latin, then the rest, as a Korean phone lists them. Within each,
 // code order is dictionary order, and much quicker than a collator on Hermes.
-const orderOf = name =>
-  `${[/^[^ㄱ-ㅎ가-힣]/, /^[^ㄱ-ㅎ가-힣a-z]/i]
-    .map(outside => Number(outside.test(name)))
-    .join('')}${name.toLowerCase()}`;
+const groupOf = name =>
+  /^[ㄱ-ㅎ가-힣]/.test(name) ? 0 : /^[a-z]/i.test(name) ? 1 : 2;
+const orderOf = name => `${groupOf(name)}${name.toLowerCase()}`;
 
 function toEntry({ id, name, numbers }) {
   // Android lists a number again for each account that holds it.
   const byKey = new Map(numbers.map(each => [keyOf(each.number), each]));
-  const whole = name.normalize('NFC').trim();
+  const whole = normalized(name, 'NFC').trim();
   return {
     id,
     name: whole,

@@ -11,13 +11,14 @@ const fold = text =>
 const spellings = new Map();
 function spell(character) {
   if (!spellings.has(character)) {
-    spellings.set(character, ` ${disassemble(character)}`);
+    const folded = fold(character);
+    spellings.set(character, folded && ` ${disassemble(folded)}`);
   }
   return spellings.get(character);
 }
 
-/** A name letter by letter, with a space before each syllable: " ㄱㅣㅁ ㅁㅣㄴ". */
-export const spellOut = name => [...fold(name)].map(spell).join('');
+/** A composed name letter by letter, with a space before each syllable: " ㄱㅣㅁ ㅁㅣㄴ". */
+export const spellOut = name => [...name].map(spell).join('');
 
 /**
  * Matches `spellOut(name)`. A keyboard attaches a consonant to whichever syllable
