@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 import IconWell from '../IconWell';
 import Panel from '../Panel';
 import Text from '../Text';
@@ -20,8 +21,7 @@ export default function ActivityRow({
   children,
   ...props
 }) {
-  const { fontScale } = useWindowDimensions();
-  const stacked = fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const line = stacked ? styles.stack : styles.line;
   return (
     <Panel accessible {...props}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import {
   formatWon,
   parseWon,
@@ -8,12 +8,12 @@ import {
 } from '../../../core/rules/index.js';
 import {
   colors,
-  LARGE_TEXT,
   maxFontScale,
   radius,
   space,
   typography,
 } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 import BandedCard from '../BandedCard';
 import Chips from '../Chips';
 import { FieldNote } from '../Field';
@@ -30,7 +30,7 @@ const PRESETS = RECHARGE.presets.map(won => ({
 /** Presets and a typed amount. `value` and `onChange` carry the text as typed. */
 export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const won = tryRule(parseWon, value).value;
 
   // Tidied only afterwards: rewriting it mid-entry would move the caret.
@@ -77,7 +77,7 @@ export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
           options={PRESETS}
           value={won}
           onChange={preset => onChange(amountAsTyped(preset))}
-          chipStyle={[styles.chip, fontScale > LARGE_TEXT && styles.wideChip]}
+          chipStyle={[styles.chip, largeText && styles.wideChip]}
         />
       </BandedCard>
       <FieldNote hint={hint} />

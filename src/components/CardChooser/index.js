@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import { isRechargeable, selectCards } from '../../store/cards';
 import { selectNfc } from '../../store/device';
 import { balanceText, cardLabel } from '../../utils/cardWords';
 import { formatAsOf } from '../../utils/dates';
+import useLargeText from '../../utils/useLargeText';
 import Button from '../Button';
 import CardFace from '../CardFace';
 import ChoiceSheet from '../ChoiceSheet';
@@ -25,7 +26,7 @@ export default function CardChooser({ value, onChange, error }) {
   const navigation = useNavigation();
   const cards = useSelector(selectCards);
   const nfc = useSelector(selectNfc);
-  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
+  const roomy = !useLargeText();
   const [open, setOpen] = useState(false);
   const [scanOpenedAt, setScanOpenedAt] = useState();
   const usable = cards.filter(isRechargeable);

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { colors, LARGE_TEXT, radius, space, tones } from '../../constants';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, space, tones } from '../../constants';
 import i18n from '../../i18n';
+import useLargeText from '../../utils/useLargeText';
 import Button from '../Button';
 import IconWell from '../IconWell';
 import Overlay from '../Overlay';
@@ -28,7 +24,7 @@ const ICONS = { success: 'check', error: 'alert-outline' };
 export default function DialogHost() {
   const { t } = useTranslation();
   const question = useQuestion();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   if (!question) {
     return null;
   }
@@ -46,7 +42,7 @@ export default function DialogHost() {
       <View testID="dialog" style={styles.dialog}>
         <View style={[styles.strip, { backgroundColor: tones[tone].color }]} />
         <ScrollView contentContainerStyle={styles.content}>
-          {fontScale <= LARGE_TEXT && (
+          {!largeText && (
             <IconWell icon={icon} tone={tone} size={64} style={styles.disc} />
           )}
           <Text center role="heading" variant="title">

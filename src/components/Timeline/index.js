@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, LARGE_TEXT, radius, space, tones } from '../../constants';
+import { colors, radius, space, tones } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 import Icon from '../Icon';
 import Text from '../Text';
 
@@ -28,7 +29,7 @@ export default function Timeline({ steps, ...props }) {
 
 function Step({ title, note, time, state, next }) {
   const { fontScale } = useWindowDimensions();
-  const stacked = fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const size = DOT * Math.min(fontScale, MOST_DOT_SCALE);
   const { icon, fill, edge = fill, ring = 0 } = LOOKS[state];
   return (

@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { seoulDay } from '../../../core/rules/index.js';
 import { Button, CardFace, Text } from '../../components';
-import { colors, LARGE_TEXT, motion, space } from '../../constants';
+import { colors, motion, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { isRechargeable } from '../../store/cards';
 import { formatMonthOfYear } from '../../utils/dates';
+import useLargeText from '../../utils/useLargeText';
 import Balance from './Balance';
 import NicknameInput from './NicknameInput';
 
 export default function CardSummary({ card, folded }) {
   const { t } = useTranslation();
   const open = useMoneyAction();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const reducedMotion = useReducedMotion();
   const [fullHeight, setFullHeight] = useState();
   const { number, type, fareClass, expiresOn } = card;
@@ -60,7 +61,7 @@ export default function CardSummary({ card, folded }) {
           {isRechargeable(card) && (
             <Button
               compact
-              style={fontScale > LARGE_TEXT && styles.wide}
+              style={largeText && styles.wide}
               kind="gold"
               icon="plus"
               label={t('cards.recharge')}

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeStop, operatorName } from '../../../core/card/index.js';
 import { formatWon, seoulTime } from '../../../core/rules/index.js';
 import { ActivityRow, Text } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
+import useLargeText from '../../utils/useLargeText';
 import { MODE_LOOKS } from './modeLooks';
 
 function RideRow(ride) {
@@ -46,7 +47,7 @@ export default memo(RideRow);
 
 function Stop({ stop, at, boarding = false }) {
   const { t, i18n } = useTranslation();
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const { name, line, number } = stop ? describeStop(stop, i18n.language) : {};
   const untapped = boarding ? 'cards.noBoarding' : 'cards.noAlighting';
   const unnamed = stop

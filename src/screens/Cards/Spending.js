@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatWon } from '../../../core/rules/index.js';
 import { Panel, Text } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import { formatMonth } from '../../utils/dates';
 import { lastMonths } from '../../utils/spending';
+import useLargeText from '../../utils/useLargeText';
 
 const MONTHS = 5;
 const BAR_HEIGHT = 38;
@@ -12,7 +13,7 @@ const BAR_HEIGHT = 38;
 /** This month's spending beside a bar for each of the last few months. */
 export default function Spending({ spending }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const months = lastMonths(spending, MONTHS);
   const highest = Math.max(...months.map(({ total }) => total));
   if (highest === 0) {
@@ -23,7 +24,7 @@ export default function Spending({ spending }) {
     .join(', ');
   return (
     <Panel testID="spending" style={styles.panel}>
-      <View style={fontScale <= LARGE_TEXT && styles.row}>
+      <View style={!largeText && styles.row}>
         <View accessible style={styles.total}>
           <Text variant="caption" color={colors.textSoft}>
             {t('cards.spending.thisMonth')}

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { maskCardNumber } from '../../../core/rules/index.js';
 import { CardFace, Gradient, Icon, Text, Touchable } from '../../components';
-import { colors, gradients, LARGE_TEXT, radius, space } from '../../constants';
+import { colors, gradients, radius, space } from '../../constants';
 import { selectLastCard } from '../../store/cards';
 import { selectNfc } from '../../store/device';
 import { cardName } from '../../utils/cardWords';
+import useLargeText from '../../utils/useLargeText';
 import Balance from '../Cards/Balance';
 
 export default function BalanceCard() {
@@ -54,7 +55,7 @@ export default function BalanceCard() {
 
 function NoCard() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const canRead = useSelector(selectNfc) !== 'UNSUPPORTED';
   return (
     <Surface>
@@ -77,9 +78,7 @@ function NoCard() {
             </Text>
           )}
         </View>
-        {fontScale <= LARGE_TEXT && (
-          <CardFace type="OTHER" width={84} style={styles.face} />
-        )}
+        {!largeText && <CardFace type="OTHER" width={84} style={styles.face} />}
       </View>
     </Surface>
   );

@@ -1,24 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import { Icon, Panel, Text } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectLastCard } from '../../store/cards';
 import { selectProfile } from '../../store/server/session';
 import { lastMonths } from '../../utils/spending';
+import useLargeText from '../../utils/useLargeText';
 
 export default function Figures() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useMoneyAction();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const profile = useSelector(selectProfile);
   const card = useSelector(selectLastCard);
   return (
-    <View style={[styles.figures, fontScale <= LARGE_TEXT && styles.row]}>
+    <View style={[styles.figures, !largeText && styles.row]}>
       <Figure
         icon="star-four-points-circle-outline"
         caption={t(profile ? 'home.rewardCash' : 'home.signInHint')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Gradient,
@@ -10,10 +10,11 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { colors, gradients, LARGE_TEXT, radius, space } from '../../constants';
+import { colors, gradients, radius, space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectNfc } from '../../store/device';
 import { selectToAnswer, selectToLoad } from '../../store/server/requests';
+import useLargeText from '../../utils/useLargeText';
 
 export default function Tiles() {
   const navigation = useNavigation();
@@ -65,13 +66,13 @@ export function ScanTile() {
 /** `badge` counts what waits behind the tile. */
 function Tile({ name, icon, badge, onOpen }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const label = t(`home.tiles.${name}`);
   return (
     <Touchable
       aria-label={badge ? t('home.badge', { label, badge }) : label}
       onPress={() => onOpen(name)}
-      style={[styles.tile, fontScale > LARGE_TEXT && styles.wideTile]}
+      style={[styles.tile, largeText && styles.wideTile]}
     >
       <View>
         <IconWell icon={icon} size={46} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PAYMENT_METHODS } from '../../../core/rules/index.js';
 import {
   BandedCard,
@@ -10,14 +10,15 @@ import {
   Panel,
   Text,
 } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 import DetailField from './DetailField';
 import { METHOD_ICONS } from './methodIcons';
 
 /** The chosen method, with its form. */
 export default function MethodCard({ choice, onChange, onSubmit }) {
   const { t } = useTranslation();
-  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
+  const roomy = !useLargeText();
   const { form, method } = choice;
   const { fields, secondStep } = PAYMENT_METHODS[method];
   const whyNot = choice.whyNot(method);

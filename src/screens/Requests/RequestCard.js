@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import { BandedCard, Icon, StatusBadge, Text } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import { requestKnown } from '../../store/server/requests';
 import { formatDateTime } from '../../utils/dates';
+import useLargeText from '../../utils/useLargeText';
 import { labelOf } from '../Recharge/looks';
 import Person from './Person';
 import useOtherParty from './useOtherParty';
@@ -20,7 +21,7 @@ export default memo(function RequestCard({ request }) {
   useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const { name, number } = useOtherParty(request);
   const { id, status, amount, message, createdAt } = request;
   const icon = ICONS[status];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatWon } from '../../../core/rules/index.js';
 import {
@@ -12,11 +12,12 @@ import {
   Text,
   toast,
 } from '../../components';
-import { colors, LARGE_TEXT, space } from '../../constants';
+import { colors, space } from '../../constants';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
 import { refetchRewards, takeAdTicket } from '../../store/server/rewards';
 import { errorText } from '../../utils/errorText';
+import useLargeText from '../../utils/useLargeText';
 import { REASON_ICONS } from './EntryRow';
 
 /** The two ways to earn. `offers` holds each one's { reward, limit, left }. */
@@ -74,7 +75,7 @@ export default function Earn({ offers }) {
 function Offer({ name, icon, reward, limit, left, busyWith, onPress }) {
   const { t } = useTranslation();
   const online = useSelector(selectOnline);
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const say = (part, values) => t(`rewards.${name}.${part}`, values);
   const busy = busyWith === name;
   return (

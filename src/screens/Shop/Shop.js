@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PRODUCT_CATEGORIES } from '../../../core/rules/index.js';
 import { Button, Chips, List, Screen, StateView } from '../../components';
-import { LARGE_TEXT, space } from '../../constants';
+import { space } from '../../constants';
 import useMoneyAction from '../../navigation/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { selectProducts, useProductsQuery } from '../../store/server/shop';
 import { errorText } from '../../utils/errorText';
+import useLargeText from '../../utils/useLargeText';
 import { CATEGORY_ICONS } from './ProductPicture';
 import ProductTile from './ProductTile';
 
@@ -21,7 +22,7 @@ export default function Shop({ navigation }) {
   const query = useProductsQuery(i18n.language, { skip: !online });
   const products = useSelector(selectProducts);
   const [category, setCategory] = useState(ALL);
-  const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 2;
+  const columns = useLargeText() ? 1 : 2;
 
   const chips = [ALL, ...PRODUCT_CATEGORIES].map(value => ({
     value,

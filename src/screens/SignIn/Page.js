@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Screen, Text } from '../../components';
-import { colors, LARGE_TEXT, radius, space } from '../../constants';
+import { colors, radius, space } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 
 /** What both steps share: the sand backdrop, a tile, a headline and a card. */
 export default function Page({
@@ -15,7 +16,7 @@ export default function Page({
 }) {
   const { t } = useTranslation();
   // Large text needs the tile's room, to keep the field and its error in view.
-  const roomy = useWindowDimensions().fontScale <= LARGE_TEXT;
+  const roomy = !useLargeText();
   return (
     <Screen needsNetwork title={t('signIn.title')} testID="sign-in" {...screen}>
       <View style={styles.backdrop}>

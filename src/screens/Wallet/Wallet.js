@@ -11,7 +11,7 @@ import {
   StorageNotice,
   toast,
 } from '../../components';
-import { LARGE_TEXT, space } from '../../constants';
+import { space } from '../../constants';
 import { selectOnline } from '../../store/device';
 import { syncWallet } from '../../store/server/wallet';
 import {
@@ -22,6 +22,7 @@ import {
   selectWalletItems,
 } from '../../store/wallet';
 import { refusalText } from '../../utils/forms';
+import useLargeText from '../../utils/useLargeText';
 import ItemTile from './ItemTile';
 
 const FIRST_ROWS = 5;
@@ -30,8 +31,8 @@ export default function Wallet({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const items = useSelector(selectWalletItems);
-  const { fontScale, width } = useWindowDimensions();
-  const columns = fontScale > LARGE_TEXT ? 1 : 2;
+  const { width } = useWindowDimensions();
+  const columns = useLargeText() ? 1 : 2;
   const tile = {
     width: (width - 2 * space.lg - (columns - 1) * space.md) / columns,
   };
