@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 const run = async (file, args, options) =>
   (await promisify(execFile)(file, args, options)).stdout.trim();
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

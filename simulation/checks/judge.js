@@ -12,8 +12,8 @@ function judgeAccount(account, caseIds, { broke, won }) {
   const { kind, subject, amount, taken, given, claim, cause } = account;
   const facts = `${kind} ${subject.id} of ${amount} is ${subject.status}: ${taken} taken, ${given} given`;
   const isPending = claim === 'PENDING';
-  const withOperator = isPending && cause && caseIds?.has(subject.id);
-  const mayHold = isPending && (!caseIds || withOperator) ? amount : given;
+  const withOperator = isPending && cause && caseIds.has(subject.id);
+  const mayHold = withOperator ? amount : given;
 
   won.moved += given;
   won.withOperator += withOperator ? amount : 0;
@@ -26,10 +26,10 @@ function judgeAccount(account, caseIds, { broke, won }) {
     broke('every won taken is somewhere', facts);
   } else if (!isPending && given !== (claim === 'DONE' ? amount : 0)) {
     broke('a status tells the truth', facts);
-  } else if (isPending && caseIds && !withOperator) {
+  } else if (isPending && !withOperator) {
     broke('only operator cases remain', facts);
   }
-  return withOperator ? [{ id: subject.id, cause, ...account }] : [];
+  return withOperator ? [{ id: subject.id, ...account }] : [];
 }
 
 function judgeStrays({ charges, payments, writes }, { broke, won }) {
@@ -88,8 +88,7 @@ function judgeRequests({ requests, recharges }, { broke }) {
  *
  * db: a Kysely handle, such as `ctx.db`
  * cards: every card that was written to, each `{number, books()}`
- * cases: the result of `listCases`, once everything has had time to settle.
- *   Without it, money may still be pending.
+ * cases: the result of `listCases`, once everything has had time to settle
  *
  * Resolves to `{problems: [{rule, detail}], won: {moved, lost, doubled,
  * withOperator}, paid, withOperator: [{id, cause}], accounts, books}`.
@@ -103,7 +102,7 @@ export async function judge({ db, cards, cases }) {
     won,
     broke: (rule, detail) => problems.push({ rule, detail }),
   };
-  const caseIds = cases && new Set(cases.map(({ id }) => id));
+  const caseIds = new Set(cases.map(({ id }) => id));
 
   const withOperator = accounts.flatMap(account =>
     judgeAccount(account, caseIds, court),

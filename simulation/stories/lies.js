@@ -1,6 +1,7 @@
-import { initialise, relay, selectPurse } from '../../core/card/index.js';
+import { hold } from '../../server/testing/steps.js';
+import { described } from '../../server/testing/testServer.js';
 import { addCard } from '../world/people.js';
-import { described, payRecharge } from './paying.js';
+import { payRecharge } from './paying.js';
 import { oncePaid } from './recharges.js';
 import { ask, onceAsked, someoneElse } from './requests.js';
 
@@ -12,20 +13,16 @@ const asLiar = (world, phone, work) =>
     ),
   );
 
-async function hold(card, operation, amount) {
-  const { transceive } = card.enterField();
-  const { selectReply } = await selectPurse(transceive, card.aid);
-  const { initReply } = await initialise(transceive, operation, amount);
-  return {
-    tap: { selectReply, initReply },
-    send: command => command && relay(transceive, command).catch(() => null),
-  };
+/** As `hold`, but a command that is missing or refused is no error. */
+async function holdAsLiar(card, amount, operation) {
+  const { tap, send } = await hold(card, amount, operation);
+  return { tap, send: command => command && send(command).catch(() => null) };
 }
 
 /** Takes the load, then tries to have it again or to have the money back. */
 export const denyALoad = oncePaid((world, person, card, { id, amount }) =>
   asLiar(world, person.phone, async call => {
-    const first = await hold(card, 'LOAD', amount);
+    const first = await holdAsLiar(card, amount, 'LOAD');
     const opened = await call('relayLoad', { id, ...first.tap });
     const notLoaded = await first.send(opened?.subject.attempt?.challenge);
     if (!notLoaded) {
@@ -34,14 +31,14 @@ export const denyALoad = oncePaid((world, person, card, { id, amount }) =>
     world.count('client denies a load');
     await first.send(opened.command);
 
-    const second = await hold(card, 'LOAD', amount);
+    const second = await holdAsLiar(card, amount, 'LOAD');
     const tap = { id, answer: notLoaded, ...second.tap };
     const granted = await call('relayLoad', tap);
     await second.send(granted?.command);
     await second.send(granted?.command);
     const loaded = await second.send(granted?.subject.attempt?.challenge);
 
-    const third = await hold(card, 'LOAD', amount);
+    const third = await holdAsLiar(card, amount, 'LOAD');
     const forged = `00${(loaded ?? notLoaded).slice(2)}`;
     const answer = world.random.pick([notLoaded, forged]);
     const again = await call('relayLoad', { id, answer, ...third.tap });
@@ -64,11 +61,11 @@ export const cheatTheShop = (world, person, card) =>
     }
     const { id, amount } = order;
     world.count('client names its price');
-    const cheap = await hold(card, 'DEBIT', 100);
+    const cheap = await holdAsLiar(card, 100, 'DEBIT');
     await cheap.send((await call('relayDebit', { id, ...cheap.tap }))?.command);
 
     world.count('client claims a debit');
-    const { tap, send } = await hold(card, 'DEBIT', amount);
+    const { tap, send } = await holdAsLiar(card, amount, 'DEBIT');
     const opened = await call('relayDebit', { id, ...tap });
     await call('proveDebit', { id, proof: world.random.hex(8) });
     const answer = await send(opened?.subject.attempt?.challenge);

@@ -1,5 +1,6 @@
 import { SECOND } from '../../core/rules/index.js';
 import { TEST_DETAILS } from '../../server/providers/gateway/testDetails.js';
+import { described } from '../../server/testing/testServer.js';
 
 const MAX_TRIES = 3;
 const MAX_STEPS = 4;
@@ -14,12 +15,6 @@ const METHODS = {
   SMART_MUNSANG: 1,
   REWARD_CASH: 1,
 };
-
-export const described = ({ number, type, balance }) => ({
-  number,
-  type,
-  balance,
-});
 
 export const anyAmount = ({ random }) =>
   random.pick([1000, 3000, 5000, 10000, 10000, 20000, 50000]);

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../../core/rules/index.js';
-import { anyAmount, described, payRequest } from './paying.js';
+import { described } from '../../server/testing/testServer.js';
+import { anyAmount, payRequest } from './paying.js';
 import { scan } from './tapping.js';
 
 export const ask = (world, phone, payer, card, amount = anyAmount(world)) =>

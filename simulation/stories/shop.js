@@ -1,5 +1,6 @@
 import { SECOND } from '../../core/rules/index.js';
-import { buyVoucher, described, payRecharge } from './paying.js';
+import { described } from '../../server/testing/testServer.js';
+import { buyVoucher, payRecharge } from './paying.js';
 import { someoneElse } from './requests.js';
 import { tapUntilDone } from './tapping.js';
 
