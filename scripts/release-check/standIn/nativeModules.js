@@ -1,9 +1,8 @@
-import { EventEmitter } from 'node:events';
 import { fakeNfcAndroid } from '../../../src/device/testing/fakeNfcAndroid.js';
+import { withNfcEvents } from '../../../src/device/testing/withNfcEvents.js';
 
 const SCREEN = { width: 360, height: 780, scale: 3, fontScale: 1 };
 const INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
-const NFC_EVENTS = ['DiscoverTag', 'DiscoverBackgroundTag', 'StateChanged'];
 // React Native has JavaScript for these when the native side offers none.
 const ABSENT = ['NativePerformanceCxx', 'UIManager'];
 
@@ -29,11 +28,7 @@ const CONSTANTS = {
 const constants = values => ({ ...values, getConstants: () => values });
 
 function nfcModule(card) {
-  const events = new EventEmitter();
-  const { phone, native } = fakeNfcAndroid(events.emit.bind(events), {});
-  for (const name of NFC_EVENTS) {
-    native[`on${name}`] = listener => events.on(name, listener);
-  }
+  const { phone, native } = withNfcEvents(fakeNfcAndroid);
   phone.replyMs = 0;
   if (card) {
     phone.launchWith(card);

@@ -48,8 +48,8 @@ function watchModules(sandbox, sources, onRun) {
 
 /**
  * `launch`: {disk, card, url}. `drive(app)` runs with the app started, and any error
- * that the app reports rejects. `app.until(event)` resolves to the events before the
- * first such one: {ran: module}, {called: 'Module.method'} or {drew: testID}.
+ * that the app reports rejects. `app.untilDrawn(testID)` resolves to what came
+ * before that view: {ran: module} and {called: 'Module.method'}.
  */
 export async function withStartedApp({ code, map }, launch, drive) {
   const events = [];
@@ -86,12 +86,11 @@ export async function withStartedApp({ code, map }, launch, drive) {
     events.push({ ran }),
   );
 
-  async function until(wanted) {
-    const [[kind, name]] = Object.entries(wanted);
+  async function untilDrawn(testID) {
     const { setTimeout: later } = timers.globals;
-    const timeUp = new Error(`Never ${kind} ${name}`);
+    const timeUp = new Error(`Never drew ${testID}`);
     const deadline = later(fail, GIVE_UP_AFTER_MS, timeUp);
-    const position = () => events.findIndex(event => event[kind] === name);
+    const position = () => events.findIndex(({ drew }) => drew === testID);
     while (position() < 0) {
       await new Promise(resolve => later(resolve, 10));
     }
@@ -105,7 +104,7 @@ export async function withStartedApp({ code, map }, launch, drive) {
       rootTag: 1,
       fabric: true,
     });
-    return drive({ until, modules, require: sandbox.__r });
+    return drive({ untilDrawn, modules, require: sandbox.__r });
   }
   return Promise.race([failure, start()]).finally(timers.stop);
 }

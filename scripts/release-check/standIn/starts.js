@@ -51,8 +51,8 @@ const STARTS = [
 const valuesOf = (events, kind) => events.flatMap(event => event[kind] ?? []);
 
 async function measure(app, { name, first, last = first }) {
-  const calls = valuesOf(await app.until({ drew: first }), 'called');
-  const modules = valuesOf(await app.until({ drew: last }), 'ran');
+  const calls = valuesOf(await app.untilDrawn(first), 'called');
+  const modules = valuesOf(await app.untilDrawn(last), 'ran');
   // A screen that throws as it is imported would otherwise show only on a phone.
   for (const [id, { path }] of app.modules) {
     if (path.startsWith('src/')) {

@@ -1,23 +1,12 @@
 /* eslint-env jest */
-import { EventEmitter } from 'node:events';
 import { fakeNfcAndroid } from './fakeNfcAndroid';
 import { fakeNfcIos } from './fakeNfcIos';
-
-const EVENTS = [
-  'DiscoverTag',
-  'DiscoverBackgroundTag',
-  'SessionClosed',
-  'StateChanged',
-];
+import { withNfcEvents } from './withNfcEvents';
 
 /** A fresh adapter and the library's real JavaScript, over a fake native module. */
-export function loadNfc(platform, hardware = {}) {
-  const events = new EventEmitter();
+export function loadNfc(platform, hardware) {
   const fake = platform === 'ios' ? fakeNfcIos : fakeNfcAndroid;
-  const { phone, native } = fake(events.emit.bind(events), hardware);
-  for (const name of EVENTS) {
-    native[`on${name}`] = listener => events.on(name, listener);
-  }
+  const { phone, native } = withNfcEvents(fake, hardware);
 
   jest.resetModules();
   jest.useFakeTimers();
