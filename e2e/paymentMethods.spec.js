@@ -1,6 +1,7 @@
 import {
   codeField,
   confirmAndPay,
+  detail,
   fillDetails,
   payByTestCard,
 } from './testing/account.js';
@@ -13,8 +14,7 @@ import {
   receipt,
   text,
 } from './testing/recharging.js';
-
-const detail = ({ app }, name) => app.getByTestId(`detail-${name}`);
+import { answerDialog } from './testing/requestScreens.js';
 
 async function pick(phone, field, name) {
   await detail(phone, field).click();
@@ -148,10 +148,7 @@ test('after a refusal and a cancelled step, another method pays the same recharg
   await fillDetails(phone, BILLING);
   await confirmAndPay(phone);
   await button(phone, 'Cancel payment').click();
-  await phone.app
-    .getByTestId('dialog')
-    .getByRole('button', { name: 'Cancel payment' })
-    .click();
+  await answerDialog(phone, 'Cancel payment');
   await expect(refusal).toContainText('Nothing was charged');
   await expect(refusal).not.toContainText('did not go through');
   await chooseMethod(phone, 'OK Cashbag');

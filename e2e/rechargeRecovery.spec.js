@@ -13,6 +13,7 @@ import {
   tapWhenAsked,
   text,
 } from './testing/recharging.js';
+import { answerDialog } from './testing/requestScreens.js';
 
 test('a load is not shown as done until the server has its proof', async ({
   phone,
@@ -118,10 +119,7 @@ test('a paid recharge is refunded on cancelling, or after 24 hours', async ({
 
   await rows.first().click();
   await button(phone, 'Cancel and refund').click();
-  await phone.app
-    .getByTestId('dialog')
-    .getByRole('button', { name: 'Cancel and refund' })
-    .click();
+  await answerDialog(phone, 'Cancel and refund');
   await expect(receipt(phone)).toContainText('the money went back');
   expect(await charges()).toEqual(['PAID 5000', 'REFUNDED 1000']);
   await button(phone, 'Done').click();

@@ -7,6 +7,7 @@ import {
 } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
+import { tapWhenAsked } from './testing/recharging.js';
 import {
   answerDialog,
   askSomeone,
@@ -65,8 +66,7 @@ test('Acceptance check 8: B pays A’s ₩10,000 request, and A’s next tap loa
   await a.foreground();
   await expect(button(a, 'Requests, 1 waiting')).toBeVisible();
   await button(a, 'Check card').click();
-  await a.waitForScan();
-  await a.tap(card);
+  await tapWhenAsked(a, card);
 
   await expect(a.app.getByText('Pending load found').first()).toBeVisible();
   expect(await a.cardBalance(card)).toBe(10700);
@@ -202,8 +202,7 @@ test('a read-only card cannot be asked for, and says why', async ({
   await fillRequest(phone, { payerPhone: '01055500002' });
 
   await button(phone, 'Scan a card').click();
-  await phone.waitForScan();
-  await phone.tap(card);
+  await tapWhenAsked(phone, card);
   await button(phone, 'Review').click();
 
   await expect(phone.app.getByTestId('card-chooser')).toContainText(

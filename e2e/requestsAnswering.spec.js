@@ -5,6 +5,7 @@ import {
 } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import { expect, test as base } from './testing/fixtures.js';
+import { tapWhenAsked } from './testing/recharging.js';
 import {
   answerDialog,
   askSomeone,
@@ -103,8 +104,7 @@ test('the payer spends their own reward cash, and the requester loads from the r
   await expect(b.app.getByTestId('receipt')).toContainText(/₩7,000/);
 
   await button(a, 'Load now').click();
-  await a.waitForScan();
-  await a.tap(card);
+  await tapWhenAsked(a, card);
   await button(a, 'Done').click();
   await expect(requestPage(a)).toContainText('The money is on your card');
   expect(await a.cardBalance(card)).toBe(card.balance + 10000);

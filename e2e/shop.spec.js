@@ -1,4 +1,9 @@
-import { completeSignIn, scanCard, textbox } from './testing/account.js';
+import {
+  completeSignIn,
+  outliveToken,
+  scanCard,
+  textbox,
+} from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
@@ -224,8 +229,7 @@ test('a gift’s number outlasts having to sign in again', async ({
   const number = await signInWithCash(phone, sandbox, 9000);
   await startBuying(phone, 'Americano', 'Send as gift');
   await recipient(phone).fill('010-6111-4444');
-  // The server ends a token that has gone unused for 90 days.
-  await sandbox.advance(91 * 24 * 3600);
+  await outliveToken(sandbox);
   await payAndConfirm(phone);
   await expect(screen(phone, 'dialog')).toContainText('Nothing was bought');
   await button(phone, 'OK').click();

@@ -1,7 +1,9 @@
 import {
   completeSignIn,
   confirmAndPay,
+  detail,
   fillDetails,
+  outliveToken,
   payByTestCard,
   signIn,
   TEST_CARD,
@@ -19,6 +21,7 @@ import {
   paidRecharge,
   receipt,
   startRecharge,
+  tapWhenAsked,
   text,
 } from './testing/recharging.js';
 import {
@@ -31,11 +34,6 @@ import {
   sharedLink,
 } from './testing/requestScreens.js';
 import { signInToWallet, tile } from './testing/wallet.js';
-
-const detail = ({ app }, name) => app.getByTestId(`detail-${name}`);
-
-// The server ends a token that has gone unused for 90 days.
-const outliveToken = sandbox => sandbox.advance(91 * 24 * 3600);
 
 /** The server refuses the phone's next call, with no request or payment lapsing. */
 const spoilNextCall = ({ page }, url) =>
@@ -164,8 +162,7 @@ test('a 401 at the start opens sign-in, and deletes nothing', async ({
   sandbox,
 }) => {
   const { card, number } = await paidRecharge(phone, sandbox);
-  await phone.waitForScan();
-  await phone.tap(card, { leaveAfter: 'write' });
+  await tapWhenAsked(phone, card, { leaveAfter: 'write' });
   await phone.close();
   await outliveToken(sandbox);
 

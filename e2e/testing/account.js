@@ -56,10 +56,12 @@ export const TEST_CARD = {
   pinPrefix: '12',
 };
 
+export const detail = ({ app }, name) => app.getByTestId(`detail-${name}`);
+
 /** On Checkout: fills the method's typed fields, by their names in the table. */
-export async function fillDetails({ app }, details) {
+export async function fillDetails(phone, details) {
   for (const [name, value] of Object.entries(details)) {
-    await app.getByTestId(`detail-${name}`).fill(value);
+    await detail(phone, name).fill(value);
   }
 }
 
@@ -74,3 +76,6 @@ export async function payByTestCard(phone, changes) {
   await fillDetails(phone, { ...TEST_CARD, ...changes });
   await confirmAndPay(phone);
 }
+
+// The server ends a token that has gone unused for 90 days.
+export const outliveToken = sandbox => sandbox.advance(91 * 24 * 3600);

@@ -35,7 +35,7 @@
  *
  * sandbox.url, messages(number), lastCode(number), charges(), testDetails(),
  *   advance(seconds), giveRewardCash(number, won), redeem(code),
- *   newPhoneNumber(), log()
+ *   newPhoneNumber(), newUser(), log()
  *   One server, with one clock, serves all the tests of a worker.
  *
  * An uncaught error in any page fails the test. To run beside another run:

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { randomUUID } from 'node:crypto';
 import { createSimulatedCard } from '../../core/simulator/index.js';
+import { ask } from '../../server/testing/steps.js';
 import { test as base, expect } from './fixtures.js';
 import { describeViolations } from './phoneDriver.js';
 
@@ -29,30 +29,12 @@ export const test = base.extend({
   },
 
   /** Sends a ₩10,000 request over HTTP, from a new account to a new number. */
-  async newRequest({ request, sandbox }, provide) {
-    async function call(path, data, token, method = 'POST') {
-      const reply = await request.fetch(sandbox.url + path, {
-        method,
-        data,
-        headers: {
-          authorization: `Bearer ${token}`,
-          'idempotency-key': randomUUID(),
-        },
-      });
-      await expect(reply).toBeOK();
-      return reply.json();
-    }
+  async newRequest({ sandbox }, provide) {
     await provide(async ({ message, displayName = null } = {}) => {
-      const phone = sandbox.newPhoneNumber();
-      await call('/auth/otp', { phone });
-      const code = await sandbox.lastCode(phone);
-      const { accessToken } = await call('/auth/verify', { phone, code });
-      await call('/account', { displayName }, accessToken, 'PATCH');
-      const { number, type, balance } = createSimulatedCard({ seed: 1 });
-      const payerPhone = sandbox.newPhoneNumber();
-      const card = { number, type, balance };
-      const fields = { payerPhone, card, amount: 10000, message };
-      return call('/requests', fields, accessToken);
+      const user = await sandbox.newUser();
+      await user.send('PATCH', '/account', { displayName });
+      const payer = { phone: sandbox.newPhoneNumber() };
+      return ask(user, payer, createSimulatedCard({ seed: 1 }), { message });
     });
   },
 });

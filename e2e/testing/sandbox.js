@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createCallers, overHttp } from '../../server/testing/callers.js';
 import { spawnServer } from '../../server/testing/serverProcess.js';
 import { previewDir } from './buildPreview.js';
 
@@ -30,18 +31,15 @@ export async function startSandbox() {
   const server = await startServer();
   let numbersGiven = 0;
 
-  async function call(path, body) {
-    const reply = await fetch(
-      `${server.url}/sandbox/${path}`,
-      body && {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify(body),
-      },
-    );
-    expect(reply.ok, `/sandbox/${path} gave ${reply.status}`).toBe(true);
-    return reply.json();
-  }
+  const deliver = overHttp(server.url);
+  const callers = createCallers(async request => {
+    const reply = await deliver(request);
+    expect(reply.statusCode, `${request.url} was refused`).toBeLessThan(300);
+    return reply;
+  });
+  const call = async (path, body) =>
+    (await callers.call(body ? 'POST' : 'GET', `/sandbox/${path}`, body)).body;
+  const newPhoneNumber = () => `010${70000000 + ++numbersGiven}`;
 
   const messages = phone =>
     call(phone ? `messages?${new URLSearchParams({ phone })}` : 'messages');
@@ -54,7 +52,9 @@ export async function startSandbox() {
     advance: advanceSeconds => call('clock', { advanceSeconds }),
     giveRewardCash: (phone, amount) => call('rewards', { phone, amount }),
     redeem: code => call('redeem', { code }),
-    newPhoneNumber: () => `010${70000000 + ++numbersGiven}`,
+    newPhoneNumber,
+    /** A new account that calls the API with no phone. A refusal fails the test. */
+    newUser: () => callers.signIn({ phone: newPhoneNumber() }),
     async lastCode(phone) {
       let code;
       await expect(async () => {
