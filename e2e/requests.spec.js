@@ -33,7 +33,7 @@ test('Acceptance check 8: B pays A’s ₩10,000 request, and A’s next tap loa
   const b = await newPhone({ nfc: 'none' });
   const payerPhone = await signIn(b, sandbox);
   const { card, number } = await readyToAsk(a, sandbox, { balance: 700 });
-  const chargedBefore = (await sandbox.charges()).length;
+  const charges = await sandbox.watchCharges();
 
   const link = await sendRequest(a, {
     payerPhone,
@@ -74,11 +74,7 @@ test('Acceptance check 8: B pays A’s ₩10,000 request, and A’s next tap loa
   await a.restart();
   await button(a, 'Requests').click();
   await expect(listed(a)).toHaveText([/Loaded.+₩10,000/]);
-  const charges = await sandbox.charges();
-  expect(charges).toHaveLength(chargedBefore + 1);
-  expect(charges).toContainEqual(
-    expect.objectContaining({ amount: 10000, status: 'PAID' }),
-  );
+  expect(await charges()).toEqual(['PAID 10000']);
 });
 
 test('Acceptance check 9: a request sent 73 hours ago shows as expired, with Pay disabled', async ({

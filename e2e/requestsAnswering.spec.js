@@ -115,13 +115,11 @@ test('a paid request that is not loaded in 24 hours is refunded, and both see it
   sandbox,
 }) => {
   const { a, b } = asked;
-  const refunds = async () =>
-    (await sandbox.charges()).filter(({ status }) => status === 'REFUNDED');
+  const charges = await sandbox.watchCharges();
   await button(b, 'Pay ₩10,000').click();
   await payByTestCard(b);
   await button(b, 'Close').click();
   await expect(button(a, 'Load now')).toBeEnabled();
-  const before = (await refunds()).length;
 
   await sandbox.advance(24 * 3600 + 60);
 
@@ -131,7 +129,7 @@ test('a paid request that is not loaded in 24 hours is refunded, and both see it
     /FromRefunded.+you were refunded/,
   );
   await expect(button(a, 'Ask again')).toBeEnabled();
-  expect((await refunds()).length).toBeGreaterThan(before);
+  expect(await charges()).toEqual(['REFUNDED 10000']);
   await button(b, 'View receipt').click();
   await expect(b.app.getByTestId('receipt')).toContainText('the way you paid');
   await button(a, 'View receipt').click();

@@ -151,6 +151,7 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   const number = await signInToWallet(phone, sandbox);
   await addItem(phone, { name: 'MY-COUPON' });
   await phone.back();
+  const charges = await sandbox.watchCharges();
   await payWithoutLoading(phone, sandbox, card, 30000);
   await sandbox.giveRewardCash(number, 700);
 
@@ -168,9 +169,7 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   const traces = `${card.number}|${number.slice(1)}|MY-COUPON|token`;
   await expect.poll(() => stored(phone)).not.toMatch(new RegExp(traces));
   await sandbox.advance(60);
-  expect(await sandbox.charges()).toContainEqual(
-    expect.objectContaining({ amount: 30000, status: 'REFUNDED' }),
-  );
+  expect(await charges()).toEqual(['REFUNDED 30000']);
 });
 
 test('deletion erases nothing until the server confirms, even by a lost reply', async ({

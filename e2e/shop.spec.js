@@ -112,20 +112,24 @@ test('a gift to a contact names them, and is paid only once confirmed', async ({
   phone,
   sandbox,
 }) => {
+  const numbers = [{ label: 'mobile', number: '01061115555' }];
+  await phone.reconfigure({
+    contacts: [{ id: '1', name: 'Roommate', numbers }],
+  });
   await signInWithCash(phone, sandbox, 5000);
   await startBuying(phone, 'Salt bread', 'Send as gift');
   await button(phone, 'Choose from contacts').click();
   await phone.app.getByText('Roommate').click();
   await button(phone, 'Pay ₩2,800').click();
   await expect(screen(phone, 'dialog')).toContainText(
-    'Roommate (010-5550-0006)',
+    'Roommate (010-6111-5555)',
   );
   await button(phone, 'Cancel').click();
   await payAndConfirm(phone);
 
   await expect(vouchers(phone)).toHaveText([/Roommate/]);
   await expect
-    .poll(() => sandbox.messages('01055500006'))
+    .poll(() => sandbox.messages('01061115555'))
     .toMatchObject([{ text: expect.stringContaining('Salt bread') }]);
   await expectRewardCash(phone, '₩2,200');
 });

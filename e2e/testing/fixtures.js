@@ -33,10 +33,11 @@
  *                             leaves the app in the background
  * phone.screenshot(path), expectAccessible()
  *
- * sandbox.url, messages(number), lastCode(number), charges(), testDetails(),
+ * sandbox.url, messages(number), lastCode(number), watchCharges(), testDetails(),
  *   advance(seconds), giveRewardCash(number, won), redeem(code),
  *   newPhoneNumber(), newUser(), log()
- *   One server, with one clock, serves all the tests of a worker.
+ *   One server, with one clock, serves all the tests of a worker, so a test
+ *   that reads a number's texts needs a number of its own.
  *
  * An uncaught error in any page fails the test. To run beside another run:
  *   PREVIEW_DIR=/tmp/mine/dist npx playwright test --output /tmp/mine/results

@@ -8,19 +8,14 @@ export const receipt = ({ app }) => app.getByTestId('receipt');
 export const moneyBanner = ({ app }) => app.getByTestId('money-banner');
 export const amountField = phone => textbox(phone, /^(Amount|충전 금액)$/);
 
-/**
- * From a guest's Home to Recharge, signed in, with a new card chosen. `charges()`
- * gives what the gateway has booked since, as "PAID 5000".
- */
+/** From a guest's Home to Recharge, signed in, with a new card chosen. */
 export async function startRecharge(
   phone,
   sandbox,
   { balance = 3000, rewardCash } = {},
 ) {
   const card = await phone.addCard({ balance });
-  const before = new Set(
-    (await sandbox.charges()).map(({ orderId }) => orderId),
-  );
+  const charges = await sandbox.watchCharges();
   await scanCard(phone, card);
   await button(phone, /^(Recharge|충전)$/).click();
   const number = await completeSignIn(phone, sandbox);
@@ -29,11 +24,6 @@ export async function startRecharge(
     await phone.background();
     await phone.foreground();
   }
-  const charges = async () =>
-    (await sandbox.charges())
-      .filter(({ orderId }) => !before.has(orderId))
-      .map(({ status, amount }) => `${status} ${amount}`)
-      .sort();
   return { card, number, charges };
 }
 

@@ -47,7 +47,15 @@ export async function startSandbox() {
   return {
     ...server,
     messages,
-    charges: () => call('charges'),
+    /** Gives a function that lists what the gateway has booked since, as "PAID 5000". */
+    async watchCharges() {
+      const before = new Set((await call('charges')).map(row => row.orderId));
+      return async () =>
+        (await call('charges'))
+          .filter(({ orderId }) => !before.has(orderId))
+          .map(({ status, amount }) => `${status} ${amount}`)
+          .sort();
+    },
     testDetails: () => call('test-details'),
     advance: advanceSeconds => call('clock', { advanceSeconds }),
     giveRewardCash: (phone, amount) => call('rewards', { phone, amount }),
