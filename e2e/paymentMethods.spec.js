@@ -5,7 +5,7 @@ import {
   fillDetails,
   payByTestCard,
 } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   atCheckout,
@@ -14,7 +14,6 @@ import {
   receipt,
   text,
 } from './testing/recharging.js';
-import { answerDialog } from './testing/requestScreens.js';
 
 async function pick(phone, field, name) {
   await detail(phone, field).click();

@@ -1,5 +1,5 @@
 import { payByTestCard } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   amountField,
@@ -13,7 +13,6 @@ import {
   tapWhenAsked,
   text,
 } from './testing/recharging.js';
-import { answerDialog } from './testing/requestScreens.js';
 
 test('a load is not shown as done until the server has its proof', async ({
   phone,

@@ -5,11 +5,10 @@ import {
   signIn,
   textbox,
 } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import { tapWhenAsked } from './testing/recharging.js';
 import {
-  answerDialog,
   askSomeone,
   fillRequest,
   goHome,

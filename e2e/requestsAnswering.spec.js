@@ -3,11 +3,10 @@ import {
   confirmAndPay,
   payByTestCard,
 } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test as base } from './testing/fixtures.js';
 import { tapWhenAsked } from './testing/recharging.js';
 import {
-  answerDialog,
   askSomeone,
   payerField,
   requestPage,

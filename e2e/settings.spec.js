@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { completeSignIn, scanCard, TEST_CARD } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import { addItem, choose, signInToWallet, tiles } from './testing/wallet.js';
 
 const heading = ({ app }, name) => app.getByRole('heading', { name });
-const answer = ({ app }, name) =>
-  app.getByTestId('dialog').getByRole('button', { name }).click();
 const stored = ({ page }) =>
   page.evaluate(() =>
     Object.entries(localStorage)
@@ -18,7 +16,7 @@ async function signOut(phone) {
   await phone.back();
   await button(phone, 'Settings').click();
   await button(phone, 'Sign out').click();
-  await answer(phone, 'Sign out');
+  await answerDialog(phone, 'Sign out');
   await expect(phone.app.getByText('Guest')).toBeVisible();
   await phone.back();
 }
@@ -59,7 +57,7 @@ async function openDeletion(phone) {
 
 async function confirmDeletion(phone) {
   await button(phone, 'Delete account').click();
-  await answer(phone, 'Delete');
+  await answerDialog(phone, 'Delete');
 }
 
 test('the language changes at once, with the shortcut, and is kept', async ({
@@ -191,7 +189,7 @@ test('deletion erases nothing until the server confirms, even by a lost reply', 
 
   await confirmDeletion(phone);
   await expect(phone.app.getByText('nothing was erased')).toBeVisible();
-  await answer(phone, 'OK');
+  await answerDialog(phone, 'OK');
   expect(await stored(phone)).toContain('MY-COUPON');
 
   reachesServer = true;

@@ -6,6 +6,7 @@ import {
 } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
+import { tapWhenAsked } from './testing/recharging.js';
 import {
   openProduct,
   openShop,
@@ -55,8 +56,7 @@ test('a guest browses by category, signs in to buy, and is brought back', async 
 
   const card = await phone.addCard({ balance: 2000 });
   await screen(phone, 'card-chooser').getByRole('button').click();
-  await phone.waitForScan();
-  await phone.tap(card);
+  await tapWhenAsked(phone, card);
   await expect(phone.app.getByText('The card has only ₩2,000')).toBeVisible();
   await expect(button(phone, 'Pay ₩3,000')).toBeDisabled();
   await phone.expectAccessible();
@@ -296,8 +296,7 @@ test.describe('paying with a card', () => {
 
   async function holdAgain(phone) {
     await button(phone, 'Hold card again').click();
-    await phone.waitForScan();
-    await phone.tap(card);
+    await tapWhenAsked(phone, card);
   }
 
   async function expectPaidOnce(phone) {

@@ -9,7 +9,7 @@ import {
   TEST_CARD,
   textbox,
 } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   amountField,
@@ -25,7 +25,6 @@ import {
   text,
 } from './testing/recharging.js';
 import {
-  answerDialog,
   fillRequest,
   openNewRequest,
   payerField,

@@ -1,5 +1,5 @@
 import { completeSignIn, textbox } from './testing/account.js';
-import { button } from './testing/cardScreens.js';
+import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   addItem,
@@ -170,10 +170,7 @@ test('two phones keep every offline edit', async ({
   for (const name of ['Cinema', 'Florist']) {
     await openForm(phone, name);
     await button(phone, 'Delete').click();
-    await phone.app
-      .getByTestId('dialog')
-      .getByText('Delete', { exact: true })
-      .click();
+    await answerDialog(phone, 'Delete');
   }
   await expect(phone.app.getByText('on this phone only')).toBeVisible();
 

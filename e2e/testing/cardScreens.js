@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 export const button = ({ app }, name) =>
   app.getByRole('button', { name, exact: typeof name === 'string' });
 
+export const answerDialog = ({ app }, name) =>
+  app.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+
 export const cardDetail = ({ app }) => app.getByTestId('card-detail');
 
 /** From Home to the card's detail, through the Check card tile. */

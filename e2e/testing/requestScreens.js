@@ -75,9 +75,6 @@ export async function askSomeone(phone, sandbox, request) {
   return { ...asker, payerPhone, link };
 }
 
-export const answerDialog = ({ app }, name) =>
-  app.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
-
 /** Presses the back key until Home shows. */
 export async function goHome(phone) {
   const home = phone.app.getByTestId('home');
