@@ -15,9 +15,9 @@ import { createStore } from './src/store';
 import { watchConnection, watchDevice } from './src/store/device';
 import { watchServer } from './src/store/server/account';
 import { watchWallet } from './src/store/server/wallet';
-import { parts } from './src/store/parts';
+import { dependencies } from './src/store/dependencies';
 
-const { store, persistor } = createStore(parts);
+const { store, persistor } = createStore(dependencies);
 keepTextsCurrent(store);
 
 function Upkeep() {

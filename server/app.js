@@ -11,7 +11,7 @@ import { requireSession } from './auth/sessions.js';
 import { limitNesting } from './http/nesting.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
-import keyRoutes from './keys/routes.js';
+import keyRoutes from './idempotency/routes.js';
 import payerPageRoutes from './payerPage/routes.js';
 import paymentRoutes from './payments/routes.js';
 import rechargeRoutes from './recharges/routes.js';

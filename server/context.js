@@ -11,13 +11,13 @@ const secureRandom = {
 
 /**
  * Everything that the server's logic is handed: database, providers, clock,
- * randomness and log. Tests and the fault simulation pass their own `parts`.
+ * randomness and log. Tests and the fault simulation pass their own `dependencies`.
  */
-export async function createContext(settings, parts = {}) {
-  const db = connect(parts.pool ?? (await openPool(settings)));
+export async function createContext(settings, dependencies = {}) {
+  const db = connect(dependencies.pool ?? (await openPool(settings)));
   await migrate(db);
-  const random = parts.random ?? secureRandom;
-  const realNow = parts.now ?? (() => new Date());
+  const random = dependencies.random ?? secureRandom;
+  const realNow = dependencies.now ?? (() => new Date());
   const unfinished = new Set();
 
   const ctx = {
@@ -26,7 +26,7 @@ export async function createContext(settings, parts = {}) {
     random,
     now: realNow,
     secret: settings.SECRET,
-    log: parts.log ?? createLog(settings.LOG_LEVEL),
+    log: dependencies.log ?? createLog(settings.LOG_LEVEL),
     transaction: work => db.transaction().execute(work),
     keyedHash: (...values) =>
       createHmac('sha256', ctx.secret)

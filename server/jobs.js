@@ -5,7 +5,7 @@ import { JOB_BATCH } from './db/queries.js';
 import { sendTexts } from './messages/outbox.js';
 import { sweepPayments } from './payments/progress.js';
 import { dropUnpaidRecharges } from './recharges/create.js';
-import { payRefunds, refundUnloaded } from './recharges/refunds.js';
+import { payRefunds, refundUnloaded } from './payments/refunds.js';
 import { expireRequests } from './requests/end.js';
 import { advanceOrders, dropExpiredVouchers } from './shop/fulfil.js';
 

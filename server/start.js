@@ -3,8 +3,8 @@ import { createContext } from './context.js';
 import { scheduleJobs } from './jobs.js';
 
 /** Listens and runs the background jobs until `close`. `extend` may add routes first. */
-export async function startServer(settings, { parts, extend } = {}) {
-  const ctx = await createContext(settings, parts);
+export async function startServer(settings, { dependencies, extend } = {}) {
+  const ctx = await createContext(settings, dependencies);
   const app = await buildApp(ctx);
   await extend?.(app);
   const address = await app

@@ -1,6 +1,6 @@
 import { statusIn } from '../server/db/queries.js';
-import { claimRefund } from '../server/recharges/refunds.js';
-import { lockRecharge, moveRecharge } from '../server/recharges/state.js';
+import { claimRefund } from '../server/payments/refunds.js';
+import { lockRecharge, moveRecharge } from '../server/transitions/recharges.js';
 import { HOUR } from '../core/rules/index.js';
 
 /** Wrong rules, put in from outside the product to show that the checks can fail. */

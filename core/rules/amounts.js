@@ -9,9 +9,11 @@ export const RECHARGE = {
 };
 export const MAX_CARD_BALANCE = 500000;
 
-export function formatWon(amount) {
+/** ₩30,000 in English and 30,000원 in Korean. Messages ask for it as `{{amount, won}}`. */
+export function formatWon(amount, language = 'en') {
   const digits = String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${amount < 0 ? '−' : ''}₩${digits}`;
+  const sign = amount < 0 ? '−' : '';
+  return language === 'ko' ? `${sign}${digits}원` : `${sign}₩${digits}`;
 }
 
 export const maskCardNumber = number => `•••• ${number.slice(-4)}`;
@@ -38,13 +40,13 @@ export function parseWon(input) {
 export function parseRechargeAmount(input) {
   const amount = parseWon(input);
   if (amount < RECHARGE.min) {
-    throw new Refusal('AMOUNT_TOO_SMALL', { min: formatWon(RECHARGE.min) });
+    throw new Refusal('AMOUNT_TOO_SMALL', { min: RECHARGE.min });
   }
   if (amount > RECHARGE.max) {
-    throw new Refusal('AMOUNT_TOO_LARGE', { max: formatWon(RECHARGE.max) });
+    throw new Refusal('AMOUNT_TOO_LARGE', { max: RECHARGE.max });
   }
   if (amount % RECHARGE.step !== 0) {
-    throw new Refusal('AMOUNT_STEP', { step: formatWon(RECHARGE.step) });
+    throw new Refusal('AMOUNT_STEP', { step: RECHARGE.step });
   }
   return amount;
 }
@@ -55,9 +57,9 @@ export function balanceAfterLoad({ balance, maxBalance, waiting = 0, amount }) {
   const room = Math.max(0, limit - balance - waiting);
   if (amount > room) {
     throw new Refusal(waiting ? 'BALANCE_LIMIT_WAITING' : 'BALANCE_LIMIT', {
-      limit: formatWon(limit),
-      waiting: formatWon(waiting),
-      room: formatWon(room - (room % RECHARGE.step)),
+      limit,
+      waiting,
+      room: room - (room % RECHARGE.step),
     });
   }
   return balance + waiting + amount;
@@ -69,13 +71,13 @@ export function chargeAfterReward({ amount, rewardPart, rewardCash }) {
     throw new Refusal('REWARD_ABOVE_AMOUNT');
   }
   if (rewardPart > rewardCash) {
-    throw new Refusal('REWARD_TOO_LOW', { rewardCash: formatWon(rewardCash) });
+    throw new Refusal('REWARD_TOO_LOW', { rewardCash });
   }
   return amount - rewardPart;
 }
 
 export function checkCardCanPay({ balance, price }) {
   if (balance < price) {
-    throw new Refusal('CARD_BALANCE_TOO_LOW', { balance: formatWon(balance) });
+    throw new Refusal('CARD_BALANCE_TOO_LOW', { balance });
   }
 }

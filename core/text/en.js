@@ -17,17 +17,17 @@ export default {
     CARD_NUMBER_MISTYPED: 'A digit is wrong. Check the card number.',
     CERTIFICATE_FORMAT: 'The code has 12 to 24 letters and digits.',
     AMOUNT_NOT_WHOLE: 'Enter a whole, positive amount in won, like 10,000.',
-    AMOUNT_TOO_SMALL: 'The smallest recharge is {{min}}.',
-    AMOUNT_TOO_LARGE: 'The largest recharge is {{max}}.',
-    AMOUNT_STEP: 'Use a multiple of {{step}}.',
+    AMOUNT_TOO_SMALL: 'The smallest recharge is {{min, won}}.',
+    AMOUNT_TOO_LARGE: 'The largest recharge is {{max, won}}.',
+    AMOUNT_STEP: 'Use a multiple of {{step, won}}.',
     BALANCE_LIMIT:
-      'A card holds at most {{limit}}. This one has room for {{room}}.',
+      'A card holds at most {{limit, won}}. This one has room for {{room, won}}.',
     BALANCE_LIMIT_WAITING:
-      'A card holds at most {{limit}}. With {{waiting}} waiting to be loaded, this one has room for {{room}}.',
+      'A card holds at most {{limit, won}}. With {{waiting, won}} waiting to be loaded, this one has room for {{room, won}}.',
     REWARD_ABOVE_AMOUNT: 'Reward cash cannot be more than the amount.',
-    REWARD_TOO_LOW: 'You have only {{rewardCash}} in reward cash.',
+    REWARD_TOO_LOW: 'You have only {{rewardCash, won}} in reward cash.',
     CARD_BALANCE_TOO_LOW:
-      'The card has only {{balance}}. Recharge it or pay another way.',
+      'The card has only {{balance, won}}. Recharge it or pay another way.',
     BARCODE_CHECK_DIGIT:
       'A digit is wrong: the last one does not match the rest. Check the number.',
     BARCODE_CHARACTER:

@@ -17,17 +17,17 @@ export default {
     CARD_NUMBER_MISTYPED: '틀린 숫자가 있어요. 카드 번호를 확인해 주세요.',
     CERTIFICATE_FORMAT: '영문과 숫자 12~24자리를 입력해 주세요.',
     AMOUNT_NOT_WHOLE: '10,000처럼 원 단위 금액을 입력해 주세요.',
-    AMOUNT_TOO_SMALL: '{{min}}부터 충전할 수 있어요.',
-    AMOUNT_TOO_LARGE: '한 번에 {{max}}까지 충전할 수 있어요.',
-    AMOUNT_STEP: '{{step}} 단위로 입력해 주세요.',
+    AMOUNT_TOO_SMALL: '{{min, won}}부터 충전할 수 있어요.',
+    AMOUNT_TOO_LARGE: '한 번에 {{max, won}}까지 충전할 수 있어요.',
+    AMOUNT_STEP: '{{step, won}} 단위로 입력해 주세요.',
     BALANCE_LIMIT:
-      '카드 잔액 한도는 {{limit}}이에요. 지금은 {{room}}까지 충전할 수 있어요.',
+      '카드 잔액 한도는 {{limit, won}}이에요. 지금은 {{room, won}}까지 충전할 수 있어요.',
     BALANCE_LIMIT_WAITING:
-      '카드 잔액 한도는 {{limit}}이에요. 충전 대기 중인 {{waiting}}을 빼면 {{room}}까지 충전할 수 있어요.',
+      '카드 잔액 한도는 {{limit, won}}이에요. 충전 대기 중인 {{waiting, won}}을 빼면 {{room, won}}까지 충전할 수 있어요.',
     REWARD_ABOVE_AMOUNT: '적립금은 충전 금액보다 많이 쓸 수 없어요.',
-    REWARD_TOO_LOW: '적립금이 {{rewardCash}}밖에 없어요.',
+    REWARD_TOO_LOW: '적립금이 {{rewardCash, won}}밖에 없어요.',
     CARD_BALANCE_TOO_LOW:
-      '카드 잔액이 {{balance}}이에요. 충전하거나 다른 방법으로 결제해 주세요.',
+      '카드 잔액이 {{balance, won}}이에요. 충전하거나 다른 방법으로 결제해 주세요.',
     BARCODE_CHECK_DIGIT:
       '틀린 숫자가 있어요. 마지막 검증 숫자가 맞지 않으니 번호를 확인해 주세요.',
     BARCODE_CHARACTER:

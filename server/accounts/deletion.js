@@ -1,5 +1,5 @@
 import { statusIn, updateById } from '../db/queries.js';
-import { lockCaller } from './users.js';
+import { lockCaller } from '../users/users.js';
 
 const OWN_TABLES = {
   sessions: 'userId',

@@ -6,7 +6,7 @@ import { listOpenRecharges, rechargeSchema } from '../recharges/view.js';
 import { countWaiting } from '../requests/view.js';
 import { listOpenOrders, orderSchema } from '../shop/view.js';
 import { deleteAccount } from './deletion.js';
-import { lockCaller, profileSchema } from './users.js';
+import { lockCaller, profileSchema } from '../users/users.js';
 
 const summary = s.object({
   profile: profileSchema,

@@ -1,4 +1,4 @@
-import { profileSchema } from '../accounts/users.js';
+import { profileSchema } from '../users/users.js';
 import { integer, object, string, typed } from '../http/schemas.js';
 import { sendCode } from './codes.js';
 import { signIn } from './sessions.js';

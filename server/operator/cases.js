@@ -2,9 +2,9 @@ import { after, DAY } from '../../core/rules/index.js';
 import { findById, insertRow, statusIn, updateById } from '../db/queries.js';
 import { askGateway } from '../payments/gateway.js';
 import { markFailed, whileStill } from '../payments/progress.js';
-import { claimRefund, markRefunded } from '../recharges/refunds.js';
-import { lockRecharge, moveRecharge } from '../recharges/state.js';
-import { cancelOrder, lockOrder } from '../shop/state.js';
+import { claimRefund, markRefunded } from '../payments/refunds.js';
+import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
+import { cancelOrder, lockOrder } from '../transitions/orders.js';
 import { closeAttempt } from '../taps/attempts.js';
 
 const aDayAgo = ctx => after(ctx.now(), -DAY);

@@ -5,14 +5,14 @@ import {
 } from '../../core/rules/index.js';
 import { findById } from '../db/queries.js';
 import * as s from '../http/schemas.js';
-import { once } from '../keys/once.js';
+import { once } from '../idempotency/once.js';
 import { cancelPayment, confirmPayment } from '../payments/progress.js';
 import {
   blockRequester,
   declineRequest,
   unblockRequester,
 } from '../requests/end.js';
-import { linkTo } from '../requests/follow.js';
+import { linkTo } from '../transitions/requests.js';
 import { payRequest } from '../requests/pay.js';
 import { lastRefusal } from './checkout.js';
 import { faultsIn, messageOf } from './fields.js';

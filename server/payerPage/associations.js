@@ -1,4 +1,4 @@
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 
 const strings = s.listOf(s.string);
@@ -29,7 +29,7 @@ export default async function associationRoutes(app, { ctx }) {
       ),
     ),
     async () =>
-      found(fingerprints.length) && [
+      orNotFound(fingerprints.length) && [
         {
           relation: ['delegate_permission/common.handle_all_urls'],
           target: {
@@ -59,7 +59,7 @@ export default async function associationRoutes(app, { ctx }) {
     async () => ({
       applinks: {
         details: [
-          { appIDs: [found(IOS_APP_ID)], components: [{ '/': '/r/*' }] },
+          { appIDs: [orNotFound(IOS_APP_ID)], components: [{ '/': '/r/*' }] },
         ],
       },
     }),

@@ -33,7 +33,7 @@ export function sendPage(ctx, reply, page) {
     signedInAs: visit?.user && formatPhone(visit.user.phone),
     sandbox: ctx.settings.sandbox,
     icons: ICONS,
-    won: formatWon,
+    won: amount => formatWon(amount, language.lang),
     phone: formatPhone,
     ...page,
   });

@@ -1,5 +1,4 @@
 import {
-  formatWon,
   isKoreanPhone,
   PAYMENT_METHODS,
   Refusal,
@@ -33,11 +32,11 @@ export function checkMethod(ctx, payer, method, charge) {
   }
   const min = MINIMUM_CHARGES[method];
   if (charge < min) {
-    throw new Refusal('BELOW_MINIMUM', { min: formatWon(min) });
+    throw new Refusal('BELOW_MINIMUM', { min: min });
   }
   if (method === 'REWARD_CASH' && charge > payer.rewardCash) {
     throw new Refusal('REWARD_TOO_LOW', {
-      rewardCash: formatWon(payer.rewardCash),
+      rewardCash: payer.rewardCash,
     });
   }
 }

@@ -4,7 +4,7 @@ import { HOUR, MINUTE, seoulTime } from '../../core/rules/index.js';
 import { TEST_DETAILS } from '../providers/gateway/testDetails.js';
 import { recharge, times } from '../testing/steps.js';
 import { testDetails, serverForThisFile } from '../testing/testServer.js';
-import en from '../text/en.js';
+import { en } from '../text/payments.js';
 
 const server = serverForThisFile();
 

@@ -5,9 +5,9 @@ import {
   parsePaymentDetails,
   PAYMENT_METHODS,
 } from '../../core/rules/index.js';
-import { stillSignedUp } from '../accounts/users.js';
+import { stillSignedUp } from '../users/users.js';
 import { insertRow } from '../db/queries.js';
-import { moveRecharge } from '../recharges/state.js';
+import { moveRecharge } from '../transitions/recharges.js';
 import { spendReward } from '../rewards/ledger.js';
 import { checkMethod } from './availability.js';
 import { markPaid, SWEEP_EVERY } from './progress.js';

@@ -6,8 +6,8 @@ import {
   SECOND,
 } from '../../core/rules/index.js';
 import { claimDue, findById, updateById } from '../db/queries.js';
-import { claimRefund } from '../recharges/refunds.js';
-import { lockRecharge, moveRecharge } from '../recharges/state.js';
+import { claimRefund } from './refunds.js';
+import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
 import { returnReward } from '../rewards/ledger.js';
 import { askGateway } from './gateway.js';
 
@@ -77,7 +77,7 @@ const askAndRecord = async (ctx, operation, payment, extra) =>
   record(ctx, payment, await askGateway(ctx, operation, payment, extra));
 
 /** The caller gets an answer in time; a slow gateway's is recorded when it comes. */
-export const briefly = (ctx, work) =>
+export const awaitWithTimeout = (ctx, work) =>
   pTimeout(ctx.inBackground(work), {
     milliseconds: ctx.settings.GATEWAY_WAIT_MS,
     message: false,
@@ -94,7 +94,7 @@ export async function charge(ctx, opened, returnUrl = APP_RETURN_URL) {
       expiresAt: payment.expiresAt,
       returnUrl,
     };
-    await briefly(ctx, askAndRecord(ctx, 'charge', payment, order));
+    await awaitWithTimeout(ctx, askAndRecord(ctx, 'charge', payment, order));
   }
 }
 
@@ -109,14 +109,17 @@ export async function confirmPayment(ctx, payment, typedCode, commit) {
     ),
   );
   if (stillOpen) {
-    await briefly(ctx, askAndRecord(ctx, 'confirm', payment, { code }));
+    await awaitWithTimeout(
+      ctx,
+      askAndRecord(ctx, 'confirm', payment, { code }),
+    );
   }
 }
 
 /** Catches up with the gateway, for someone who is waiting on this payment. */
 export async function refreshPayment(ctx, payment) {
   if (payment.status === 'PENDING') {
-    await briefly(ctx, askAndRecord(ctx, 'lookup', payment));
+    await awaitWithTimeout(ctx, askAndRecord(ctx, 'lookup', payment));
   }
 }
 
@@ -149,7 +152,7 @@ export async function cancelPayment(ctx, payment, refusal) {
     ),
   );
   if (cancelling) {
-    await briefly(ctx, finishCancelling(ctx, cancelling));
+    await awaitWithTimeout(ctx, finishCancelling(ctx, cancelling));
   }
 }
 

@@ -1,7 +1,7 @@
 import { findById } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { explain } from '../text/index.js';
 import { listMethods } from './availability.js';
 import { cancelPayment, confirmPayment, refreshPayment } from './progress.js';
@@ -17,7 +17,7 @@ const methodSchema = s.object({
 export default async function paymentRoutes(app, { ctx }) {
   async function ownPayment({ user, params }) {
     const payment = await findById(ctx.db, 'payments', params.id);
-    return found(payment?.payerId === user.id && payment);
+    return orNotFound(payment?.payerId === user.id && payment);
   }
   const present = async request =>
     presentPayment(request.t, await ownPayment(request));
@@ -63,7 +63,7 @@ export default async function paymentRoutes(app, { ctx }) {
     },
   );
 
-  keyedRoute(app, ctx, '/payments/:id/confirm', {
+  idempotentRoute(app, ctx, '/payments/:id/confirm', {
     summary: 'Give the code that the gateway texted',
     ...aboutPayment,
     body: s.object({ code: s.typed }),
@@ -71,7 +71,7 @@ export default async function paymentRoutes(app, { ctx }) {
       confirmPayment(ctx, await ownPayment(request), request.body.code, commit),
   });
 
-  keyedRoute(app, ctx, '/payments/:id/cancel', {
+  idempotentRoute(app, ctx, '/payments/:id/cancel', {
     summary: 'Give up a pending payment, so that another method can be tried',
     ...aboutPayment,
     act: async request =>

@@ -4,13 +4,13 @@ import {
   parseRechargeAmount,
   Refusal,
 } from '../../core/rules/index.js';
-import { lockCaller } from '../accounts/users.js';
+import { lockCaller } from '../users/users.js';
 import { insertRow, JOB_BATCH } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import { openPayment, priceOf } from '../payments/open.js';
 import { charge } from '../payments/progress.js';
 import { acceptCard, checkRoom } from './cards.js';
-import { lockRecharge } from './state.js';
+import { lockRecharge } from '../transitions/recharges.js';
 
 const UNPAID_KEPT_FOR = 9 * DAY;
 
@@ -44,7 +44,7 @@ export async function payRecharge(ctx, caller, id, body, commit) {
   const opened = await commit(paymentId, async trx => {
     const locked = await lockRecharge(trx, id);
     const { recharge } = locked;
-    found(recharge.userId === caller.id && recharge.payerId === caller.id);
+    orNotFound(recharge.userId === caller.id && recharge.payerId === caller.id);
     if (recharge.paidAt) {
       throw new Refusal('ALREADY_PAID');
     }

@@ -1,10 +1,10 @@
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
-import { briefly } from '../payments/progress.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
+import { awaitWithTimeout } from '../payments/progress.js';
 import { isBeingPaid } from '../payments/view.js';
 import { addTapRoutes } from '../taps/routes.js';
 import { createRecharge, payRecharge } from './create.js';
-import { cancelRecharge, payRefund } from './refunds.js';
+import { cancelRecharge, payRefund } from '../payments/refunds.js';
 import {
   listRecharges,
   presentRecharge,
@@ -16,7 +16,7 @@ export default async function rechargeRoutes(app, { ctx }) {
   const present = request => showRecharge(ctx, request, request.params.id);
   const aboutRecharge = { params: s.byId, returns: rechargeSchema, present };
 
-  keyedRoute(app, ctx, '/recharges', {
+  idempotentRoute(app, ctx, '/recharges', {
     summary: 'Start a recharge. Nothing is charged yet',
     body: s.object(
       { card: s.card, amount: s.typedAmount, method: s.method },
@@ -30,7 +30,7 @@ export default async function rechargeRoutes(app, { ctx }) {
         : showRecharge(ctx, request, id),
   });
 
-  keyedRoute(app, ctx, '/recharges/:id/pay', {
+  idempotentRoute(app, ctx, '/recharges/:id/pay', {
     summary: 'Pay: PAID, FAILED, or 202 with what `payment` is waiting for',
     ...aboutRecharge,
     body: s.object(
@@ -50,14 +50,14 @@ export default async function rechargeRoutes(app, { ctx }) {
     present,
   });
 
-  keyedRoute(app, ctx, '/recharges/:id/cancel', {
+  idempotentRoute(app, ctx, '/recharges/:id/cancel', {
     summary: 'Refund a PAID recharge now; 202 until the gateway confirms it',
     ...aboutRecharge,
     isPending: recharge => recharge.status !== 'REFUNDED',
     async act({ user, params }, commit) {
       const refund = await cancelRecharge(ctx, user, params.id, commit);
       if (refund) {
-        await briefly(ctx, payRefund(ctx, refund));
+        await awaitWithTimeout(ctx, payRefund(ctx, refund));
       }
     },
   });

@@ -1,6 +1,6 @@
 import { RECHARGE_STATUSES } from '../../core/rules/index.js';
 import { embed, newestFirst, statusIn, toPage } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { paymentSchema, presentPayment } from '../payments/view.js';
 import { attemptSchema, presentAttempt } from '../taps/view.js';
@@ -78,7 +78,7 @@ export async function showRecharge(ctx, viewer, id) {
   const row = await withParts(ctx.db.selectFrom('recharges'))
     .where('id', '=', id)
     .executeTakeFirst();
-  found(row && isVisible(row, viewer.user));
+  orNotFound(row && isVisible(row, viewer.user));
   return presentRecharge(ctx, viewer, row);
 }
 

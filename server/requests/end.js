@@ -1,8 +1,8 @@
-import { lockUsers } from '../accounts/users.js';
+import { lockUsers } from '../users/users.js';
 import { JOB_BATCH, statusIn, updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
 import { addBlock, removeBlock } from './blocks.js';
-import { factsOf } from './follow.js';
+import { factsOf } from '../transitions/requests.js';
 import {
   checkOpen,
   hasLapsed,

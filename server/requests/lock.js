@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/rules/index.js';
-import { lockUsers, stillSignedUp } from '../accounts/users.js';
+import { lockUsers, stillSignedUp } from '../users/users.js';
 import { findById } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 
 export const isRequester = (request, user) => request.requesterId === user.id;
 export const isPayer = (request, user) => request.payerPhone === user.phone;
@@ -14,10 +14,10 @@ export const hasLapsed = (ctx, request) =>
 
 /** Locks both people and reads the request, if `plays(request, caller)`. */
 export async function lockRequest(trx, id, caller, plays) {
-  const seen = found(await findById(trx, 'requests', id));
-  found(plays(seen, caller));
+  const seen = orNotFound(await findById(trx, 'requests', id));
+  orNotFound(plays(seen, caller));
   const [requester, user] = await lockUsers(trx, seen.requesterId, caller.id);
-  const request = found(await findById(trx, 'requests', id));
+  const request = orNotFound(await findById(trx, 'requests', id));
   return { request, requester, caller: stillSignedUp(user) };
 }
 

@@ -1,5 +1,5 @@
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { isBeingPaid } from '../payments/view.js';
 import {
   blockRequester,
@@ -25,7 +25,7 @@ export default async function requestRoutes(app, { ctx }) {
     schema: { summary, params: s.byId, response: { 200: requestSchema } },
   });
 
-  keyedRoute(app, ctx, '/requests', {
+  idempotentRoute(app, ctx, '/requests', {
     summary: 'Ask someone to pay for a recharge; they are texted the link',
     body: s.object(
       { payerPhone: s.typed, card: s.card, amount: s.typedAmount },
@@ -36,7 +36,7 @@ export default async function requestRoutes(app, { ctx }) {
     present: (request, id) => showRequest(ctx, request, id),
   });
 
-  keyedRoute(app, ctx, '/requests/:id/pay', {
+  idempotentRoute(app, ctx, '/requests/:id/pay', {
     summary: 'Pay a SENT request. If `payment` fails, the request stays SENT',
     params: s.byId,
     body: s.object(

@@ -7,14 +7,14 @@ import {
   REQUEST_LIFETIME,
   TEXT_LIMITS,
 } from '../../core/rules/index.js';
-import { findUserByPhone, lockCaller } from '../accounts/users.js';
+import { findUserByPhone, lockCaller } from '../users/users.js';
 import { updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
 import { spendQuota } from '../quotas.js';
 import { acceptCard, checkRoom } from '../recharges/cards.js';
 import { blocksOf } from './blocks.js';
 import { expireLapsed } from './end.js';
-import { factsOf } from './follow.js';
+import { factsOf } from '../transitions/requests.js';
 import { checkOpen, isRequester, lockRequest } from './lock.js';
 
 const SENT = { name: 'REQUESTS_SENT', limit: 10 };

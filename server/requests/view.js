@@ -1,11 +1,11 @@
 import { REQUEST_STATUSES, SECOND } from '../../core/rules/index.js';
 import { embed, newestFirst, statusIn, toPage } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { paymentSchema, presentPayment } from '../payments/view.js';
 import { cardViewSchema, presentCard } from '../recharges/cards.js';
 import { blocksOf } from './blocks.js';
-import { linkTo } from './follow.js';
+import { linkTo } from '../transitions/requests.js';
 import { hasLapsed, isPayer, isRequester } from './lock.js';
 
 const REASONS = [
@@ -100,7 +100,7 @@ export async function showRequest(ctx, viewer, id) {
   const row = await selectRequests(ctx.db)
     .where('requests.id', '=', id)
     .executeTakeFirst();
-  found(row && (isRequester(row, user) || isPayer(row, user)));
+  orNotFound(row && (isRequester(row, user) || isPayer(row, user)));
   return present(ctx, viewer, row, await blocksOf(ctx, ctx.db, user));
 }
 

@@ -1,5 +1,5 @@
 import { after, MINUTE, Refusal, SECOND } from '../../core/rules/index.js';
-import { lockCaller } from '../accounts/users.js';
+import { lockCaller } from '../users/users.js';
 import { findById, newestFirst, toPage } from '../db/queries.js';
 import { quotaLeft, spendQuota } from '../quotas.js';
 import { recordReward } from './ledger.js';

@@ -1,5 +1,5 @@
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { checkIn, claimAdReward, issueAdTicket, showRewards } from './earn.js';
 
 const offer = s.object({
@@ -39,7 +39,7 @@ export default async function rewardRoutes(app, { ctx }) {
     ({ user, query }) => showRewards(ctx, user, query.before),
   );
 
-  keyedRoute(app, ctx, '/rewards/checkin', {
+  idempotentRoute(app, ctx, '/rewards/checkin', {
     summary: "Earn today's check-in reward",
     ...earning,
     act: ({ user }, commit) => checkIn(ctx, user, commit),
@@ -56,7 +56,7 @@ export default async function rewardRoutes(app, { ctx }) {
     ({ user }) => issueAdTicket(ctx, user),
   );
 
-  keyedRoute(app, ctx, '/rewards/ad', {
+  idempotentRoute(app, ctx, '/rewards/ad', {
     summary: 'Earn the reward for a watched ad',
     body: s.object({ ticket: s.id }),
     ...earning,

@@ -7,9 +7,14 @@ import {
 } from '../../core/rules/index.js';
 import { claimDue, findById, insertRow, updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
-import { briefly } from '../payments/progress.js';
+import { awaitWithTimeout } from '../payments/progress.js';
 import { askProvider } from '../providers/ask.js';
-import { cancelOrder, lockOrder, moveOrder, TIME_TO_TAP } from './state.js';
+import {
+  cancelOrder,
+  lockOrder,
+  moveOrder,
+  TIME_TO_TAP,
+} from '../transitions/orders.js';
 
 const askSupplier = (ctx, operation, { id, productId }) =>
   askProvider(ctx, 'supplier', operation, { orderId: id, productId });
@@ -88,7 +93,7 @@ const STEPS = {
 export async function advanceNow(ctx, id) {
   const order = await findById(ctx.db, 'orders', id);
   if (['CREATED', 'PAID'].includes(order.status)) {
-    await briefly(ctx, STEPS[order.status](ctx, order));
+    await awaitWithTimeout(ctx, STEPS[order.status](ctx, order));
   }
 }
 

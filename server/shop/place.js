@@ -6,7 +6,7 @@ import {
   parsePhone,
   Refusal,
 } from '../../core/rules/index.js';
-import { lockCaller } from '../accounts/users.js';
+import { lockCaller } from '../users/users.js';
 import { insertRow } from '../db/queries.js';
 import { askProvider } from '../providers/ask.js';
 import { acceptCard } from '../recharges/cards.js';

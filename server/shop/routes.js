@@ -1,5 +1,5 @@
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { addTapRoutes } from '../taps/routes.js';
 import { advanceNow } from './fulfil.js';
 import { placeOrder } from './place.js';
@@ -19,7 +19,7 @@ const isPending = order => !['ISSUED', 'CANCELLED'].includes(order.status);
 export default async function shopRoutes(app, { ctx }) {
   const present = request => showOrder(ctx, request, request.params.id);
 
-  keyedRoute(app, ctx, '/vouchers', {
+  idempotentRoute(app, ctx, '/vouchers', {
     summary: 'Buy a voucher. 202 while it waits for a tap or the supplier',
     body: purchase,
     returns: orderSchema,

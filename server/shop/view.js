@@ -6,7 +6,7 @@ import {
   toPage,
   updateById,
 } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { askProvider } from '../providers/ask.js';
 import { attemptSchema, presentAttempt } from '../taps/view.js';
@@ -93,7 +93,7 @@ export async function showOrder(ctx, viewer, id) {
   const order = await ordersOf(ctx, viewer)
     .where('id', '=', id)
     .executeTakeFirst();
-  return presentOrder(ctx, viewer, found(order));
+  return presentOrder(ctx, viewer, orNotFound(order));
 }
 
 /** Orders that have, or may have, taken money and have no voucher yet. */

@@ -1,8 +1,8 @@
 import { Refusal } from '../../core/rules/index.js';
 import { statusIn } from '../db/queries.js';
 import { askProvider } from '../providers/ask.js';
-import { loading } from '../recharges/loading.js';
-import { debiting } from '../shop/debiting.js';
+import { loading } from './loading.js';
+import { debiting } from './debiting.js';
 
 export const OPERATIONS = { LOAD: loading, DEBIT: debiting };
 

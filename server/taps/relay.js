@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../core/rules/index.js';
 import { findById } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import { askProvider } from '../providers/ask.js';
 import {
   cardHashOf,
@@ -78,7 +78,7 @@ async function openAttempt(ctx, name, subject, grant, commit) {
 export async function relayTap(ctx, caller, name, id, tap, commit) {
   const operation = OPERATIONS[name];
   let subject = await findById(ctx.db, operation.table, id);
-  found(subject?.userId === caller.id);
+  orNotFound(subject?.userId === caller.id);
   if (!subject.cardNumber) {
     return DONE;
   }
@@ -104,7 +104,7 @@ export async function relayTap(ctx, caller, name, id, tap, commit) {
 
 export async function acceptProof(ctx, caller, name, id, body) {
   const subject = await findById(ctx.db, OPERATIONS[name].table, id);
-  found(subject?.userId === caller.id);
+  orNotFound(subject?.userId === caller.id);
   const attemptId = body.attemptId ?? subject.attemptId;
   const attempt = await findById(ctx.db, 'cardAttempts', attemptId);
   if (attempt?.subjectId !== id) {

@@ -1,5 +1,5 @@
 import * as s from '../http/schemas.js';
-import { keyedRoute } from '../keys/keyedRoute.js';
+import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { acceptProof, relayTap } from './relay.js';
 
 const tapBody = {
@@ -11,7 +11,7 @@ const tapBody = {
 export function addTapRoutes(app, ctx, options) {
   const { operation, schema, present, afterTap, isPending } = options;
 
-  keyedRoute(app, ctx, options.tapUrl, {
+  idempotentRoute(app, ctx, options.tapUrl, {
     summary: "Relay the held card's replies, and get its next command",
     params: s.byId,
     body: tapBody,
@@ -33,7 +33,7 @@ export function addTapRoutes(app, ctx, options) {
     }),
   });
 
-  keyedRoute(app, ctx, options.proofUrl, {
+  idempotentRoute(app, ctx, options.proofUrl, {
     summary: "Give the card's signed proof of the write",
     params: s.byId,
     body: s.object({ proof: s.hex }, { attemptId: s.id }),

@@ -4,7 +4,7 @@ import {
   Refusal,
   WALLET_LIMITS,
 } from '../../core/rules/index.js';
-import { lockCaller } from '../accounts/users.js';
+import { lockCaller } from '../users/users.js';
 
 // A repeat older than this comes back as a spare copy; nothing is lost.
 const EDITS_REMEMBERED = 2 * WALLET_LIMITS.editsPerCall;

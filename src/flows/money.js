@@ -4,14 +4,14 @@ import { createSpending } from './spending.js';
 import { createWrites } from './writes.js';
 
 /**
- * One signed-in user's money flows. `parts`: { userId, client, storage, withCard,
+ * One signed-in user's money flows. `dependencies`: { userId, client, storage, withCard,
  * newKey, now, onWritten }. A `card` is { number, type, balance, maxBalance }.
  */
-export function createMoneyFlows(parts) {
-  const { client, newKey } = parts;
-  const journal = createJournal(parts.storage, parts.userId);
-  const spending = createSpending({ ...parts, journal });
-  const writes = createWrites({ ...parts, journal });
+export function createMoneyFlows(dependencies) {
+  const { client, newKey } = dependencies;
+  const journal = createJournal(dependencies.storage, dependencies.userId);
+  const spending = createSpending({ ...dependencies, journal });
+  const writes = createWrites({ ...dependencies, journal });
 
   const keyed = (call, fetch) => fields =>
     sendOnce(client, {

@@ -1,5 +1,6 @@
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatWon } from '../../core/rules/amounts.js';
 import { phoneLanguage } from '../device/locale';
 import { selectLanguage } from '../store/settings';
 import * as en from './en';
@@ -14,8 +15,12 @@ i18n.use(initReactI18next).init({
   react: { bindI18n: 'languageChanged returnedToFront' },
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter.add('won', formatWon);
 
 export default i18n;
+
+/** An amount in the app's language: ₩30,000 or 30,000원. */
+export const won = amount => formatWon(amount, i18n.language);
 
 /** Keeps every text in the chosen language, and "today" true after a night away. */
 export function keepTextsCurrent(store) {

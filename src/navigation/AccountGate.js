@@ -5,7 +5,7 @@ import { Screen, StateView } from '../components';
 import { openSystemSettings } from '../device/permissions';
 import { selectRefused } from '../store/device';
 import { selectProfile } from '../store/server/session';
-import { KeptFor } from './kept';
+import { KeptFor } from '../hooks/kept';
 
 /**
  * Stands around a screen that `needsAccount`. Sign-in takes the screen's place,

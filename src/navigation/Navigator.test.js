@@ -8,7 +8,7 @@ import { onboardingFinished } from '../store/settings';
 import { startApp } from '../store/testing/phone';
 import { navigationRef } from './navigationRef';
 import Navigator from './Navigator';
-import useMoneyAction from './useMoneyAction';
+import useMoneyAction from '../hooks/useMoneyAction';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { getLaunchUrl, onUrl } from '../device/links';
 import { logError } from '../device/log';
 import { onCardPresented, wasLaunchedByCard } from '../device/nfc';
-import { offerHeldCard } from './heldCard';
+import { offerHeldCard } from '../utils/heldCard';
 import { routeForUrl } from './links';
 import { navigationRef, topRoute } from './navigationRef';
 import routes from './routes';

@@ -28,12 +28,12 @@ const reducers = {
 // Development's checks would walk thousands of rides on every action.
 const ignoredPaths = ['histories', 'wallet'];
 
-/** Thunks receive `parts`, plus `disk` and `server`, as their third argument. */
-export function createStore(parts) {
-  const disk = createDisk(parts, trouble =>
+/** Thunks receive `dependencies`, plus `disk` and `server`, as their third argument. */
+export function createStore(dependencies) {
+  const disk = createDisk(dependencies, trouble =>
     store.dispatch(troubleChanged(trouble)),
   );
-  const server = connectServer(parts, {
+  const server = connectServer(dependencies, {
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),
   });
@@ -41,7 +41,7 @@ export function createStore(parts) {
     reducer: attachDisk(reducers, disk),
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { ...parts, disk, server } },
+        thunk: { extraArgument: { ...dependencies, disk, server } },
         immutableCheck: { ignoredPaths },
         serializableCheck: {
           ignoredPaths,

@@ -1,4 +1,5 @@
-import { formatWon, maskCardNumber } from '../../core/rules/index.js';
+import { maskCardNumber } from '../../core/rules/index.js';
+import { won } from '../i18n';
 import i18n from '../i18n';
 
 // Less than two adult base fares in Seoul.
@@ -21,4 +22,4 @@ export const cardLabel = card =>
 export const balanceText = ({ lastBalance, purse }) =>
   lastBalance === null
     ? i18n.t(`cards.noBalance.${purse ?? 'PREPAID'}`)
-    : formatWon(lastBalance);
+    : won(lastBalance);

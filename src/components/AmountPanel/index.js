@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import {
-  formatWon,
-  parseWon,
-  RECHARGE,
-  tryRule,
-} from '../../../core/rules/index.js';
+import { parseWon, RECHARGE, tryRule } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   colors,
   maxFontScale,
@@ -20,23 +16,24 @@ import { FieldNote } from '../Field';
 import Text from '../Text';
 
 /** 10000 → "10,000", as an amount stands in a field. */
-export const amountAsTyped = won => formatWon(won).replace('₩', '');
+export const amountAsTyped = amount => won(amount).replace(/[₩원]/, '');
 
-const PRESETS = RECHARGE.presets.map(won => ({
-  value: won,
-  label: formatWon(won),
-}));
+const presets = () =>
+  RECHARGE.presets.map(amount => ({
+    value: amount,
+    label: won(amount),
+  }));
 
 /** Presets and a typed amount. `value` and `onChange` carry the text as typed. */
 export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
   const { t } = useTranslation();
   const largeText = useLargeText();
-  const won = tryRule(parseWon, value).value;
+  const amount = tryRule(parseWon, value).value;
 
   // Tidied only afterwards: rewriting it mid-entry would move the caret.
   function leave() {
-    if (won !== undefined && amountAsTyped(won) !== value) {
-      onChange(amountAsTyped(won));
+    if (amount !== undefined && amountAsTyped(amount) !== value) {
+      onChange(amountAsTyped(amount));
     }
     onBlur?.();
   }
@@ -74,8 +71,8 @@ export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
         <Chips
           dark
           label={t('payment.amount.presets')}
-          options={PRESETS}
-          value={won}
+          options={presets()}
+          value={amount}
           onChange={preset => onChange(amountAsTyped(preset))}
           chipStyle={[styles.chip, largeText && styles.wideChip]}
         />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { colors, gradients, radius, space } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
 import Button from '../Button';
@@ -60,7 +60,7 @@ export default function Receipt({
           {title}
         </Text>
         <Text center variant="money" color={colors.white}>
-          {formatWon(amount)}
+          {won(amount)}
         </Text>
         {date ? (
           <Text center variant="caption" color={colors.white}>

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors, gradients, motion, radius, space } from '../../constants';
-import { useNoBackSwipe } from '../../navigation/useBackStep';
+import { useNoBackSwipe } from '../../utils/useBackStep';
 import Gradient from '../Gradient';
 import Icon from '../Icon';
 import Text from '../Text';

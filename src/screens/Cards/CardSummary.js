@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { seoulDay } from '../../../core/rules/index.js';
 import { Button, CardFace, Text } from '../../components';
 import { colors, motion, space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { isRechargeable } from '../../store/cards';
 import { formatMonthOfYear } from '../../utils/dates';
 import useLargeText from '../../utils/useLargeText';

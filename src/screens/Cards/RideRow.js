@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeStop, operatorName } from '../../../core/card/index.js';
-import { formatWon, seoulTime } from '../../../core/rules/index.js';
+import { seoulTime } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { ActivityRow, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
@@ -27,12 +28,12 @@ function RideRow(ride) {
           : operator
       }
       subtitle={at ? formatDateTime(at) : t('cards.noDate')}
-      amount={fare !== null && formatWon(-fare)}
+      amount={fare !== null && won(-fare)}
       note={
         fare === null
           ? t('cards.noFare')
           : balanceAfter !== null &&
-            t('cards.balanceAfter', { amount: formatWon(balanceAfter) })
+            t('cards.balanceAfter', { amount: won(balanceAfter) })
       }
     >
       <View style={styles.stops}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Panel, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { formatMonth } from '../../utils/dates';
@@ -20,7 +20,7 @@ export default function Spending({ spending }) {
     return null;
   }
   const spoken = months
-    .map(({ month, total }) => `${formatMonth(month)} ${formatWon(total)}`)
+    .map(({ month, total }) => `${formatMonth(month)} ${won(total)}`)
     .join(', ');
   return (
     <Panel testID="spending" style={styles.panel}>
@@ -30,7 +30,7 @@ export default function Spending({ spending }) {
             {t('cards.spending.thisMonth')}
           </Text>
           <Text variant="title" color={colors.navy}>
-            {formatWon(months[MONTHS - 1].total)}
+            {won(months[MONTHS - 1].total)}
           </Text>
         </View>
         <View
@@ -61,7 +61,7 @@ export default function Spending({ spending }) {
       </View>
       {spending.undated > 0 && (
         <Text variant="caption" color={colors.textSoft}>
-          {t('cards.spending.undated', { amount: formatWon(spending.undated) })}
+          {t('cards.spending.undated', { amount: won(spending.undated) })}
         </Text>
       )}
     </Panel>

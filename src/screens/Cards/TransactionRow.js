@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../core/card/index.js';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { ActivityRow } from '../../components';
 import { colors } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
@@ -20,11 +20,11 @@ function TransactionRow({ kind, amount, balanceAfter, at, mode, stop }) {
       {...MODE_LOOKS[mode]}
       title={[t(`cards.kinds.${kind}`), fareFor].filter(Boolean).join(' · ')}
       subtitle={at ? formatDateTime(at) : t('cards.noDate')}
-      amount={recharge ? `+${formatWon(amount)}` : formatWon(-amount)}
+      amount={recharge ? `+${won(amount)}` : won(-amount)}
       amountColor={recharge ? colors.success : colors.text}
       note={
         balanceAfter !== null &&
-        t('cards.balanceAfter', { amount: formatWon(balanceAfter) })
+        t('cards.balanceAfter', { amount: won(balanceAfter) })
       }
     />
   );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Icon, Panel, Text } from '../../components';
 import { colors, space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectLastCard } from '../../store/cards';
 import { selectProfile } from '../../store/server/session';
 import { lastMonths } from '../../utils/spending';
@@ -23,7 +23,7 @@ export default function Figures() {
       <Figure
         icon="star-four-points-circle-outline"
         caption={t(profile ? 'home.rewardCash' : 'home.signInHint')}
-        value={profile ? formatWon(profile.rewardCash) : t('home.signIn')}
+        value={profile ? won(profile.rewardCash) : t('home.signIn')}
         onPress={() => open('Rewards')}
         testID="reward-cash"
       />
@@ -31,7 +31,7 @@ export default function Figures() {
         <Figure
           icon="chart-bar"
           caption={t('cards.spending.thisMonth')}
-          value={formatWon(lastMonths(card.spending, 1)[0].total)}
+          value={won(lastMonths(card.spending, 1)[0].total)}
           onPress={() =>
             navigation.navigate('CardDetail', { number: card.number })
           }

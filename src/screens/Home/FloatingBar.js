@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient, Icon, Text, Touchable } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 
 /** Drawn on Home only: its other items push screens. */
 export default function FloatingBar({ onLayout }) {

@@ -2,9 +2,10 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { awaitsTap, formatWon } from '../../../core/rules/index.js';
+import { awaitsTap } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Notice } from '../../components';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectCard } from '../../store/cards';
 import { recover } from '../../store/server/account';
 import {
@@ -77,7 +78,7 @@ function RechargeBanner({ recharge, open }) {
   const card = useSelector(state => selectCard(state, recharge.card.number));
   const { id, refundAt } = recharge;
   const { state, icon } = lookOf(recharge);
-  const amount = formatWon(recharge.amount);
+  const amount = won(recharge.amount);
   const facts = {
     amount,
     card: labelOf(recharge, card),

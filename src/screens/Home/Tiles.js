@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectNfc } from '../../store/device';
 import { selectToAnswer, selectToLoad } from '../../store/server/requests';
 import useLargeText from '../../utils/useLargeText';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   Button,
   confirmDiscard,
@@ -11,7 +11,7 @@ import {
   Notice,
   Screen,
 } from '../../components';
-import useBackStep from '../../navigation/useBackStep';
+import useBackStep from '../../utils/useBackStep';
 import { selectOnline } from '../../store/device';
 import { methodUsed } from '../../store/settings';
 import { errorText } from '../../utils/errorText';
@@ -90,7 +90,7 @@ function Form({
         overlay={<Loader visible={busy} caption={t('payment.paying')} />}
         footer={
           <Button
-            label={t('payment.continue', { amount: formatWon(choice.charged) })}
+            label={t('payment.continue', { amount: won(choice.charged) })}
             disabled={!canPay}
             testID="checkout-continue"
             onPress={review}

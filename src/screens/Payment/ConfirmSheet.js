@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   DetailRows,
   OfflineBanner,
@@ -29,7 +29,7 @@ export default function ConfirmSheet({
       testID="confirmation"
       footer={
         <SlideToPay
-          label={t(`payment.confirm.${slide}`, { amount: formatWon(charged) })}
+          label={t(`payment.confirm.${slide}`, { amount: won(charged) })}
           disabled={disabled}
           onConfirm={onConfirm}
         />
@@ -43,11 +43,11 @@ export default function ConfirmSheet({
           rows={[
             rewardPart > 0 && {
               label: t('payment.confirm.amount'),
-              value: formatWon(amount),
+              value: won(amount),
             },
             rewardPart > 0 && {
               label: t('payment.reward.title'),
-              value: formatWon(-rewardPart),
+              value: won(-rewardPart),
               color: colors.success,
             },
             ...summary,

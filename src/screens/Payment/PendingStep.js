@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   Button,
   CodeInput,
@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components';
 import { colors, space } from '../../constants';
-import useBackStep from '../../navigation/useBackStep';
+import useBackStep from '../../utils/useBackStep';
 import { selectOnline } from '../../store/device';
 import { errorText } from '../../utils/errorText';
 import { openApproval } from './usePayment';
@@ -32,7 +32,7 @@ export default function PendingStep({ title, progress }) {
   const step = STEPS[pending.waitingFor];
   const say = part =>
     t(`payment.${step?.words ?? 'checking'}.${part}`, {
-      amount: formatWon(pending.charged ?? 0),
+      amount: won(pending.charged ?? 0),
     });
   const trouble = error ? errorText(error) : pending.refusal?.message;
 

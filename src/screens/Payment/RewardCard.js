@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Field, Panel, Text, Touchable } from '../../components';
 import { colors, space } from '../../constants';
 
@@ -19,7 +19,7 @@ export default function RewardCard({ choice }) {
         {...field}
         label={t('payment.reward.label')}
         hint={t('payment.reward.have', {
-          amount: formatWon(choice.rewardCash),
+          amount: won(choice.rewardCash),
         })}
         error={choice.rewardError}
         prefix="₩"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 
@@ -17,7 +17,7 @@ export default function Total({ charged, detail }) {
         {t('payment.total')}
       </Text>
       <Text variant="money" color={colors.white}>
-        {formatWon(charged)}
+        {won(charged)}
       </Text>
       {detail ? (
         <Text variant="small" color={colors.textSoftOnDark}>

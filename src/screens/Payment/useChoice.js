@@ -8,7 +8,7 @@ import {
   tryRule,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components';
-import { useKeptForm } from '../../navigation/kept';
+import { useKeptForm } from '../../hooks/kept';
 import { useListPaymentMethodsQuery } from '../../store/server/recharges';
 import { selectProfile } from '../../store/server/session';
 import { selectLastMethod } from '../../store/settings';

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { onForegroundChange } from '../../device/appState';
 import { onUrl, openUrl } from '../../device/links';
 import { logError } from '../../device/log';
-import { useKeptState } from '../../navigation/kept';
+import { useKeptState } from '../../hooks/kept';
 import { money } from '../../store/server/account';
 import { outcomesFound, outcomeTold } from '../../store/server/session';
 import useEvery from '../../utils/useEvery';

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   balanceAfterLoad,
-  formatWon,
   parseRechargeAmount,
   tryRule,
 } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   AmountPanel,
   Button,
@@ -111,7 +111,7 @@ export default function AmountStep({
               rows={[
                 {
                   label: t('recharge.rows.newBalance'),
-                  value: order ? formatWon(order.newBalance) : '–',
+                  value: order ? won(order.newBalance) : '–',
                   strong: true,
                 },
               ]}
@@ -119,7 +119,7 @@ export default function AmountStep({
           </Panel>
           {waiting > 0 && order && (
             <FieldNote
-              hint={t('recharge.afterWaiting', { amount: formatWon(waiting) })}
+              hint={t('recharge.afterWaiting', { amount: won(waiting) })}
             />
           )}
           <Button

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { awaitsTap, formatWon } from '../../../core/rules/index.js';
+import { awaitsTap } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   Button,
   HoldCard,
@@ -127,7 +128,7 @@ function Tap({ recharge, card, onLater }) {
       <NfcNotice />
       <Notice
         tone="success"
-        title={t('recharge.load.paid', { amount: formatWon(recharge.amount) })}
+        title={t('recharge.load.paid', { amount: won(recharge.amount) })}
       />
       {paused ? (
         <StateView

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { amountAsTyped } from '../../components';
-import { useKeptState } from '../../navigation/kept';
+import { useKeptState } from '../../hooks/kept';
 import { money } from '../../store/server/account';
 import { amountUsed, selectLastAmount } from '../../store/settings';
 import { cardLabel } from '../../utils/cardWords';
@@ -47,14 +47,14 @@ export default function Recharge({ navigation, route }) {
       title={t('recharge.title')}
       amount={amount}
       detail={t('recharge.onto', {
-        amount: formatWon(amount),
+        amount: won(amount),
         card: cardLabel(card),
       })}
       summary={[
         { label: t('recharge.rows.card'), value: cardLabel(card) },
         {
           label: t('recharge.rows.newBalance'),
-          value: formatWon(newBalance),
+          value: won(newBalance),
           strong: true,
         },
       ]}

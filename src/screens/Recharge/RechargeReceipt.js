@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { awaitsTap, formatWon } from '../../../core/rules/index.js';
+import { awaitsTap } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { confirm, Notice, OfflineBanner, Receipt } from '../../components';
 import { selectCard } from '../../store/cards';
 import { selectNfc, selectOnline } from '../../store/device';
@@ -34,11 +35,11 @@ function rowsOf(t, recharge, card, state) {
   } = recharge;
   const row = (name, value, more) =>
     value && { label: t(`recharge.rows.${name}`), value, ...more };
-  const won = amount => Number.isInteger(amount) && formatWon(amount);
+  const wonIfKnown = amount => Number.isInteger(amount) && won(amount);
   const iPaid = role !== 'REQUESTER';
   const wasPaid = iPaid && recharge.paidAt;
   return [
-    row('newBalance', state === 'LOADED' && won(balanceAfter), {
+    row('newBalance', state === 'LOADED' && wonIfKnown(balanceAfter), {
       strong: true,
     }),
     row('card', labelOf(recharge, card)),
@@ -50,10 +51,10 @@ function rowsOf(t, recharge, card, state) {
     wasPaid &&
       rewardPart > 0 && {
         label: t('payment.reward.title'),
-        value: formatWon(-rewardPart),
+        value: won(-rewardPart),
       },
-    row('charged', wasPaid && won(charged)),
-    row('remainder', !refund && won(payment?.certificateRemainder)),
+    row('charged', wasPaid && wonIfKnown(charged)),
+    row('remainder', !refund && wonIfKnown(payment?.certificateRemainder)),
     row('refundAt', state === 'PAID' && formatDateTime(refundAt)),
     row('paidAt', refund?.doneAt && formatDateTime(recharge.paidAt)),
     row('reference', paymentRef),
@@ -83,7 +84,7 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
         tone: 'pending',
         icon: 'undo-variant',
         title: t(`${topic}.title`),
-        message: t(`${topic}.message`, { amount: formatWon(amount) }),
+        message: t(`${topic}.message`, { amount: won(amount) }),
         confirmLabel: t(`${topic}.action`),
         cancelLabel: t(`${topic}.keep`),
       });
@@ -128,8 +129,7 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
     recharge.refund && role !== 'REQUESTER' && rewardPart > 0;
   const notes = [
     (state === 'FAILED' && payment?.refusal?.message) || wording('note'),
-    refundsReward &&
-      t('recharge.rewardBack', { amount: formatWon(rewardPart) }),
+    refundsReward && t('recharge.rewardBack', { amount: won(rewardPart) }),
   ];
 
   return (

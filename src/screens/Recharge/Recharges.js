@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { ActivityRow, PagedList, Screen, StatusBadge } from '../../components';
 import { colors } from '../../constants';
 import { selectCard } from '../../store/cards';
@@ -63,7 +63,7 @@ function Row({ recharge, onPress }) {
       icon={icon}
       tone={tone}
       title={labelOf(recharge, card)}
-      amount={formatWon(amount)}
+      amount={won(amount)}
       amountColor={
         ['FAILED', 'REFUNDED'].includes(state) ? colors.textSoft : colors.text
       }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { money } from '../../store/server/account';
 import { rechargeReturned } from '../../store/server/recharges';
-import useCardWrite from '../../utils/useCardWrite';
+import useCardWrite from '../../hooks/useCardWrite';
 
 /** Waits for the card and loads it, while `active`. Returns useCardWrite's progress. */
 export default function useLoad({ recharge, aid, active }) {

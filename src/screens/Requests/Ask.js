@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { CardFace, Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 import Person from './Person';
@@ -30,7 +30,7 @@ export default function Ask({ own, badge, person, amount, card, message }) {
       <View style={[styles.line, styles.ruled]}>
         <View style={styles.money}>
           <Text variant="money" color={colors.white} testID="request-amount">
-            {formatWon(amount)}
+            {won(amount)}
           </Text>
           <Text variant="small" color={colors.textSoftOnDark}>
             {card.label}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Button, Notice } from '../../components';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { useContacts } from '../../utils/contacts';
 import { openApproval } from '../Payment/usePayment';
@@ -40,7 +40,7 @@ export default function ReceivedRequest({ request }) {
   ].filter(name => NOTICES[name]);
 
   const pay = {
-    label: t('requests.pay', { amount: formatWon(amount) }),
+    label: t('requests.pay', { amount: won(amount) }),
     disabled: !payable || !online,
     onPress: () => open('PayRequest', { id }),
   };

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { BandedCard, Icon, StatusBadge, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { requestKnown } from '../../store/server/requests';
@@ -38,7 +38,7 @@ export default memo(function RequestCard({ request }) {
     >
       <View style={stacked ? styles.stack : styles.row}>
         <Person name={name} number={number} style={!stacked && styles.fill} />
-        <Text variant="title">{formatWon(amount)}</Text>
+        <Text variant="title">{won(amount)}</Text>
       </View>
       {message ? (
         <Text variant="small" numberOfLines={2}>

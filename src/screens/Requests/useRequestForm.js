@@ -10,7 +10,7 @@ import {
   TEXT_LIMITS,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components/AmountPanel';
-import { useKeptForm } from '../../navigation/kept';
+import { useKeptForm } from '../../hooks/kept';
 import { isRechargeable, selectCards } from '../../store/cards';
 import { selectWaitingAmount } from '../../store/server/recharges';
 import { openRequestFor } from '../../store/server/requests';

@@ -1,4 +1,4 @@
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import i18n from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 import { labelOf } from '../Recharge/looks';
@@ -55,7 +55,7 @@ export function standingOf(request) {
 }
 
 export const shareWords = ({ amount, link }) =>
-  say('shareText', { amount: formatWon(amount), link });
+  say('shareText', { amount: won(amount), link });
 
 /** Timeline's steps: what has happened, then what is still to come. */
 export function stepsOf(request) {

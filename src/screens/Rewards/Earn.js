@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   AdRewarded,
   BandedCard,
@@ -38,7 +38,7 @@ export default function Earn({ offers }) {
     setBusyWith(name);
     try {
       if (await work()) {
-        toast(t('rewards.earned', { amount: formatWon(offers[name].reward) }));
+        toast(t('rewards.earned', { amount: won(offers[name].reward) }));
       } else {
         toast(t('rewards.ad.leftEarly'), 'error');
       }
@@ -84,7 +84,7 @@ function Offer({ name, icon, reward, limit, left, busyWith, onPress }) {
         <IconWell icon={icon} style={styles.well} />
         <RowLabel
           label={say('title')}
-          hint={say('terms', { amount: formatWon(reward), limit, left })}
+          hint={say('terms', { amount: won(reward), limit, left })}
         />
       </View>
       <Button

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { ActivityRow } from '../../components';
 import { colors } from '../../constants';
 import { formatDateTime } from '../../utils/dates';
@@ -22,7 +22,7 @@ function EntryRow({ reason, delta, at }) {
       tone={gained ? 'success' : 'gold'}
       title={t(`rewards.reasons.${reason}`)}
       subtitle={formatDateTime(at)}
-      amount={`${gained ? '+' : ''}${formatWon(delta)}`}
+      amount={`${gained ? '+' : ''}${won(delta)}`}
       amountColor={gained ? colors.success : colors.text}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   Header,
   PagedList,
@@ -66,7 +66,7 @@ function Balance({ amount }) {
         color={colors.white}
         testID="reward-balance"
       >
-        {formatWon(amount)}
+        {won(amount)}
       </Text>
       <Text
         center

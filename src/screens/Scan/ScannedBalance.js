@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 import { cardLabel } from '../../utils/cardWords';
@@ -25,7 +25,7 @@ export default function ScannedBalance({ card }) {
         variant={hasBalance ? 'display' : 'title'}
         color={colors.white}
       >
-        {hasBalance ? formatWon(card.balance) : t('scan.noBalance')}
+        {hasBalance ? won(card.balance) : t('scan.noBalance')}
       </Text>
     </Gradient>
   );

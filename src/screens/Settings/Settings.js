@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { confirm, Loader, Screen, toast } from '../../components';
 import { appVersion } from '../../device/version';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectRefused } from '../../store/device';
 import { signOut } from '../../store/server/account';
 import { selectProfile } from '../../store/server/session';
@@ -61,7 +61,7 @@ export default function Settings({ navigation }) {
           opens
           icon="star-four-points-circle-outline"
           label={t('settings.rewards')}
-          hint={profile && formatWon(profile.rewardCash)}
+          hint={profile && won(profile.rewardCash)}
           onPress={() => open('Rewards')}
         />
         <Row

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { BandedCard, DetailRows, Notice, Text } from '../../components';
 import { selectCards } from '../../store/cards';
 import { selectWalletItems } from '../../store/wallet';
@@ -22,13 +22,13 @@ export default function Stakes({ stakes }) {
           tone="pending"
           icon="cellphone-nfc"
           title={t('unsettled.title')}
-          message={t('unsettled.message', { amount: formatWon(unsettled) })}
+          message={t('unsettled.message', { amount: won(unsettled) })}
         />
       )}
       <BandedCard title={t('lost')} icon="trash-can-outline">
         <DetailRows
           rows={[
-            { label: t('rewardCash'), value: formatWon(rewardCash) },
+            { label: t('rewardCash'), value: won(rewardCash) },
             ...Object.entries(counts).map(([name, count]) => ({
               label: t(name),
               value: String(count),
@@ -41,7 +41,7 @@ export default function Stakes({ stakes }) {
         <Text>{t('balancesStay')}</Text>
         <Text>
           {toRefund > 0
-            ? t('refundOf', { amount: formatWon(toRefund) })
+            ? t('refundOf', { amount: won(toRefund) })
             : t('refunds')}
         </Text>
         {requestsWaiting > 0 && (

@@ -5,7 +5,7 @@ import { HoldCard, NfcNotice, StateView } from '../../components';
 import { selectNfc, selectOnline } from '../../store/device';
 import { cardLabel } from '../../utils/cardWords';
 import { errorText } from '../../utils/errorText';
-import useCardWrite from '../../utils/useCardWrite';
+import useCardWrite from '../../hooks/useCardWrite';
 import OrderPage from './OrderPage';
 
 /** Asks for the order's card, and takes the price from it. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   BandedCard,
   Button,
@@ -49,10 +49,10 @@ export default function PayWith({ source, price }) {
         <>
           <DetailRows
             rows={[
-              { label: say('rewardCash'), value: formatWon(rewardCash) },
+              { label: say('rewardCash'), value: won(rewardCash) },
               !shortfall && {
                 label: say('rewardLeft'),
-                value: formatWon(rewardCash - price),
+                value: won(rewardCash - price),
               },
             ]}
           />

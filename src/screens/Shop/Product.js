@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   BandedCard,
   Button,
@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../components';
 import { colors, space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { selectProduct } from '../../store/server/shop';
 import ProductPicture from './ProductPicture';
@@ -62,7 +62,7 @@ export default function Product({ route }) {
           {product.name}
         </Text>
         <Text variant="money" color={colors.navy}>
-          {formatWon(product.price)}
+          {won(product.price)}
         </Text>
       </View>
       <BandedCard

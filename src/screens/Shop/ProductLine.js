@@ -1,4 +1,4 @@
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { ActivityRow } from '../../components';
 
 /** What is being paid for, at the top of each step of buying. */
@@ -8,7 +8,7 @@ export default function ProductLine({ name, amount, subtitle, gift }) {
       icon={gift ? 'gift-outline' : 'ticket-confirmation-outline'}
       title={name}
       subtitle={subtitle}
-      amount={formatWon(amount)}
+      amount={won(amount)}
     />
   );
 }

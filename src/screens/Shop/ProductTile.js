@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import { Icon, Text, Touchable } from '../../components';
 import { colors, radius, space } from '../../constants';
 import ProductPicture from './ProductPicture';
@@ -8,7 +8,7 @@ import ProductPicture from './ProductPicture';
 export default function ProductTile({ product, onPress, style }) {
   const { t } = useTranslation();
   const { brand, name, category } = product;
-  const price = formatWon(product.price);
+  const price = won(product.price);
   return (
     <Touchable
       aria-label={`${brand}, ${name}, ${price}`}

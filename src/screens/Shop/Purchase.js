@@ -3,11 +3,8 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  formatPhone,
-  formatWon,
-  parsePhone,
-} from '../../../core/rules/index.js';
+import { formatPhone, parsePhone } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   BandedCard,
   Button,
@@ -17,7 +14,7 @@ import {
   PhoneField,
   Screen,
 } from '../../components';
-import { useKeptForm } from '../../navigation/kept';
+import { useKeptForm } from '../../hooks/kept';
 import { selectOnline } from '../../store/device';
 import { money } from '../../store/server/account';
 import { selectWaiting } from '../../store/server/session';
@@ -45,7 +42,7 @@ export default function Purchase({ navigation, route }) {
   });
   const [paying, setPaying] = useState(false);
   const say = (key, values) => t(`shop.purchase.${key}`, values);
-  const amount = formatWon(price);
+  const amount = won(price);
 
   function ask(phone) {
     const { payWith, card } = source;

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { PRODUCT_CATEGORIES } from '../../../core/rules/index.js';
 import { Button, Chips, List, Screen, StateView } from '../../components';
 import { space } from '../../constants';
-import useMoneyAction from '../../navigation/useMoneyAction';
+import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { selectProducts, useProductsQuery } from '../../store/server/shop';
 import { errorText } from '../../utils/errorText';

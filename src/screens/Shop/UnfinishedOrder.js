@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { formatWon } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   BandedCard,
   Button,
@@ -29,7 +29,7 @@ export default function UnfinishedOrder({ order }) {
       badge={<StatusBadge label={badge} tone="pending" />}
     >
       <Text variant="heading">
-        {order.name} · {formatWon(order.amount)}
+        {order.name} · {won(order.amount)}
       </Text>
       <Notice tone="pending" title={title} message={message} />
       {order.withOperator && (

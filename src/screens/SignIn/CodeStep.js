@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { formatPhone, SECOND } from '../../../core/rules/index.js';
 import { Button, CodeInput, Text, toast } from '../../components';
 import { colors } from '../../constants';
-import useBackStep from '../../navigation/useBackStep';
+import useBackStep from '../../utils/useBackStep';
 import { signIn } from '../../store/server/account';
 import { errorText } from '../../utils/errorText';
 import Page from './Page';

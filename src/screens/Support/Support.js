@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { HISTORY_LIMIT } from '../../../core/card/index.js';
 import {
-  formatWon,
   HOUR,
   MAX_CARD_BALANCE,
   RECHARGE,
@@ -11,6 +10,7 @@ import {
   REQUEST_LIFETIME,
   WALLET_LIMITS,
 } from '../../../core/rules/index.js';
+import { won } from '../../i18n';
 import {
   Button,
   Notice,
@@ -27,10 +27,10 @@ import { selectRefused } from '../../store/device';
 import Question from './Question';
 
 const FIGURES = {
-  min: formatWon(RECHARGE.min),
-  max: formatWon(RECHARGE.max),
-  step: formatWon(RECHARGE.step),
-  cardLimit: formatWon(MAX_CARD_BALANCE),
+  min: won(RECHARGE.min),
+  max: won(RECHARGE.max),
+  step: won(RECHARGE.step),
+  cardLimit: won(MAX_CARD_BALANCE),
   refundHours: REFUND_AFTER / HOUR,
   requestHours: REQUEST_LIFETIME / HOUR,
   rides: HISTORY_LIMIT.rides.toLocaleString('en'),

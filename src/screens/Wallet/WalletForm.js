@@ -9,7 +9,7 @@ import {
   Screen,
   toast,
 } from '../../components';
-import { useKeptForm } from '../../navigation/kept';
+import { useKeptForm } from '../../hooks/kept';
 import {
   deleteWalletItem,
   saveWalletItem,

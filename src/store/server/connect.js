@@ -6,22 +6,24 @@ import { serverApi } from './api';
 import { selectProfile, signedOut } from './session';
 
 /** Ties the client, the token and the money flows to the store. Thunks get it as `server`. */
-export function connectServer(parts, { dispatch, getState }) {
+export function connectServer(dependencies, { dispatch, getState }) {
   // The keychain is slow, so it is read once, and only when a call needs it.
   let token;
   let flows;
 
   const getToken = () =>
-    selectProfile(getState()) ? (token ??= parts.readToken()) : null;
+    selectProfile(getState()) ? (token ??= dependencies.readToken()) : null;
 
   async function endSession({ expired }) {
     token = undefined;
     dispatch(signedOut({ expired }));
     dispatch(serverApi.util.resetApiState());
-    await parts.clearToken().catch(error => parts.logError(error, 'keychain'));
+    await dependencies
+      .clearToken()
+      .catch(error => dependencies.logError(error, 'keychain'));
   }
 
-  const client = parts.createClient({
+  const client = dependencies.createClient({
     getToken,
     getLanguage: () => selectLanguage(getState()),
     onReachable(reachable) {
@@ -39,7 +41,7 @@ export function connectServer(parts, { dispatch, getState }) {
 
   // `onHeld` tells a screen that the card has arrived, and the write may begin.
   const withCard = (work, { onHeld, ...session } = {}) =>
-    parts.withCard(transceive => {
+    dependencies.withCard(transceive => {
       onHeld?.();
       return work(transceive);
     }, session);
@@ -51,16 +53,16 @@ export function connectServer(parts, { dispatch, getState }) {
     async keepToken(accessToken) {
       token = Promise.resolve(accessToken);
       // Without the keychain the session still lasts until the app is closed.
-      await parts
+      await dependencies
         .saveToken(accessToken)
-        .catch(error => parts.logError(error, 'keychain'));
+        .catch(error => dependencies.logError(error, 'keychain'));
     },
 
     money() {
       const userId = selectProfile(getState())?.id;
       if (!flows || flows.userId !== userId) {
         const onWritten = write => dispatch(cardWritten(write));
-        const given = { ...parts, userId, client, onWritten, withCard };
+        const given = { ...dependencies, userId, client, onWritten, withCard };
         flows = { ...createMoneyFlows(given), userId };
       }
       return flows;

@@ -20,7 +20,7 @@ async function requireKey(request) {
  * `once`; `present(request, subjectId, result)` gives the body, and `isPending(body)`
  * turns its 200 into a 202.
  */
-export function keyedRoute(app, ctx, url, route) {
+export function idempotentRoute(app, ctx, url, route) {
   const { returns, act, present, isPending, ...schema } = route;
   const response = { 200: returns, ...(isPending && { 202: returns }) };
   app.post(

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { findById, updateById } from '../db/queries.js';
-import { found } from '../http/refusals.js';
-import { followRecharge } from '../requests/follow.js';
+import { orNotFound } from '../http/refusals.js';
+import { followRecharge } from './requests.js';
 
 /** Locks the card's owner and the payer, as `lockUsers` does, then reads the recharge. */
 export async function lockRecharge(trx, id) {
@@ -9,7 +9,7 @@ export async function lockRecharge(trx, id) {
     select * from users
     where id in (select unnest(array[user_id, payer_id]) from recharges where id = ${id})
     order by id for no key update`.execute(trx);
-  const recharge = found(await findById(trx, 'recharges', id));
+  const recharge = orNotFound(await findById(trx, 'recharges', id));
   return {
     recharge,
     owner: users.find(user => user.id === recharge.userId),

@@ -1,4 +1,4 @@
-import { after, formatWon, MINUTE, Refusal } from '../../core/rules/index.js';
+import { after, MINUTE, Refusal } from '../../core/rules/index.js';
 import {
   claimDue,
   findById,
@@ -7,11 +7,11 @@ import {
   statusIn,
   updateById,
 } from '../db/queries.js';
-import { found } from '../http/refusals.js';
+import { orNotFound } from '../http/refusals.js';
 import { queueText } from '../messages/outbox.js';
-import { askGateway } from '../payments/gateway.js';
+import { askGateway } from './gateway.js';
 import { returnReward } from '../rewards/ledger.js';
-import { lockRecharge, moveRecharge } from './state.js';
+import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
 
 // The waits double from a minute, so the operator hears after about four hours.
 const MAX_TRIES = 9;
@@ -49,7 +49,7 @@ export async function markRefunded(ctx, trx, id) {
   await returnReward(ctx, trx, payer.id, recharge.rewardPart, id);
   await moveRecharge(ctx, trx, locked, { status: 'REFUNDED' });
   await queueText(ctx, trx, payer, 'refunded', {
-    amount: formatWon(recharge.amount),
+    amount: recharge.amount,
   });
   return true;
 }
@@ -80,7 +80,7 @@ export const cancelRecharge = (ctx, caller, id, commit) =>
   commit(id, async trx => {
     const locked = await lockRecharge(trx, id);
     const { userId, payerId, status, refundReason } = locked.recharge;
-    found(caller.id === userId || caller.id === payerId);
+    orNotFound(caller.id === userId || caller.id === payerId);
     if (status !== 'PAID' && !refundReason) {
       throw new Refusal(status === 'LOADING' ? 'TAP_TO_SETTLE' : 'NOT_PAID');
     }

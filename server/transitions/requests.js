@@ -1,4 +1,4 @@
-import { formatPhone, formatWon } from '../../core/rules/index.js';
+import { formatPhone } from '../../core/rules/index.js';
 import { findById, updateById } from '../db/queries.js';
 import { queueText } from '../messages/outbox.js';
 
@@ -6,7 +6,7 @@ export const linkTo = (ctx, id) => `${ctx.settings.PUBLIC_URL}/r/${id}`;
 
 /** What a text may say of a request: never the requester's name or message. */
 export const factsOf = (ctx, request, requester) => ({
-  amount: formatWon(request.amount),
+  amount: request.amount,
   requester: formatPhone(requester.phone),
   link: linkTo(ctx, request.id),
 });

@@ -11,7 +11,7 @@ import { ALLOW_PLAIN_HTTP, API_URL } from '../device/settings';
 import { storage } from '../device/storage';
 
 /** Everything that thunks reach outside the store. Tests hand in others. */
-export const parts = {
+export const dependencies = {
   now: () => new Date(),
   newKey,
   storage,

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { logError } from '../device/log';
-import { onCardHeld } from '../navigation/heldCard';
+import { onCardHeld } from '../utils/heldCard';
 
 /**
  * Waits for the card and writes to it, while `active`. `write(session)` is given

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../core/rules/index.js';
-import { lockUsers } from '../accounts/users.js';
+import { lockUsers } from '../users/users.js';
 import { findById, updateById } from '../db/queries.js';
 import { returnReward } from '../rewards/ledger.js';
 

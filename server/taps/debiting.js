@@ -1,5 +1,5 @@
 import { after, checkCardCanPay, Refusal } from '../../core/rules/index.js';
-import { lockOrder, moveOrder, TIME_TO_TAP } from './state.js';
+import { lockOrder, moveOrder, TIME_TO_TAP } from '../transitions/orders.js';
 
 /** What a tap does to a shop order. See taps/relay.js. */
 export const debiting = {

@@ -1,5 +1,5 @@
 import { id, object, oneOf, orNull, refusal } from '../http/schemas.js';
-import { keySchema } from './keyedRoute.js';
+import { keySchema } from './idempotentRoute.js';
 import { claimKey, findKey } from './once.js';
 
 const params = object({ key: keySchema });

@@ -1,5 +1,5 @@
 import { balanceAfterLoad, Refusal } from '../../core/rules/index.js';
-import { lockRecharge, moveRecharge } from './state.js';
+import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
 
 /** What a tap does to a recharge. See taps/relay.js. */
 export const loading = {
