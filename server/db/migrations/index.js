@@ -7,6 +7,7 @@ import savedMethods from './006-saved-methods.js';
 import payees from './007-payees.js';
 import shop from './008-shop.js';
 import operations from './009-operations.js';
+import consent from './010-consent.js';
 
 // A released migration never changes: add the next one.
 export const migrations = {
@@ -19,4 +20,5 @@ export const migrations = {
   '007-payees': payees,
   '008-shop': shop,
   '009-operations': operations,
+  '010-consent': consent,
 };

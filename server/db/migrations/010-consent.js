@@ -1,0 +1,5 @@
+import { script } from './script.js';
+
+export default script(`
+select 1;
+`);
