@@ -5,7 +5,7 @@ const TIMEOUT_MS = 15000;
 
 /**
  * `onReachable(bool)` hears whether the server answered each call, and
- * `onSignedOut(token)` which token it no longer takes.
+ * `onSignedOut(token, code)` which token it no longer takes, and why.
  */
 export function createHttpClient({
   baseURL,
@@ -28,10 +28,10 @@ export function createHttpClient({
     if (!isOurs) {
       return unanswered();
     }
-    if (response.status === 401) {
-      onSignedOut(token);
-    }
     const { code } = response.data;
+    if (response.status === 401) {
+      onSignedOut(token, code);
+    }
     return ['SERVER_ERROR', 'KEY_IN_USE'].includes(code)
       ? unanswered('SERVER_ERROR')
       : refused(response.data);
@@ -39,7 +39,7 @@ export function createHttpClient({
 
   return buildClient(async ({ method, url, key, fields }) => {
     const token = await getToken();
-    const hasBody = method === 'POST' || method === 'PATCH';
+    const hasBody = ['POST', 'PUT', 'PATCH'].includes(method);
     const { data } = await http
       .request({
         method,

@@ -60,7 +60,7 @@ export const recover =
     dispatch(outcomesFound([...checked, ...found]));
   };
 
-const catchUp =
+export const catchUp =
   () =>
   async (dispatch, _getState, { server }) => {
     await Promise.allSettled([

@@ -10,12 +10,15 @@ export const plainError = ({ code, message, field, fromServer }) => ({
 
 /**
  * The cache of server data. A feature adds its endpoints with `injectEndpoints`;
- * a `query` gives `[call, fields]`, naming a function of the client.
+ * a `query` gives the call to make: `id => client => client.getRecharge({ id })`.
  */
 export const serverApi = createApi({
   reducerPath: 'server',
-  baseQuery: ([call, fields], { extra }) =>
-    extra.server.client[call](fields).then(
+  baseQuery: (call, { dispatch, extra }) =>
+    (Array.isArray(call)
+      ? extra.server.client[call[0]](call[1])
+      : call(extra.server.client, dispatch)
+    ).then(
       data => ({ data }),
       error => ({ error: plainError(error) }),
     ),
@@ -27,15 +30,17 @@ export const serverApi = createApi({
 
 export const LIVE = ['Live'];
 
-/** The options of `build.infiniteQuery` for a call that replies { items, next }. */
-export const pagedList = call => ({
+/** `build.infiniteQuery`'s options. `fetchPage(client, fields)` replies { items, next }. */
+export const pagedList = fetchPage => ({
   infiniteQueryOptions: {
     initialPageParam: '',
     getNextPageParam: page => page.next,
   },
-  query: ({ queryArg, pageParam }) => [
-    call,
-    { ...queryArg, before: pageParam || undefined },
-  ],
+  query: ({ queryArg, pageParam }) => {
+    const fields = { ...queryArg, before: pageParam || undefined };
+    return typeof fetchPage === 'string'
+      ? [fetchPage, fields]
+      : (client, dispatch) => fetchPage(client, fields, dispatch);
+  },
   providesTags: LIVE,
 });
