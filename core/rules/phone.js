@@ -6,6 +6,7 @@ import { Refusal } from './refusal.js';
 import { plain } from './typed.js';
 
 const HOME = 'KR';
+const KOREAN_MOBILE_START = /^(82)?0?10|^01/;
 
 /** A mobile number in E.164. Codes and links arrive by text, so a landline is refused. */
 export function parsePhone(input) {
@@ -22,15 +23,19 @@ export function parsePhone(input) {
   if (phone?.isValid() && !lostADigit) {
     return phone.number;
   }
+  if (/^\d{7}/.test(dialled) && !KOREAN_MOBILE_START.test(dialled)) {
+    throw new Refusal('PHONE_NOT_MOBILE');
+  }
   const length = validatePhoneNumberLength(dialled, HOME);
   if (lostADigit || length === 'TOO_SHORT') {
     throw new Refusal('PHONE_TOO_SHORT');
   }
-  throw new Refusal(
-    length === 'TOO_LONG' || /^010\d{9}/.test(dialled)
-      ? 'PHONE_TOO_LONG'
-      : 'PHONE_NOT_MOBILE',
-  );
+  if (length === 'TOO_LONG' || /^010\d{9}/.test(dialled)) {
+    throw new Refusal('PHONE_TOO_LONG');
+  }
+  // Someone who typed the + needs no hint about it.
+  const context = dialled.startsWith('+') ? 'international' : undefined;
+  throw new Refusal('PHONE_NOT_MOBILE', { context });
 }
 
 export const isKoreanPhone = e164 => e164.startsWith('+82');

@@ -16,6 +16,8 @@ const SPELLINGS = {
     ['(010) 9876.5432', '+821098765432'],
     ['+82 (0)10 9876 5432', '+821098765432'],
     ['\u202d０１０\u2013９８７６\u2013５４３２\u202c', '+821098765432'],
+    ['010-9876-5432\ufe0f', '+821098765432'],
+    ['\u3164010\u180e9876\u{e0101}54\u000032\u034f', '+821098765432'],
     ['tel:+821098765432', '+821098765432'],
     ['+81 90 1234 5678', '+819012345678'],
     ['010-9876-543', 'PHONE_TOO_SHORT'],
@@ -24,6 +26,9 @@ const SPELLINGS = {
     ['+82 010 12', 'PHONE_TOO_SHORT'],
     ['010-9876-54321', 'PHONE_TOO_LONG'],
     ['031-987-6543', 'PHONE_NOT_MOBILE'],
+    ['1 202 555 0143', 'PHONE_NOT_MOBILE'],
+    ['8123 4567', 'PHONE_NOT_MOBILE'],
+    ['86 131 2345 6789', 'PHONE_NOT_MOBILE'],
     ['010-9876-543O', 'DIGITS_ONLY'],
     ['  ', 'REQUIRED'],
   ],
@@ -148,6 +153,17 @@ describe('payment details', () => {
     );
   });
 
+  it("take a company's business number in place of a date of birth", () => {
+    const holder = birthDate =>
+      outcome(
+        () =>
+          rules.parsePaymentDetails('CREDIT_CARD', { ...typed, birthDate })
+            .birthDate,
+      );
+    assert.equal(holder('120-81-00001'), '1208100001');
+    assert.equal(holder('120-81-0000'), 'BIRTH_DATE_FORMAT');
+  });
+
   it('name the field that is wrong', () => {
     const mistyped = { ...typed, number: '5555555555554445' };
     assert.throws(() => rules.parsePaymentDetails('CREDIT_CARD', mistyped), {
@@ -176,5 +192,6 @@ it('turns the Seoul day at 15:00 UTC', () => {
 
 it("keeps a person's words, without control characters", () => {
   assert.equal(rules.parseWords(' 엄마\0\n<b>👨‍👩‍👧 ', 20), '엄마 <b>👨‍👩‍👧');
+  assert.equal(rules.parseWords('\u3164\u200b', 20), null);
   assert.equal(outcome(rules.parseWords, '가'.repeat(21), 20), 'TEXT_TOO_LONG');
 });

@@ -3,22 +3,24 @@ import { Refusal } from './refusal.js';
 export const TEXT_LIMITS = { message: 100, name: 40, field: 200 };
 export const CODE_LENGTH = 6;
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// All that draws nothing: joiners, variation selectors, fillers, direction marks,
+// the blank Braille cell, and every control but white space.
+const INVISIBLE =
+  /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]|(?!\s)\p{Cc}/gu;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // eslint-disable-next-line no-control-regex
 const CONTROLS = /[\s\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]+/g;
 
-/** Undoes what keyboards and pasting add: wide forms, odd dashes, direction marks. */
+/** Undoes what keyboards and pasting add: wide forms, odd dashes, invisible marks. */
+const undecorated = text =>
+  text.normalize('NFKC').replace(INVISIBLE, '').replace(DASHES, '-').trim();
+
 export function plain(input) {
   const text = String(input ?? '');
   if (text.length > TEXT_LIMITS.field) {
     throw new Refusal('TEXT_TOO_LONG', { limit: TEXT_LIMITS.field });
   }
-  const cleaned = text
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
-    .replace(DASHES, '-')
-    .trim();
+  const cleaned = undecorated(text);
   if (!cleaned) {
     throw new Refusal('REQUIRED');
   }
@@ -46,11 +48,27 @@ export function parseDigits(input, lengths) {
 
 export const parseOneTimeCode = input => parseDigits(input, [CODE_LENGTH]);
 
+const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
+
+/**
+ * The digits in a code field whose text has changed from `before`. A pasted code
+ * replaces what was typed, and may come in a whole message with other figures.
+ */
+export function codeAfterTyping(before, text) {
+  const added = undecorated(
+    text.startsWith(before) ? text.slice(before.length) : text,
+  );
+  const pasted =
+    WHOLE_CODE.exec(added) ?? WHOLE_CODE.exec(added.replace(/\D/g, ''));
+  const digits = pasted?.[0] ?? undecorated(text).replace(/\D/g, '');
+  return digits.length > CODE_LENGTH ? parseOneTimeCode(digits) : digits;
+}
+
 /** A person's own words on one line; null when there are none. */
 export function parseWords(input, limit) {
   const text = (input ?? '').normalize('NFC').replace(CONTROLS, ' ').trim();
   if ([...text].length > limit) {
     throw new Refusal('TEXT_TOO_LONG', { limit });
   }
-  return text || null;
+  return undecorated(text) ? text : null;
 }

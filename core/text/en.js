@@ -6,12 +6,15 @@ export default {
     WRONG_LENGTH: 'This needs {{expected}} digits. You entered {{typed}}.',
     NO_SUCH_DATE: 'There is no such date. Check the month and day.',
     DATE_YEAR_FIRST: 'Put the year first, like 2030-03-01.',
-    BIRTH_DATE_FORMAT: 'Enter the date of birth as YYMMDD.',
+    BIRTH_DATE_FORMAT:
+      'Enter a date of birth as YYMMDD, or a company’s 10-digit business number.',
     EXPIRY_FORMAT: 'Enter the month and year as MM/YY.',
     EXPIRY_MONTH: 'The month comes first, from 01 to 12.',
     PHONE_TOO_SHORT: 'This phone number is too short.',
     PHONE_TOO_LONG: 'This phone number is too long.',
     PHONE_NOT_MOBILE:
+      'This is not a mobile number in Korea. For one abroad, start with + and the country code.',
+    PHONE_NOT_MOBILE_international:
       'This is not a mobile number. Enter one that can receive texts.',
     KOREAN_PHONE_ONLY: 'Phone billing needs a Korean mobile number.',
     CARD_NUMBER_MISTYPED: 'A digit is wrong. Check the card number.',
@@ -36,6 +39,10 @@ export default {
       'Character {{place}} is invisible and cannot go in a barcode. Delete it, or type the code by hand.',
     WALLET_FULL: 'A wallet holds {{limit}} items. Delete some to make room.',
   },
+  hints: {
+    foreignNumber: 'Outside Korea, start with + and the country code.',
+    koreanMethodsOnly: 'Only payment methods issued in Korea work.',
+  },
   cardTypes: {
     TMONEY: 'T-money',
     CASHBEE: 'Cashbee',
@@ -58,12 +65,17 @@ export default {
     MOBILE_PAY: 'Mobile payment',
     REWARD_CASH: 'Reward cash',
   },
+  methodGroups: {
+    usual: 'Card, bank or phone',
+    points: 'Reward cash and points',
+    certificates: 'Gift certificates',
+  },
   fields: {
     CREDIT_CARD: {
       number: 'Card number',
-      expiry: 'Expiry (MM/YY)',
-      birthDate: 'Date of birth (YYMMDD)',
-      pinPrefix: 'First 2 digits of the PIN',
+      expiry: 'Expiry',
+      pinPrefix: 'First 2 PIN digits',
+      birthDate: 'Date of birth or business number',
     },
     PHONE_BILLING: {
       carrier: 'Carrier',
@@ -97,6 +109,17 @@ export default {
     IM: 'iM Bank',
     POST: 'Korea Post',
     MG: 'MG Community Credit',
+    LOCAL_NH: 'Local Nonghyup',
+    CITI: 'Citibank Korea',
+    KDB: 'KDB',
+    SUHYUP: 'Suhyup Bank',
+    KYONGNAM: 'Kyongnam Bank',
+    KWANGJU: 'Kwangju Bank',
+    JEONBUK: 'Jeonbuk Bank',
+    JEJU: 'Jeju Bank',
+    SHINHYUP: 'Shinhyup credit union',
+    SAVINGS: 'Savings bank',
+    NFCF: 'Forestry cooperative',
   },
   requestStatuses: {
     SENT: 'Waiting',

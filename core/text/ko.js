@@ -6,12 +6,15 @@ export default {
     WRONG_LENGTH: '{{expected}}자리가 필요해요. 지금은 {{typed}}자리예요.',
     NO_SUCH_DATE: '없는 날짜예요. 월과 일을 확인해 주세요.',
     DATE_YEAR_FIRST: '2030-03-01처럼 연도부터 입력해 주세요.',
-    BIRTH_DATE_FORMAT: '생년월일 6자리를 입력해 주세요.',
+    BIRTH_DATE_FORMAT:
+      '생년월일 6자리를 입력해 주세요. 법인카드는 사업자등록번호 10자리예요.',
     EXPIRY_FORMAT: '월/연도(MM/YY) 순서로 입력해 주세요.',
     EXPIRY_MONTH: '월(01~12)을 먼저 입력해 주세요.',
     PHONE_TOO_SHORT: '전화번호가 너무 짧아요.',
     PHONE_TOO_LONG: '전화번호가 너무 길어요.',
     PHONE_NOT_MOBILE:
+      '국내 휴대폰 번호가 아니에요. 해외 번호는 +와 국가 번호부터 입력해 주세요.',
+    PHONE_NOT_MOBILE_international:
       '휴대폰 번호가 아니에요. 문자를 받을 수 있는 번호를 입력해 주세요.',
     KOREAN_PHONE_ONLY: '휴대폰 결제는 국내 번호로만 할 수 있어요.',
     CARD_NUMBER_MISTYPED: '틀린 숫자가 있어요. 카드 번호를 확인해 주세요.',
@@ -37,6 +40,10 @@ export default {
     WALLET_FULL:
       '지갑에는 {{limit}}개까지 담을 수 있어요. 안 쓰는 항목을 삭제해 주세요.',
   },
+  hints: {
+    foreignNumber: '해외 번호는 +와 국가 번호부터 입력해 주세요.',
+    koreanMethodsOnly: '국내에서 발급한 결제 수단만 쓸 수 있어요.',
+  },
   cardTypes: {
     TMONEY: '티머니',
     CASHBEE: '캐시비',
@@ -59,12 +66,17 @@ export default {
     MOBILE_PAY: '간편결제',
     REWARD_CASH: '적립금',
   },
+  methodGroups: {
+    usual: '일반 결제',
+    points: '적립금과 포인트',
+    certificates: '상품권',
+  },
   fields: {
     CREDIT_CARD: {
       number: '카드 번호',
-      expiry: '유효기간 (MM/YY)',
-      birthDate: '생년월일 6자리',
+      expiry: '유효기간',
       pinPrefix: '비밀번호 앞 2자리',
+      birthDate: '생년월일 (법인카드는 사업자등록번호)',
     },
     PHONE_BILLING: {
       carrier: '통신사',
@@ -98,6 +110,17 @@ export default {
     IM: 'iM뱅크',
     POST: '우체국',
     MG: '새마을금고',
+    LOCAL_NH: '지역농축협',
+    CITI: '한국씨티은행',
+    KDB: 'KDB산업은행',
+    SUHYUP: '수협은행',
+    KYONGNAM: '경남은행',
+    KWANGJU: '광주은행',
+    JEONBUK: '전북은행',
+    JEJU: '제주은행',
+    SHINHYUP: '신협',
+    SAVINGS: '저축은행',
+    NFCF: '산림조합',
   },
   requestStatuses: {
     SENT: '대기 중',
@@ -107,10 +130,10 @@ export default {
     LOADED: '충전 완료',
   },
   requestReasons: {
-    DECLINED: '받는 분이 요청을 거절했어요.',
+    DECLINED: '결제할 분이 요청을 거절했어요.',
     TIMED_OUT: '72시간 안에 결제되지 않았어요.',
-    WITHDRAWN: '보낸 분이 요청을 취소했어요.',
+    WITHDRAWN: '요청한 분이 취소했어요.',
     REFUNDED: '카드에 충전되지 않아 결제한 분께 환불했어요.',
-    ACCOUNT_DELETED: '받는 분이 탈퇴했어요.',
+    ACCOUNT_DELETED: '결제할 분이 탈퇴했어요.',
   },
 };

@@ -1,5 +1,6 @@
 import {
   chargeAfterReward,
+  knownDetails,
   parseWon,
   PAYMENT_METHODS,
   tryRule,
@@ -7,7 +8,7 @@ import {
 import { listMethods } from '../payments/availability.js';
 import { priceOf } from '../payments/open.js';
 import { TEST_DETAILS } from '../providers/gateway/testDetails.js';
-import { knownDetails, messageOf, paymentFields } from './fields.js';
+import { messageOf, paymentFields } from './fields.js';
 
 function splitByReward({ amount }, { rewardCash }, typed) {
   const rewardPart = typed.trim() ? parseWon(typed) : 0;

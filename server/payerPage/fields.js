@@ -1,7 +1,5 @@
 import {
   CODE_LENGTH,
-  formatPhone,
-  isKoreanPhone,
   PAYMENT_METHODS,
   tryRule,
 } from '../../core/rules/index.js';
@@ -18,10 +16,6 @@ export const codeField = (w, error) => ({
   focus: true,
   error,
 });
-
-/** What the form starts with: phone billing is most often on the payer's own line. */
-export const knownDetails = ({ phone }) =>
-  isKoreanPhone(phone) ? { phone: formatPhone(phone) } : {};
 
 /** Every field at fault, by name, where a rule would stop at the first. */
 export const faultsIn = (t, method, typed) =>

@@ -1,20 +1,16 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { CODE_LENGTH } from '../../../core/rules/index.js';
+import {
+  CODE_LENGTH,
+  codeAfterTyping,
+  tryRule,
+} from '../../../core/rules/index.js';
 import { colors, radius, space } from '../../constants';
+import { refusalText } from '../../utils/forms';
 import { FieldNote } from '../Field';
 import Text from '../Text';
 
 const PLACES = [...Array(CODE_LENGTH).keys()];
-const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
-
-// A whole text message may be pasted, with other figures in it.
-function codeIn(typed) {
-  const text = typed.normalize('NFKC');
-  return (
-    WHOLE_CODE.exec(text)?.[0] ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH)
-  );
-}
 
 /**
  * Six boxes drawn under one input, so that paste and SMS autofill work.
@@ -22,6 +18,7 @@ function codeIn(typed) {
  */
 export default function CodeInput({ label, error, onComplete }) {
   const [code, setCode] = useState('');
+  const [refusal, setRefusal] = useState();
   const [focused, setFocused] = useState(false);
   const isComplete = code.length === CODE_LENGTH;
 
@@ -30,7 +27,9 @@ export default function CodeInput({ label, error, onComplete }) {
     if (isComplete) {
       return;
     }
-    const digits = codeIn(typed);
+    const entry = tryRule(codeAfterTyping, code, typed);
+    const digits = entry.value ?? code;
+    setRefusal(entry.refusal);
     setCode(digits);
     if (digits.length === CODE_LENGTH) {
       await onComplete(digits);
@@ -38,7 +37,7 @@ export default function CodeInput({ label, error, onComplete }) {
     }
   }
 
-  const shownError = code ? undefined : error;
+  const shownError = refusal ? refusalText(refusal) : !code && error;
   return (
     <View style={styles.field}>
       <View>
@@ -68,6 +67,8 @@ export default function CodeInput({ label, error, onComplete }) {
           inputMode="numeric"
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
           value={code}
+          // The caret is hidden, so a paste must land where the user expects it.
+          selection={{ start: code.length, end: code.length }}
           onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -71,6 +71,8 @@ export default function SlideToPay({
       accessibilityHint={t('payment.slideHint')}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={confirm}
+      // VoiceOver's double tap goes here alone, and TalkBack's to the action.
+      onAccessibilityTap={confirm}
       // A click that no pointer made comes from a keyboard or a switch.
       onClick={({ nativeEvent }) =>
         !nativeEvent.pointerType && !nativeEvent.detail && confirm()

@@ -2,6 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { groupAsTyped } from '../../../core/rules/entry.js';
 import { tryRule } from '../../../core/rules/index.js';
 import {
   ChoiceSheet,
@@ -13,7 +14,7 @@ import {
 } from '../../components';
 import { colors, radius, space } from '../../constants';
 import { refusalText, validateWith } from '../../utils/forms';
-import { afterTyping, isPastMending, whileTyping } from './entry';
+import { afterTyping, isPastMending } from './entry';
 
 /** One `field` of a method's row in the table of payment methods. */
 export default function DetailField({
@@ -42,7 +43,7 @@ export default function DetailField({
     testID: `detail-${rule.name}`,
     onChange(typed) {
       form.clearErrors(name);
-      field.onChange(whileTyping(rule, text, typed));
+      field.onChange(groupAsTyped(rule.layout, text, typed));
     },
   };
 

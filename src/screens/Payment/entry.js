@@ -1,16 +1,7 @@
 import { formatPhone, tryRule } from '../../../core/rules/index.js';
 
-const PRINTED_IN_FOURS = ['number', 'pin'];
 const LONGEST_CARD_NUMBER = 16;
 const TIDY = { expiry: value => value, phone: formatPhone };
-
-/** Spaces a long number as it is printed, unless the caret is somewhere within it. */
-export function whileTyping({ name }, before, text) {
-  const grows = text.startsWith(before) && /^[\d\s-]+$/.test(text);
-  return grows && PRINTED_IN_FOURS.includes(name)
-    ? text.replace(/\D/g, '').replace(/(\d{4})(?=\d)/g, '$1 ')
-    : text;
-}
 
 /** How a field that was understood is shown once the user has left it. */
 export function afterTyping({ name, parse }, text) {
