@@ -43,6 +43,7 @@ export function drivePhone(page) {
         'setNetwork',
         'setNfc',
         'setPermission',
+        'setUnlock',
         'reconfigure',
         'restart',
         'close',

@@ -10,6 +10,7 @@ const CARD_STAY_WHILE_STARTING_MS = 15000;
 const factorySettings = () => ({
   nfc: 'on',
   network: true,
+  unlock: 'pass',
   permissions: { phone: 'granted', contacts: 'granted', storage: 'granted' },
   permissionsAsked: false,
   language: navigator.language.startsWith('ko') ? 'ko' : 'en',
@@ -99,6 +100,9 @@ export function createPhone(name) {
       saved.set({ network });
       tellApp('network', network);
     },
+
+    /** What the user does when asked to unlock: 'pass', 'cancel', or 'none' for no lock. */
+    setUnlock: unlock => saved.set({ unlock }),
 
     setPermission(permission, answer) {
       saved.set({

@@ -14,6 +14,7 @@ const WORDS = {
   openUrl: 'Open in the browser',
   requestPermissions: 'Ask for permissions',
   share: 'Share',
+  unlock: 'Ask for the unlock',
 };
 
 export default function EventsPanel({ phone }) {

@@ -10,6 +10,11 @@ const NFC = [
   ['off', 'Off'],
   ['none', 'None'],
 ];
+const UNLOCK = [
+  ['pass', 'Pass'],
+  ['cancel', 'Cancel'],
+  ['none', 'No lock'],
+];
 const ANSWERS = [
   ['granted', 'Allow'],
   ['denied', 'Deny'],
@@ -68,6 +73,12 @@ export default function PhonePanel({ phone }) {
           options={ON_OFF}
           value={state.network}
           onChange={phone.setNetwork}
+        />
+        <Choice
+          label="Unlock to pay"
+          options={UNLOCK}
+          value={state.unlock}
+          onChange={phone.setUnlock}
         />
         {Object.entries(PERMISSIONS).map(([name, label]) => (
           <Choice

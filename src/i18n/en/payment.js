@@ -51,6 +51,11 @@ export default {
     slide: 'Slide to pay {{amount}}',
     slideReward: 'Slide to pay with reward cash',
   },
+  unlock: {
+    CANCELLED: 'Unlock the phone to use a saved method.',
+    FAILED: 'The phone could not confirm that it is you. Try again.',
+    NO_LOCK: 'Set a screen lock on this phone to use a saved method.',
+  },
   paying: 'Paying',
   refused: 'The payment did not go through',
   otherMethod: 'Try another method',

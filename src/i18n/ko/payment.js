@@ -50,6 +50,11 @@ export default {
     slide: '밀어서 {{amount}} 결제',
     slideReward: '밀어서 적립금으로 결제',
   },
+  unlock: {
+    CANCELLED: '저장한 결제 수단은 잠금을 풀어야 쓸 수 있어요.',
+    FAILED: '본인 확인을 하지 못했어요. 다시 시도해 주세요.',
+    NO_LOCK: '저장한 결제 수단을 쓰려면 화면 잠금을 설정해 주세요.',
+  },
   paying: '결제하고 있어요',
   refused: '결제되지 않았어요',
   otherMethod: '다른 수단으로 결제',
