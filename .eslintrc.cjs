@@ -6,6 +6,7 @@ const nativeLibraries = [
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
   '@react-native-community/*',
+  '@react-native-documents/*',
   '@react-native-firebase/*',
   'react-native-contacts',
   'react-native-device-info',
@@ -77,7 +78,7 @@ module.exports = {
     },
     {
       files: [
-        '{bench,cli,e2e,scripts,server,simulation}/**',
+        '{bench,cli,e2e,integration,scripts,server,simulation}/**',
         '*.cjs',
         ...tests,
       ],
