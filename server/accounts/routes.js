@@ -1,19 +1,10 @@
 import { parseWords, TEXT_LIMITS } from '../../core/rules/index.js';
-import { signOut } from '../auth/sessions.js';
+import { endSession } from '../auth/sessions.js';
 import { updateById } from '../db/queries.js';
 import * as s from '../http/schemas.js';
-import { listOpenRecharges, rechargeSchema } from '../recharges/view.js';
-import { countWaiting } from '../requests/view.js';
-import { listOpenOrders, orderSchema } from '../shop/view.js';
-import { deleteAccount } from './deletion.js';
 import { lockCaller, profileSchema } from '../users/users.js';
-
-const summary = s.object({
-  profile: profileSchema,
-  recharges: s.listOf(rechargeSchema),
-  orders: s.listOf(orderSchema),
-  requestsWaiting: s.integer,
-});
+import { deleteAccount } from './deletion.js';
+import { summariseAccount, summarySchema } from './summary.js';
 
 export default async function accountRoutes(app, { ctx }) {
   const emptyReply = text => ({
@@ -25,15 +16,10 @@ export default async function accountRoutes(app, { ctx }) {
     {
       schema: {
         summary: 'The profile, and everything that is waiting on this user',
-        response: { 200: summary },
+        response: { 200: summarySchema },
       },
     },
-    async request => ({
-      profile: request.user,
-      recharges: await listOpenRecharges(ctx, request),
-      orders: await listOpenOrders(ctx, request),
-      requestsWaiting: await countWaiting(ctx, request.user),
-    }),
+    request => summariseAccount(ctx, request),
   );
 
   app.patch(
@@ -59,7 +45,7 @@ export default async function accountRoutes(app, { ctx }) {
     ({ user }) => deleteAccount(ctx, user).then(() => ({})),
   );
 
-  app.post('/auth/sign-out', emptyReply('End this token'), ({ token }) =>
-    signOut(ctx, token).then(() => ({})),
+  app.post('/auth/sign-out', emptyReply('End this token'), ({ user }) =>
+    endSession(ctx.db, user.sessionId).then(() => ({})),
   );
 }

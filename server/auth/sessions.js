@@ -35,7 +35,8 @@ export async function signIn(ctx, typed, lifetime = IDLE_LIFETIME) {
 }
 
 /**
- * The token's user. Their `language` is noted for the texts that we send later.
+ * The token's user, with a `sessionId` that tells this sign-in from their others.
+ * Their `language` is noted for the texts that we send later.
  * Each use renews the session, unless it is meant to be short.
  */
 export async function requireSession(ctx, token, language, { short } = {}) {
@@ -44,7 +45,10 @@ export async function requireSession(ctx, token, language, { short } = {}) {
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select('sessions.expiresAt as sessionExpiresAt')
+    .select([
+      'tokenHash as sessionId',
+      'sessions.expiresAt as sessionExpiresAt',
+    ])
     .where('tokenHash', '=', tokenHash)
     .where('sessions.expiresAt', '>', ctx.now())
     .executeTakeFirst();
@@ -59,13 +63,11 @@ export async function requireSession(ctx, token, language, { short } = {}) {
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return user.language === language
-    ? user
-    : updateById(ctx.db, 'users', user.id, { language });
+  if (user.language !== language) {
+    await updateById(ctx.db, 'users', user.id, { language });
+  }
+  return { ...user, language };
 }
 
-export const signOut = (ctx, token) =>
-  ctx.db
-    .deleteFrom('sessions')
-    .where('tokenHash', '=', hashOf(token))
-    .execute();
+export const endSession = (db, sessionId) =>
+  db.deleteFrom('sessions').where('tokenHash', '=', sessionId).execute();

@@ -1,6 +1,6 @@
 import { parsePhone } from '../../core/rules/index.js';
 import { sendCode } from '../auth/codes.js';
-import { signIn, signOut } from '../auth/sessions.js';
+import { endSession, signIn } from '../auth/sessions.js';
 import { statusCodeOf } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { shareDoubleTaps } from './doubleTap.js';
@@ -92,8 +92,8 @@ export default async function signInForms(app, { ctx }) {
   });
 
   formRoute(app, 'leave', null, async ({ visit }, reply) => {
-    if (visit.token) {
-      await signOut(ctx, visit.token);
+    if (visit.user) {
+      await endSession(ctx.db, visit.user.sessionId);
     }
     return backToPage(forget(reply));
   });

@@ -2,6 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'undici';
 import { createSimulatedCard } from '../../core/simulator/index.js';
 
+/** What a server for real money must be told about its operator. */
+export const SAMPLE_SERVICE_SETTINGS = {
+  TERMS_URL: 'https://example.com/terms',
+  PRIVACY_URL: 'https://example.com/privacy',
+  POLICY_VERSION: '2027-01-01',
+  BUSINESS_NAME: 'Example & Co.',
+  BUSINESS_REPRESENTATIVE: 'Example Representative',
+  BUSINESS_NUMBER: '123-45-67890',
+  MAIL_ORDER_NUMBER: '2027-Example-0001',
+  BUSINESS_ADDRESS: '1 Example Road, Seoul',
+  SUPPORT_PHONE: '02-0000-0002',
+  SUPPORT_EMAIL: 'support@example.com',
+};
+
 /** Sends to a server that is listening. */
 export const overHttp =
   address =>

@@ -1,4 +1,8 @@
+import { en as business } from '../../../core/text/business.js';
+
 export default {
+  business,
+  cannotOpen: 'The page could not be opened.',
   title: 'Settings',
   guest: 'Guest',
   guestHint: 'Sign in to recharge, shop and use the wallet.',

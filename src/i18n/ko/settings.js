@@ -1,4 +1,8 @@
+import { ko as business } from '../../../core/text/business.js';
+
 export default {
+  business,
+  cannotOpen: '페이지를 열지 못했어요.',
   title: '설정',
   guest: '로그인해 주세요',
   guestHint: '충전, 쇼핑, 지갑을 이용할 수 있어요.',

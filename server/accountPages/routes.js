@@ -1,0 +1,2 @@
+/** The web pages about an account. */
+export default async function accountPages() {}
