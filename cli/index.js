@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Argument, Command } from 'commander';
+import { Argument, Command, Option } from 'commander';
 
 // Each command loads only its own code, so reading a card does not start a database.
 const lazily =
@@ -27,7 +27,16 @@ program
   .description('read a card image through the real reader')
   .argument('<file>', 'a card image in JSON')
   .option('--json', 'print JSON in place of a table')
+  .addOption(new Option('--csv', 'print a statement in CSV').conflicts('json'))
+  .option('--stops <pack>', 'name bus stops from a pack that `stops` built')
   .action(lazily('./card.js', 'printCard'));
+
+program
+  .command('stops')
+  .description("build the bus stop names from each region's table")
+  .argument('<tables...>', 'region=FILE, such as seoul=stops.csv')
+  .requiredOption('--out <pack>', 'the file to write')
+  .action(lazily('./stops.js', 'buildStops'));
 
 const operator = program
   .command('operator')

@@ -10,6 +10,7 @@ const properties = {
   DATA_DIR: text('data'),
   DATABASE_URL: text(''),
   SECRET: text(''),
+  STOPS_FILE: text(''),
   SMS_ADAPTER: text(''),
   GATEWAY_ADAPTER: text(''),
   ISSUER_ADAPTER: text(''),
