@@ -2,6 +2,7 @@ import { createHmac, randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { connect, migrate, openPool } from './db/open.js';
 import { createLog } from './log.js';
 import { loadAdapters } from './providers/adapters.js';
+import { createProviderHealth } from './providers/health.js';
 
 const secureRandom = {
   uuid: randomUUID,
@@ -27,6 +28,7 @@ export async function createContext(settings, dependencies = {}) {
     now: realNow,
     secret: settings.SECRET,
     log: dependencies.log ?? createLog(settings.LOG_LEVEL),
+    providerHealth: createProviderHealth(),
     transaction: work => db.transaction().execute(work),
     keyedHash: (...values) =>
       createHmac('sha256', ctx.secret)
