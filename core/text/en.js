@@ -23,6 +23,8 @@ export default {
     AMOUNT_TOO_SMALL: 'The smallest recharge is {{min, won}}.',
     AMOUNT_TOO_LARGE: 'The largest recharge is {{max, won}}.',
     AMOUNT_STEP: 'Use a multiple of {{step, won}}.',
+    ALLOWANCE_TOO_SMALL: 'The lowest monthly limit is {{min, won}}.',
+    ALLOWANCE_TOO_LARGE: 'The highest monthly limit is {{max, won}}.',
     BALANCE_LIMIT:
       'A card holds at most {{limit, won}}. This one has room for {{room, won}}.',
     BALANCE_LIMIT_WAITING:
@@ -132,7 +134,7 @@ export default {
     DECLINED: 'The payer declined this request.',
     TIMED_OUT: 'It was not paid within 72 hours.',
     WITHDRAWN: 'The requester withdrew this request.',
-    REFUNDED: 'It was not loaded, so the payer was refunded.',
+    REFUNDED: 'The payer was refunded.',
     ACCOUNT_DELETED: 'The payer deleted their account.',
   },
 };

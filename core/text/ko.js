@@ -23,6 +23,8 @@ export default {
     AMOUNT_TOO_SMALL: '{{min, won}}부터 충전할 수 있어요.',
     AMOUNT_TOO_LARGE: '한 번에 {{max, won}}까지 충전할 수 있어요.',
     AMOUNT_STEP: '{{step, won}} 단위로 입력해 주세요.',
+    ALLOWANCE_TOO_SMALL: '월 한도는 {{min, won}}부터 정할 수 있어요.',
+    ALLOWANCE_TOO_LARGE: '월 한도는 {{max, won}}까지 정할 수 있어요.',
     BALANCE_LIMIT:
       '카드 잔액 한도는 {{limit, won}}이에요. 지금은 {{room, won}}까지 충전할 수 있어요.',
     BALANCE_LIMIT_WAITING:
@@ -133,7 +135,7 @@ export default {
     DECLINED: '결제할 분이 요청을 거절했어요.',
     TIMED_OUT: '72시간 안에 결제되지 않았어요.',
     WITHDRAWN: '요청한 분이 취소했어요.',
-    REFUNDED: '카드에 충전되지 않아 결제한 분께 환불했어요.',
+    REFUNDED: '결제한 분께 환불했어요.',
     ACCOUNT_DELETED: '결제할 분이 탈퇴했어요.',
   },
 };

@@ -18,15 +18,18 @@ import Text from '../Text';
 /** 10000 → "10,000", as an amount stands in a field. */
 export const amountAsTyped = amount => won(amount).replace(/[₩원]/, '');
 
-const presets = () =>
-  RECHARGE.presets.map(amount => ({
-    value: amount,
-    label: won(amount),
-  }));
-
 /** Presets and a typed amount. `value` and `onChange` carry the text as typed. */
-export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
+export default function AmountPanel({
+  title,
+  presets = RECHARGE.presets,
+  value,
+  onChange,
+  onBlur,
+  error,
+  hint,
+}) {
   const { t } = useTranslation();
+  const label = title ?? t('payment.amount.title');
   const largeText = useLargeText();
   const amount = tryRule(parseWon, value).value;
 
@@ -40,14 +43,14 @@ export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
 
   return (
     <View style={styles.panel}>
-      <BandedCard dark icon="cash-plus" title={t('payment.amount.title')}>
+      <BandedCard dark icon="cash-plus" title={label}>
         <View style={[styles.well, error && styles.invalid]}>
           <Text aria-hidden variant="title" color={colors.gold}>
             ₩
           </Text>
           <TextInput
             selectTextOnFocus
-            aria-label={t('payment.amount.title')}
+            aria-label={label}
             aria-invalid={Boolean(error)}
             accessibilityHint={error || undefined}
             inputMode="numeric"
@@ -71,7 +74,7 @@ export default function AmountPanel({ value, onChange, onBlur, error, hint }) {
         <Chips
           dark
           label={t('payment.amount.presets')}
-          options={presets()}
+          options={presets.map(one => ({ value: one, label: won(one) }))}
           value={amount}
           onChange={preset => onChange(amountAsTyped(preset))}
           chipStyle={[styles.chip, largeText && styles.wideChip]}
