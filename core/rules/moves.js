@@ -3,7 +3,8 @@ export const MOVES = {
   recharge: {
     CREATED: ['PAID', 'FAILED'],
     FAILED: ['CREATED'],
-    PAID: ['LOADING', 'REFUNDED'],
+    // Straight to LOADED only when an operator finds the money on the card.
+    PAID: ['LOADING', 'REFUNDED', 'LOADED'],
     LOADING: ['LOADED', 'PAID'],
     LOADED: [],
     REFUNDED: [],

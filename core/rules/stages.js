@@ -65,12 +65,14 @@ export function rechargeStage({ status, payment, attempt, refund }, now) {
 }
 
 /**
- * A request is at its recharge's stage once someone pays. A failed try leaves it
- * UNPAID, to be paid again, and one that ended unpaid is FAILED: see its `reason`.
+ * A request is at its recharge's stage once someone pays. A try that failed or was
+ * given back leaves it UNPAID, and one that ended unpaid is FAILED: see its `reason`.
  */
-export function requestStage({ status, recharge }, now) {
-  const stage = recharge ? rechargeStage(recharge, now) : 'FAILED';
-  return stage === 'FAILED' && status === 'SENT' ? 'UNPAID' : stage;
+export function requestStage({ status, paidAt, recharge }, now) {
+  if (paidAt || recharge?.status === 'CREATED') {
+    return rechargeStage(recharge, now);
+  }
+  return status === 'SENT' ? 'UNPAID' : 'FAILED';
 }
 
 /** Takes a stored order with its latest `attempt` row. */

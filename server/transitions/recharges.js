@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { checkMove, MOVES } from '../../core/rules/index.js';
 import { findById, updateById } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
 import { followRecharge } from './requests.js';
@@ -19,7 +20,8 @@ export async function lockRecharge(trx, id) {
 
 /** Every change to a recharge goes through here, so its request never falls out of step. */
 export async function moveRecharge(ctx, trx, locked, changes) {
-  const { id, requestId } = locked.recharge;
+  const { id, requestId, status } = locked.recharge;
+  checkMove(MOVES.recharge, status, changes.status);
   locked.recharge = await updateById(trx, 'recharges', id, changes);
   if (requestId && changes.status) {
     await followRecharge(ctx, trx, locked);
