@@ -12,7 +12,12 @@ export { default as Chips } from './Chips';
 export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as CodeInput } from './CodeInput';
 export { default as DetailRows } from './DetailRows';
-export { default as DialogHost, confirm, confirmDiscard } from './Dialog';
+export {
+  default as DialogHost,
+  confirm,
+  confirmDiscard,
+  isAsking,
+} from './Dialog';
 export { default as Field, FieldNote } from './Field';
 export { default as Gradient } from './Gradient';
 export { default as Header } from './Header';

@@ -16,7 +16,11 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
-const behindGate = ({ children }) => <AccountGate>{children}</AccountGate>;
+const behindGate = ({ route, children }) => (
+  <AccountGate route={routes.find(({ name }) => name === route.name)}>
+    {children}
+  </AccountGate>
+);
 
 export default function Navigator() {
   const onboarded = useSelector(selectOnboarded);

@@ -2,6 +2,7 @@ import { useEffect, useId, useSyncExternalStore } from 'react';
 
 let questions = [];
 let hosts = [];
+let lastId = 0;
 const listeners = new Set();
 
 const changed = () => listeners.forEach(listener => listener());
@@ -19,6 +20,7 @@ export function confirm(options) {
   return new Promise(resolve => {
     const question = {
       ...options,
+      id: ++lastId,
       answer(confirmed) {
         questions = questions.filter(other => other !== question);
         changed();
@@ -30,17 +32,22 @@ export function confirm(options) {
   });
 }
 
+export const isAsking = () => questions.length > 0;
+
 /** The open question, for the topmost host only: iOS cannot show sibling modals. */
-export function useQuestion() {
+export function useQuestion(isHost = true) {
   const host = useId();
   useEffect(() => {
+    if (!isHost) {
+      return;
+    }
     hosts = [...hosts, host];
     changed();
     return () => {
       hosts = hosts.filter(other => other !== host);
       changed();
     };
-  }, [host]);
+  }, [host, isHost]);
   return useSyncExternalStore(subscribe, () =>
     hosts[hosts.length - 1] === host ? questions[0] : undefined,
   );

@@ -1,13 +1,17 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { colors } from '../../constants';
+import { Modal } from 'react-native';
+import Scrim from './Scrim';
 
 const stayOpen = () => {};
 
-/** A scrim over everything. A tap on it, or the back key, calls `onDismiss`. */
+/**
+ * A scrim over everything. A tap on it, or the back key, calls `onDismiss`.
+ * iOS calls `onGone` once it has faded out.
+ */
 export default function Overlay({
   visible = true,
   label,
   onDismiss = stayOpen,
+  onGone,
   style,
   children,
 }) {
@@ -20,20 +24,11 @@ export default function Overlay({
       aria-label={label}
       visible={visible}
       onRequestClose={onDismiss}
+      onDismiss={onGone}
     >
-      <View style={[styles.scrim, style]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
+      <Scrim onDismiss={onDismiss} style={style}>
         {children}
-      </View>
+      </Scrim>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'center', backgroundColor: colors.scrim },
-});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +14,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, radius, space } from '../../constants';
-import DialogHost from '../Dialog';
+import { InlineDialog } from '../Dialog';
+import { useQuestion } from '../Dialog/questions';
 import IconButton from '../IconButton';
 import Overlay from '../Overlay';
 import Text from '../Text';
@@ -21,14 +23,23 @@ import ToastHost from '../Toast';
 
 const RISE = 120;
 
-/** A bottom sheet. Pass `scroll={false}` when the body is a list. */
-export default function Sheet({ visible, ...props }) {
+/**
+ * A bottom sheet, shown only while its screen is on top: a held card or a link
+ * can open another at any time. Pass `scroll={false}` when the body is a list.
+ */
+export default function Sheet({ visible = true, ...props }) {
+  const shown = useIsFocused() && Boolean(visible);
+  // A native modal covers the root's dialogs and toasts, so it hosts its own.
+  const question = useQuestion(shown);
   return (
-    <Overlay visible={visible} label={props.title} onDismiss={props.onClose}>
-      <SheetBody {...props} />
-      {/* A native modal covers the root's hosts, so it carries its own. */}
-      {visible && <DialogHost />}
-      {visible && <ToastHost />}
+    <Overlay
+      visible={shown}
+      label={props.title}
+      onDismiss={question ? () => question.answer(false) : props.onClose}
+    >
+      <SheetBody {...props} covered={Boolean(question)} />
+      {question && <InlineDialog key={question.id} question={question} />}
+      {shown && <ToastHost />}
     </Overlay>
   );
 }
@@ -38,6 +49,7 @@ function SheetBody({
   onClose,
   scroll = true,
   footer,
+  covered,
   testID,
   style,
   children,
@@ -55,6 +67,8 @@ function SheetBody({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      aria-hidden={covered}
+      inert={covered}
       style={[styles.anchor, { paddingTop: top + space.xl }]}
     >
       <Animated.View
