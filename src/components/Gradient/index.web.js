@@ -9,5 +9,6 @@ export default function Gradient({
   ...props
 }) {
   const backgroundImage = `linear-gradient(to ${SIDES[direction]}, ${colors})`;
-  return <View style={[{ backgroundImage }, style]} {...props} />;
+  const ground = { backgroundImage, overflow: 'hidden' };
+  return <View style={[ground, style]} {...props} />;
 }
