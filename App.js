@@ -8,7 +8,8 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { DialogHost, ToastHost } from './src/components';
 import { installWalletShortcut } from './src/device/links';
-import { keepTextsCurrent } from './src/i18n';
+import { describeFailuresWith } from './src/device/nfc';
+import i18n, { keepTextsCurrent } from './src/i18n';
 import { navigationRef } from './src/navigation/navigationRef';
 import Navigator from './src/navigation/Navigator';
 import { createStore } from './src/store';
@@ -19,6 +20,9 @@ import { dependencies } from './src/store/dependencies';
 
 const { store, persistor } = createStore(dependencies);
 keepTextsCurrent(store);
+describeFailuresWith(code =>
+  i18n.t([`scan.errors.${code}.title`, 'scan.unfinished']),
+);
 
 function Upkeep() {
   const shortcutTitle = useTranslation().t('wallet.title');

@@ -23,6 +23,16 @@ export const {
   wasLaunchedByCard,
 } = reader;
 
+let describeFailure = () => '';
+
+/** Gives the words, by error code, that iOS's sheet shows when a tap fails. */
+export function describeFailuresWith(describe) {
+  describeFailure = describe;
+}
+
+const failureOf = error =>
+  error?.code === 'NFC_CANCELLED' ? undefined : describeFailure(error?.code);
+
 async function connect(session, options) {
   try {
     const status = await session.step(getNfcStatus);
@@ -64,7 +74,7 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
   const cancel = () => session.stop('NFC_CANCELLED');
   const timer = setTimeout(() => session.stop('NFC_TIMEOUT'), CARD_WAIT_MS);
   const turn = owner.acquire();
-  let failed = false;
+  let failure;
   signal?.addEventListener('abort', cancel);
   if (signal?.aborted) {
     cancel();
@@ -74,11 +84,17 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
     await session.step(() => turn);
     await connect(session, { prompt, presented });
     clearTimeout(timer);
-    return await work(command => transceive(session, command));
+    return await work(command =>
+      transceive(session, command).catch(error => {
+        // The work may go on without the card, as when a read is whole and its load torn.
+        failure = failureOf(error);
+        throw error;
+      }),
+    );
   } catch (thrown) {
     // The card reader calls every lost command CARD_MOVED; the session knows the cause.
     const error = (thrown?.code === 'CARD_MOVED' && session.error) || thrown;
-    failed = error?.code !== 'NFC_CANCELLED';
+    failure = failureOf(error);
     logEvent('nfc failed', {
       code: error?.code,
       reason: error?.cause?.message,
@@ -88,6 +104,6 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
     clearTimeout(timer);
     signal?.removeEventListener('abort', cancel);
     cancel();
-    turn.then(unlock => release({ failed, prompt }).finally(unlock));
+    turn.then(unlock => release({ failure }).finally(unlock));
   }
 }

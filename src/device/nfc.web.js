@@ -17,6 +17,9 @@ export const onNfcStatusChange = listener =>
 
 export const openNfcSettings = async () => phone.record('openNfcSettings');
 
+// Only iOS has a sheet to word.
+export const describeFailuresWith = () => {};
+
 /** True once for each card that is held with no scan open. */
 function takeNewCard() {
   const card = phone.antenna.unclaimedCard();

@@ -8,6 +8,8 @@ import { codedError } from './codedError';
 // iOS stays busy while the last sheet slides away.
 const BUSY_RETRIES = 8;
 const BUSY_PAUSE_MS = 500;
+// iOS drops a card 20 s after finding it, even in the middle of a write.
+const HOLD_LIMIT_MS = 18000;
 
 // A kind of tag that is not asked for would leave the sheet waiting in silence.
 const TAG_KINDS = [NfcTech.IsoDep, NfcTech.MifareIOS, NfcTech.Iso15693IOS];
@@ -29,6 +31,14 @@ const CODES = [
 const codeOf = error =>
   error.code ?? CODES.find(([kind]) => error instanceof kind)?.[1];
 
+// Why the sheet closed with a card connected. The library gives no error for Cancel.
+function closingCode(error) {
+  if (!error) {
+    return 'NFC_CANCELLED';
+  }
+  return error instanceof NfcError.Timeout ? 'NFC_EXPIRED' : 'CARD_MOVED';
+}
+
 const isBusy = error =>
   error instanceof NfcError.SystemBusy ||
   error.message === 'Duplicated registration';
@@ -48,6 +58,8 @@ async function openSheet(session, prompt, retries = BUSY_RETRIES) {
     return openSheet(session, prompt, retries - 1);
   }
 }
+
+let holdTimer;
 
 // iOS has no NFC switch, and hands an app no transit card unasked.
 const neverFires = () => () => {};
@@ -69,19 +81,20 @@ export const iosReader = {
     if ((await openSheet(session, prompt)) !== NfcTech.IsoDep) {
       throw codedError('CARD_UNSUPPORTED');
     }
-    // With a card connected, iOS's own time limit is as good as losing the card.
+    holdTimer = setTimeout(() => session.stop('NFC_EXPIRED'), HOLD_LIMIT_MS);
     NfcManager.setEventListener(NfcEvents.SessionClosed, error =>
-      session.stop(error ? 'CARD_MOVED' : 'NFC_CANCELLED', error),
+      session.stop(closingCode(error), error),
     );
   },
 
-  async release({ failed, prompt = '' }) {
+  async release({ failure }) {
+    clearTimeout(holdTimer);
     NfcManager.setEventListener(NfcEvents.SessionClosed, null);
     if (await NfcManager.isTagSessionAvailableIOS()) {
       // A plain close draws a tick, which would say that a failed tap had worked.
-      await (failed
-        ? NfcManager.invalidateSessionWithErrorIOS(prompt)
-        : NfcManager.cancelTechnologyRequest());
+      await (failure === undefined
+        ? NfcManager.cancelTechnologyRequest()
+        : NfcManager.invalidateSessionWithErrorIOS(failure));
     }
   },
 };

@@ -9,6 +9,7 @@ let nfc, phone, card;
 
 beforeEach(() => {
   ({ nfc, phone } = loadNfc('ios'));
+  nfc.describeFailuresWith(code => `Words for ${code}`);
   card = createSimulatedCard({ balance: 12000 });
 });
 
@@ -18,14 +19,34 @@ async function scan(wait = 1000, work = readBalance) {
   return outcome;
 }
 
-test('the sheet shows our prompt, and a tick only when the tap worked', async () => {
+test('the sheet shows our prompt, then a tick or what went wrong', async () => {
   phone.hold(card);
   await scan();
   phone.hold(card, { leaveBefore: 2 });
   await scan();
 
   expect(phone.prompts).toEqual(['Hold your card', 'Hold your card']);
-  expect(phone.endings).toEqual(['tick', 'error']);
+  expect(phone.endings).toEqual(['tick', 'error: Words for CARD_MOVED']);
+});
+
+test('no command is begun in the last two of the 20 seconds that iOS allows', async () => {
+  phone.hold(card);
+  const readAfter = ms => async transceive => {
+    await new Promise(resolve => setTimeout(resolve, ms));
+    return readBalance(transceive);
+  };
+
+  expect(await scan(20000, readAfter(16000))).toEqual({ result: 12000 });
+  expect(await scan(20000, readAfter(18500))).toEqual({ code: 'NFC_EXPIRED' });
+  expect(phone.endings).toEqual(['tick', 'error: Words for NFC_EXPIRED']);
+});
+
+test('a lost card gets no tick, even if the work makes do without it', async () => {
+  phone.hold(card, { leaveBefore: 1 });
+
+  await scan(1000, transceive => readBalance(transceive).catch(() => 'torn'));
+
+  expect(phone.endings).toEqual(['error: Words for CARD_MOVED']);
 });
 
 test('the result does not wait for the sheet to close', async () => {
@@ -63,7 +84,7 @@ test.each([
 
 test.each([
   [200, 'NFC_CANCELLED'],
-  [201, 'CARD_MOVED'],
+  [201, 'NFC_EXPIRED'],
 ])('NFCError %i between commands is %s', async (nfcError, code) => {
   phone.hold(card);
   const outcome = await scan(1000, transceive => {

@@ -93,7 +93,8 @@ export function fakeNfcIos(emit, { hasNfc = true }) {
       );
     },
     cancelTechnologyRequest: done => close('tick', done),
-    invalidateSessionWithError: (_message, done) => close('error', done),
+    invalidateSessionWithError: (message, done) =>
+      close(`error: ${message}`, done),
   };
   return { phone, native };
 }

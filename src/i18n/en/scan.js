@@ -1,6 +1,7 @@
 export default {
   title: 'Check card',
   done: 'Card read',
+  unfinished: 'That did not finish',
   notSaved: 'The history was not read, so nothing was saved.',
   noBalance: 'No balance to show',
   pending: {
@@ -43,6 +44,10 @@ export default {
     NFC_CANCELLED: {
       title: 'Reading stopped',
       hint: 'Try again when the card is ready.',
+    },
+    NFC_EXPIRED: {
+      title: 'That took too long',
+      hint: 'Check your connection, and hold the card again.',
     },
     NFC_BUSY: {
       title: 'NFC is busy',

@@ -1,6 +1,7 @@
 export default {
   title: '카드 조회',
   done: '카드를 읽었어요',
+  unfinished: '끝까지 처리하지 못했어요',
   notSaved: '이용 내역을 끝까지 읽지 못해 저장하지 않았어요.',
   noBalance: '표시할 잔액이 없어요',
   pending: {
@@ -43,6 +44,10 @@ export default {
     NFC_CANCELLED: {
       title: '읽기를 멈췄어요',
       hint: '카드가 준비되면 다시 시도해 주세요.',
+    },
+    NFC_EXPIRED: {
+      title: '시간이 너무 오래 걸렸어요',
+      hint: '인터넷 연결을 확인하고 카드를 다시 대 주세요.',
     },
     NFC_BUSY: {
       title: '다른 앱이 NFC를 쓰고 있어요',
