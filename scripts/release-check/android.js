@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import {
   ROOT,
+  APP_NAMES,
   appSchemes,
   assertHolds,
+  nativeLibraries,
   read,
   shortcutIcons,
   usedInApp,
@@ -13,7 +15,13 @@ import {
 
 const MAIN = 'android/app/src/main';
 // Granted at install, so no line of the app asks for them.
-const UNASKED_PERMISSIONS = ['INTERNET', 'ACCESS_NETWORK_STATE', 'NFC'];
+const UNASKED_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'NFC',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -79,6 +87,30 @@ export const androidChecks = {
       .map(reference => reference.slice(1));
     const icons = shortcutIcons().map(icon => `drawable/${icon}`);
     assertHolds([...inFiles, ...inValues], [...named, ...icons], 'res/');
+  },
+
+  'the app has the name that its screens use'() {
+    const nameIn = folder =>
+      parse(`res/${folder}/strings.xml`).resources[0].string.find(
+        ({ name }) => name === 'app_name',
+      )['#text'];
+    assert.deepEqual(
+      { en: nameIn('values'), ko: nameIn('values-ko') },
+      APP_NAMES,
+    );
+    assert.equal(manifest().application[0].label, '@string/app_name');
+    assert.equal(activity().label, undefined);
+  },
+
+  'the root project sets every SDK level that a library reads'() {
+    const wanted = nativeLibraries
+      .map(name => `node_modules/${name}/android/build.gradle`)
+      .map(file => read(existsSync(join(ROOT, file)) ? file : `${file}.kts`))
+      .flatMap(
+        script => script.match(/(?<=\(["'])(compile|target|min)Sdk\w*/g) ?? [],
+      );
+    const set = read('android/build.gradle').match(/\w+(?= = )/g);
+    assertHolds(set, wanted, 'android/build.gradle');
   },
 
   'a release is shrunk, kept out of backups, and never signed with the debug key'() {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { parse } from 'plist';
 import { AIDS, CONFIG_AID } from '../../core/card/cardTypes.js';
 import {
+  APP_NAMES,
   ROOT,
   appSchemes,
   assertHolds,
@@ -18,6 +19,8 @@ const APP = 'ios/TransitCard';
 const NFC = 'com.apple.developer.nfc.readersession';
 
 const info = () => parse(read(`${APP}/Info.plist`));
+const infoIn = language =>
+  parse(`{${read(`${APP}/${language}.lproj/InfoPlist.strings`)}}`);
 const entitlements = () => parse(read(`${APP}/TransitCard.entitlements`));
 const projectText = () => read(`${APP}.xcodeproj/project.pbxproj`);
 const projectObjects = () => parse(projectText()).objects;
@@ -38,12 +41,50 @@ export const iosChecks = {
     assertHolds(setup, permissions, 'the Podfile');
 
     const keys = permissions.map(name => `NS${name}UsageDescription`);
-    keys.push('NFCReaderUsageDescription', 'CFBundleDisplayName');
+    keys.push('NFCReaderUsageDescription', 'NSFaceIDUsageDescription');
     assertHolds(Object.keys(info()), keys, 'Info.plist');
     for (const language of info().CFBundleLocalizations) {
-      const file = `${APP}/${language}.lproj/InfoPlist.strings`;
-      assertHolds(Object.keys(parse(`{${read(file)}}`)), keys, file);
+      assertHolds(Object.keys(infoIn(language)), keys, `${language}.lproj`);
     }
+  },
+
+  'the app has the name that its screens use'() {
+    assert.equal(info().CFBundleDisplayName, APP_NAMES.en);
+    for (const [language, name] of Object.entries(APP_NAMES)) {
+      assert.equal(infoIn(language).CFBundleDisplayName, name);
+    }
+  },
+
+  'a compiled scene delegate starts the app, and passes on links and the shortcut'() {
+    const [scene] =
+      info().UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const file = `${scene.UISceneDelegateClassName.split('.')[1]}.swift`;
+    const objects = projectObjects();
+    const compiled = Object.values(objects)
+      .find(({ isa }) => isa === 'PBXSourcesBuildPhase')
+      .files.map(id => objects[objects[id].fileRef].name);
+    assertHolds(compiled, [file], 'the compiled sources');
+    const coldStart = ['.urlContexts', '.userActivities', '.shortcutItem'];
+    const warmStart = [
+      'openURLContexts',
+      'continue userActivity',
+      'performActionFor',
+    ];
+    assertHolds(
+      read(`${APP}/${file}`),
+      ['UIWindow(windowScene:', 'startReactNative', ...coldStart, ...warmStart],
+      file,
+    );
+  },
+
+  'the Podfile builds React from source, and raises the resource bundles’ target'() {
+    const podfile = read('ios/Podfile');
+    assert.match(podfile, /^ENV\['RCT_USE_PREBUILT_RNCORE'\] = '0'$/m);
+    assert.match(
+      podfile,
+      /resource_bundle_targets.*\n.*IPHONEOS_DEPLOYMENT_TARGET/,
+    );
   },
 
   'the app scheme and request links open the app'() {

@@ -5,20 +5,11 @@ import {
   ROOT,
   assertHolds,
   assertNone,
-  packageJson,
+  nativeLibraries,
   reactNative,
   read,
   run,
 } from './project.js';
-
-// A library with native code ships a podspec. React Native's own is not autolinked.
-const nativeLibraries = Object.keys(packageJson.devDependencies)
-  .filter(name => name !== 'react-native')
-  .filter(name =>
-    readdirSync(join(ROOT, 'node_modules', name)).some(file =>
-      file.endsWith('.podspec'),
-    ),
-  );
 
 // Gradle 9 has no jcenter, and AndroidX no support library.
 function usesRemovedTools(name) {

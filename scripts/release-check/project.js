@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import en from '../../src/i18n/en/home.js';
+import ko from '../../src/i18n/ko/home.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const OUTPUT = join(ROOT, 'build/release-check');
@@ -9,6 +11,17 @@ export const PLATFORMS = ['android', 'ios'];
 
 export const read = path => readFileSync(join(ROOT, path), 'utf8');
 export const packageJson = JSON.parse(read('package.json'));
+
+export const APP_NAMES = { en: en.appName, ko: ko.appName };
+
+// A library with native code ships a podspec. React Native's own is not autolinked.
+export const nativeLibraries = Object.keys(packageJson.devDependencies)
+  .filter(name => name !== 'react-native')
+  .filter(name =>
+    readdirSync(join(ROOT, 'node_modules', name)).some(file =>
+      file.endsWith('.podspec'),
+    ),
+  );
 
 /** A command's output. If it fails, the error's message holds what it printed. */
 export const run = (command, args, env) =>

@@ -4,7 +4,7 @@ export default {
     afternoon: '좋은 오후예요',
     evening: '오늘도 수고하셨어요',
   },
-  appName: '교통카드 잔액조회',
+  appName: '교통카드 잔액',
   support: '고객센터',
   noCard: {
     title: '아직 조회한 카드가 없어요',

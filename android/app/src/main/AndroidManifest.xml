@@ -9,11 +9,12 @@
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="32" />
+    <!-- The unlock before a payment with a saved method. The second is for Android 8 and earlier. -->
+    <uses-permission android:name="android.permission.USE_BIOMETRIC" />
+    <uses-permission android:name="android.permission.USE_FINGERPRINT" />
 
-    <!-- Libraries ask for these, for features that the app does not use. -->
+    <!-- A library asks for this, for a feature that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <!-- Paying someone's request, and the wallet, need neither. -->
     <uses-feature android:name="android.hardware.nfc" android:required="false" />
@@ -47,7 +48,6 @@
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:label="@string/app_short_name"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"
             android:theme="@style/LaunchTheme"
