@@ -1,4 +1,10 @@
-const rows = mode => (codes, ko, en) => ({ mode, codes, ko, en });
+const rows = mode => (codes, ko, en, region) => ({
+  mode,
+  codes,
+  ko,
+  en,
+  region,
+});
 const rail = rows('SUBWAY');
 const bus = rows('BUS');
 const other = rows('OTHER');
@@ -24,24 +30,24 @@ const OPERATORS = [
   rail('872', '대구 도시철도', 'Daegu Metro'),
   other('300-303 321', '택시', 'Taxi'),
   other('800-802', '통행료·주차장', 'Toll or car park'),
-  bus('105 151', '서울 마을버스', 'Seoul village bus'),
-  bus('110 115', '서울 간선버스', 'Seoul trunk bus'),
-  bus('120-122', '서울 지선버스', 'Seoul branch bus'),
-  bus('130', '서울 광역버스', 'Seoul metropolitan bus'),
-  bus('131', '서울 심야버스', 'Seoul night bus'),
-  bus('100-152', '서울 버스', 'Seoul bus'),
-  bus('400-496', '인천 버스', 'Incheon bus'),
-  bus('500-599', '경기 버스', 'Gyeonggi bus'),
-  bus('601-618', '부산 버스', 'Busan bus'),
-  bus('621-626', '울산 버스', 'Ulsan bus'),
-  bus('627-650', '경남 버스', 'South Gyeongsang bus'),
-  bus('651-667', '충남 버스', 'South Chungcheong bus'),
-  bus('672-683', '대전 버스', 'Daejeon bus'),
-  bus('736 741', '대구 버스', 'Daegu bus'),
-  bus('770-775', '광주 버스', 'Gwangju bus'),
+  bus('105 151', '서울 마을버스', 'Seoul village bus', 'seoul'),
+  bus('110 115', '서울 간선버스', 'Seoul trunk bus', 'seoul'),
+  bus('120-122', '서울 지선버스', 'Seoul branch bus', 'seoul'),
+  bus('130', '서울 광역버스', 'Seoul metropolitan bus', 'seoul'),
+  bus('131', '서울 심야버스', 'Seoul night bus', 'seoul'),
+  bus('100-152', '서울 버스', 'Seoul bus', 'seoul'),
+  bus('400-496', '인천 버스', 'Incheon bus', 'incheon'),
+  bus('500-599', '경기 버스', 'Gyeonggi bus', 'gyeonggi'),
+  bus('601-618', '부산 버스', 'Busan bus', 'busan'),
+  bus('621-626', '울산 버스', 'Ulsan bus', 'ulsan'),
+  bus('627-650', '경남 버스', 'South Gyeongsang bus', 'gyeongnam'),
+  bus('651-667', '충남 버스', 'South Chungcheong bus', 'chungnam'),
+  bus('672-683', '대전 버스', 'Daejeon bus', 'daejeon'),
+  bus('736 741', '대구 버스', 'Daegu bus', 'daegu'),
+  bus('770-775', '광주 버스', 'Gwangju bus', 'gwangju'),
   bus('701-729 776-799', '지역 버스', 'Regional bus'),
   bus('810-820', '공항버스', 'Airport bus'),
-  bus('990-999', '제주 버스', 'Jeju bus'),
+  bus('990-999', '제주 버스', 'Jeju bus', 'jeju'),
 ];
 const UNLISTED = other('', '기타 교통수단', 'Other transport');
 
@@ -56,6 +62,14 @@ const LOOKUP = OPERATORS.map(row => ({ ...row, holds: among(row.codes) }));
 const operatorOf = code => LOOKUP.find(row => row.holds(code)) ?? UNLISTED;
 
 export const modeOf = transportCode => operatorOf(transportCode).mode;
+
+/** The region whose table of bus stop ids this operator uses. */
+export const regionOf = transportCode =>
+  operatorOf(transportCode).region ?? null;
+
+export const REGIONS = [
+  ...new Set(OPERATORS.map(row => row.region).filter(Boolean)),
+];
 
 export const operatorName = (transportCode, language) =>
   operatorOf(transportCode)[language === 'ko' ? 'ko' : 'en'];
