@@ -5,9 +5,11 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { Refusal } from '../core/rules/index.js';
+import accountPages from './accountPages/routes.js';
 import accountRoutes from './accounts/routes.js';
+import { authenticate } from './auth/authenticate.js';
+import { networkOf } from './auth/network.js';
 import signInRoutes from './auth/routes.js';
-import { requireSession } from './auth/sessions.js';
 import { limitNesting } from './http/nesting.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
@@ -41,13 +43,7 @@ async function signedInRoutes(app, { ctx }) {
   app.addHook('onRoute', ({ schema }) => {
     schema.security = [{ token: [] }];
   });
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    const [, token] =
-      /^Bearer (.+)$/i.exec(request.headers.authorization) ?? [];
-    request.token = token;
-    request.user = await requireSession(ctx, token, request.lang);
-  });
+  app.addHook('onRequest', authenticate(ctx));
   for (const routes of [
     accountRoutes,
     keyRoutes,
@@ -75,7 +71,7 @@ export async function buildApp(ctx) {
       url.startsWith('/r/')
         ? reply.redirect('/r/broken', 303)
         : sendRefusal(error, { log, t: translator('en') }, reply),
-    trustProxy: ctx.settings.TRUST_PROXY || false,
+    trustProxy: ctx.settings.TRUST_PROXY,
     ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
   });
   app.decorateRequest('user', null);
@@ -105,6 +101,7 @@ export async function buildApp(ctx) {
   await app.register(rateLimit, {
     global: false,
     max: ctx.settings.CALLS_PER_MINUTE,
+    keyGenerator: ({ ip }) => networkOf(ip),
     errorResponseBuilder: () => new Refusal('TOO_MANY_CALLS'),
   });
   app.addHook('onRequest', app.rateLimit());
@@ -127,6 +124,7 @@ export async function buildApp(ctx) {
   app.register(signInRoutes, { ctx });
   app.register(catalogueRoutes, { ctx });
   app.register(payerPageRoutes, { ctx });
+  app.register(accountPages, { ctx });
   app.register(signedInRoutes, { ctx });
   if (ctx.settings.sandbox) {
     app.register(import('./sandbox/routes.js'), { ctx });

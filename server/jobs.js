@@ -20,6 +20,7 @@ const EXPIRING_TABLES = [
   'idempotencyKeys',
   'adTickets',
   'outbox',
+  'guardianRequests',
 ];
 
 const dropExpired = table => ({

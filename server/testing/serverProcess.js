@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
@@ -6,7 +6,11 @@ export const CLI = fileURLToPath(
   new URL('../../cli/index.js', import.meta.url),
 );
 
-export const UNTHROTTLED = { CALLS_PER_MINUTE: 1e9, CODES_PER_ADDRESS: 1e9 };
+export const UNTHROTTLED = {
+  CALLS_PER_MINUTE: 1e9,
+  CODES_PER_ADDRESS: 1e9,
+  TEXTS_ABROAD_PER_DAY: 1e9,
+};
 
 /** The real command in a process of its own, on a free loopback port. */
 export async function spawnServer(
@@ -44,3 +48,15 @@ export async function spawnServer(
     },
   };
 }
+
+/** Runs the real command to its end. Resolves to `{ code, stdout, stderr }`. */
+export const runCommand = (env, args, cli = CLI) =>
+  new Promise(resolve => {
+    execFile(
+      process.execPath,
+      [cli, ...args],
+      { env },
+      (error, stdout, stderr) =>
+        resolve({ code: error ? error.code : 0, stdout, stderr }),
+    );
+  });

@@ -35,6 +35,12 @@ create index on outbox (due_at) where due_at is not null;
 create index on outbox (phone) where phone is not null;
 create index on outbox (about) where about is not null;
 
+create table installation (
+  only_row boolean primary key default true check (only_row),
+  secret_hash text not null,
+  sandbox boolean not null
+);
+
 create table provider_failures (
   call text primary key,
   failures integer not null,
