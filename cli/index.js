@@ -25,9 +25,16 @@ program
 program
   .command('card')
   .description('read a card image through the real reader')
-  .argument('<file>', 'a card image in JSON')
+  .argument('<file>', 'a card image, or a Metrodroid export, in JSON')
   .option('--json', 'print JSON in place of a table')
   .addOption(new Option('--csv', 'print a statement in CSV').conflicts('json'))
+  .option('--month <YYYY-MM>', 'limit the statement to one month')
+  .addOption(
+    new Option('--language <code>', "the statement's language").choices([
+      'en',
+      'ko',
+    ]),
+  )
   .option('--stops <pack>', 'name bus stops from a pack that `stops` built')
   .action(lazily('./card.js', 'printCard'));
 
