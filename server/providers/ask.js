@@ -1,5 +1,5 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
-import { MINUTE } from '../../core/rules/index.js';
+import { MINUTE, SECOND } from '../../core/rules/index.js';
 import { causeOf } from './cause.js';
 
 /**
@@ -15,12 +15,13 @@ export const providerCall =
       throw new TimeoutError("The job's lease is ending");
     }
     const milliseconds = Math.min(timeout, timeLeft);
+    const message = `No answer in ${Math.round(milliseconds / SECOND)} s`;
     const call = `${provider}.${operation}`;
     try {
       const asking = Promise.resolve(
         ctx.providers[provider][operation](fields),
       );
-      const answer = parse(await pTimeout(asking, { milliseconds }));
+      const answer = parse(await pTimeout(asking, { milliseconds, message }));
       ctx.providerHealth.succeeded(call);
       return answer;
     } catch (error) {

@@ -1,3 +1,5 @@
+import { escape } from 'node:querystring';
+
 const HIDDEN = '[hidden]';
 const MAX_READ = 2000;
 const MAX_LENGTH = 300;
@@ -41,6 +43,11 @@ function describe(error, depth = 1) {
 export function causeOf(error, sent) {
   const quoted = stringsIn(sent)
     .filter(Boolean)
+    .flatMap(text => [
+      text,
+      JSON.stringify(text).slice(1, -1),
+      escape(text.toWellFormed()),
+    ])
     .sort((a, b) => b.length - a.length)
     .map(asWholeWord);
   const hide = (text, pattern) => text.replace(pattern, HIDDEN);
