@@ -1,6 +1,9 @@
 import { PRODUCT_CATEGORIES } from '../../core/rules/index.js';
 import * as s from '../http/schemas.js';
-import { askProvider } from '../providers/ask.js';
+import { cached } from '../providers/cached.js';
+import { issuerCardTypes } from '../providers/issuer/calls.js';
+import { describeService, serviceFields } from '../service/details.js';
+import { listProducts } from './catalogue.js';
 
 const product = s.object({
   id: s.string,
@@ -9,8 +12,11 @@ const product = s.object({
   name: s.string,
   price: s.integer,
   validityDays: s.integer,
+  soldOut: s.boolean,
 });
 const cardType = s.object({ type: s.string, aid: s.string, issuer: s.string });
+
+const cardTypes = cached(issuerCardTypes);
 
 /** What a guest may see. */
 export default async function catalogueRoutes(app, { ctx }) {
@@ -23,7 +29,7 @@ export default async function catalogueRoutes(app, { ctx }) {
       },
     },
     async ({ lang }) =>
-      (await askProvider(ctx, 'supplier', 'catalogue')).map(item => ({
+      (await listProducts(ctx)).map(item => ({
         ...item,
         brand: item.brands[lang],
         name: item.names[lang],
@@ -36,13 +42,18 @@ export default async function catalogueRoutes(app, { ctx }) {
       schema: {
         summary: 'Whether money is real here, and card types the issuer adds',
         response: {
-          200: s.object({ sandbox: s.boolean, cardTypes: s.listOf(cardType) }),
+          200: s.object({
+            sandbox: s.boolean,
+            cardTypes: s.listOf(cardType),
+            ...serviceFields,
+          }),
         },
       },
     },
     async () => ({
       sandbox: ctx.settings.sandbox,
-      cardTypes: await askProvider(ctx, 'issuer', 'cardTypes'),
+      cardTypes: await cardTypes.get(ctx),
+      ...describeService(ctx.settings),
     }),
   );
 }

@@ -2,7 +2,7 @@ import * as s from '../http/schemas.js';
 import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { addTapRoutes } from '../taps/routes.js';
 import { advanceNow } from './fulfil.js';
-import { placeOrder } from './place.js';
+import { abandonOrder, placeOrder } from './place.js';
 import { listVouchers, orderSchema, showOrder, voucherSchema } from './view.js';
 
 const purchase = {
@@ -48,6 +48,21 @@ export default async function shopRoutes(app, { ctx }) {
       },
     },
     present,
+  );
+
+  app.post(
+    '/orders/:id/abandon',
+    {
+      schema: {
+        summary: 'Give up an unpaid purchase, which frees its stock',
+        params: s.byId,
+        response: { 200: orderSchema },
+      },
+    },
+    async request => {
+      await abandonOrder(ctx, request.user, request.params.id);
+      return present(request);
+    },
   );
 
   app.get(

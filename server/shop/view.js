@@ -1,4 +1,4 @@
-import { SECOND, seoulDay } from '../../core/rules/index.js';
+import { ORDER_STAGES, orderStage, seoulDay } from '../../core/rules/index.js';
 import {
   embed,
   newestFirst,
@@ -8,7 +8,8 @@ import {
 } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
-import { askProvider } from '../providers/ask.js';
+import { TEXT_STATUSES, textStatus } from '../messages/outbox.js';
+import { supplierFindUsed } from '../providers/supplier/calls.js';
 import { attemptSchema, presentAttempt } from '../taps/view.js';
 import { explain } from '../text/index.js';
 
@@ -16,9 +17,12 @@ export const voucherSchema = s.object({
   id: s.id,
   buyerId: s.id,
   productId: s.string,
+  brand: s.orNull(s.string),
   name: s.string,
   code: s.string,
+  gift: s.boolean,
   recipientPhone: s.orNull(s.string),
+  giftText: s.orNull(s.oneOf(TEXT_STATUSES)),
   status: s.oneOf(['ACTIVE', 'USED', 'EXPIRED']),
   expiresAt: { type: 'string', format: 'date' },
 });
@@ -26,6 +30,7 @@ export const voucherSchema = s.object({
 export const orderSchema = s.object({
   id: s.id,
   productId: s.string,
+  brand: s.orNull(s.string),
   name: s.string,
   amount: s.integer,
   payWith: s.oneOf(['CARD', 'REWARD_CASH']),
@@ -39,6 +44,7 @@ export const orderSchema = s.object({
     'ISSUED',
     'CANCELLED',
   ]),
+  stage: s.oneOf(ORDER_STAGES),
   refusal: s.orNull(s.refusal),
   attempt: s.orNull(attemptSchema),
   withOperator: s.boolean,
@@ -54,30 +60,39 @@ function presentVoucher(ctx, { user }, order) {
     id: order.id,
     buyerId: order.userId,
     productId: order.productId,
+    brand: order.productBrands?.[user.language] ?? null,
     name: order.productNames[user.language],
     code,
+    gift: order.isGift,
     recipientPhone: order.recipientPhone,
+    giftText: order.giftText,
     status: used ? 'USED' : unusedStatus,
     expiresAt: seoulDay(expiresAt),
   };
 }
 
-const presentOrder = (ctx, viewer, order) => ({
-  id: order.id,
-  productId: order.productId,
-  name: order.productNames[viewer.user.language],
-  amount: order.amount,
-  payWith: order.payWith,
-  card: order.cardNumber && { number: order.cardNumber },
-  recipientPhone: order.recipientPhone,
-  status: order.status,
-  refusal: order.refusal && explain(viewer.t, { code: order.refusal }),
-  attempt: presentAttempt(order.attempt),
-  withOperator: order.attempt?.status === 'UNKNOWN',
-  balanceAfter: order.balanceAfter,
-  voucher: order.voucher && presentVoucher(ctx, viewer, order),
-  createdAt: order.createdAt,
-});
+function presentOrder(ctx, viewer, order) {
+  const { language } = viewer.user;
+  const stage = orderStage(order, ctx.now());
+  return {
+    id: order.id,
+    productId: order.productId,
+    brand: order.productBrands?.[language] ?? null,
+    name: order.productNames[language],
+    amount: order.amount,
+    payWith: order.payWith,
+    card: order.cardNumber && { number: order.cardNumber },
+    recipientPhone: order.recipientPhone,
+    status: order.status,
+    stage,
+    refusal: order.refusal && explain(viewer.t, { code: order.refusal }),
+    attempt: presentAttempt(order.attempt),
+    withOperator: stage === 'IN_REVIEW',
+    balanceAfter: order.balanceAfter,
+    voucher: order.voucher && presentVoucher(ctx, viewer, order),
+    createdAt: order.createdAt,
+  };
+}
 
 const ordersOf = (ctx, { user }) =>
   ctx.db
@@ -86,6 +101,7 @@ const ordersOf = (ctx, { user }) =>
     .select([
       embed('voucher', 'vouchers', 'orders.id'),
       embed('attempt', 'cardAttempts', 'orders.attemptId'),
+      textStatus('orders.id', ['gift']).as('giftText'),
     ])
     .where('userId', '=', user.id);
 
@@ -109,11 +125,7 @@ export async function listOpenOrders(ctx, viewer) {
 async function noteUsed(ctx, orders) {
   const unused = orders.filter(order => !order.voucher.used);
   const ids = unused.map(({ id }) => id);
-  const asking = askProvider(ctx, 'supplier', 'findUsed', ids, 2 * SECOND);
-  const usedIds = await asking.catch(err => {
-    ctx.log.warn({ err }, 'no answer from the supplier');
-    return [];
-  });
+  const usedIds = await supplierFindUsed(ctx, ids).catch(() => []);
   for (const order of unused.filter(({ id }) => usedIds.includes(id))) {
     order.voucher = await updateById(ctx.db, 'vouchers', order.id, {
       used: true,

@@ -34,5 +34,6 @@ export const SAMPLE_CATALOGUE = ITEMS.map(
     validityDays,
     brands: BRANDS[category],
     names: { ko, en },
+    soldOut: id === SOLD_OUT_PRODUCT,
   }),
 );

@@ -3,6 +3,7 @@ export default {
   listVouchers: 'GET /vouchers',
   buyVoucher: 'POST /vouchers',
   getOrder: 'GET /orders/:id',
+  abandonOrder: 'POST /orders/:id/abandon',
   relayDebit: 'POST /orders/:id/debit',
   proveDebit: 'POST /orders/:id/debited',
 };
