@@ -28,6 +28,9 @@ export function checkOpen(ctx, request) {
   if (hasLapsed(ctx, request) || request.reason === 'TIMED_OUT') {
     throw new Refusal('REQUEST_EXPIRED');
   }
+  if (['PAID', 'LOADED'].includes(request.status)) {
+    throw new Refusal('ALREADY_PAID');
+  }
   if (request.status !== 'SENT') {
     throw new Refusal('REQUEST_CLOSED');
   }

@@ -27,8 +27,8 @@ describe('a request', () => {
     const { teen, parent, card, pay, seenByBoth } = await asked();
     assert.equal((await parent.get('/account')).requestsWaiting, 1);
     assert.equal((await pay({ rewardPart: 3000 })).payment.charged, 7000);
-    assert.match(await latestText(teen), /₩10,000 request was paid/);
-    assert.match(await latestText(parent), /You paid ₩10,000/);
+    assert.match(await latestText(teen), /KRW 10,000 request was paid/);
+    assert.match(await latestText(parent), /You paid KRW 10,000/);
 
     const [waiting] = (await teen.get('/account')).recharges;
     assert.equal(waiting.payment, null);

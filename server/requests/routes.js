@@ -1,6 +1,8 @@
+import { listBlocks, removeBlock } from '../blocks/blocks.js';
 import * as s from '../http/schemas.js';
 import { idempotentRoute } from '../idempotency/idempotentRoute.js';
 import { isBeingPaid } from '../payments/view.js';
+import { rechargeSchema } from '../recharges/view.js';
 import {
   blockRequester,
   declineRequest,
@@ -9,7 +11,12 @@ import {
 } from './end.js';
 import { payRequest } from './pay.js';
 import { remindPayer, sendRequest } from './send.js';
-import { listRequests, requestSchema, showRequest } from './view.js';
+import {
+  listRequests,
+  rechargeOfRequest,
+  requestSchema,
+  showRequest,
+} from './view.js';
 
 const ACTIONS = {
   decline: [declineRequest, 'The payer says no'],
@@ -18,6 +25,13 @@ const ACTIONS = {
   withdraw: [withdrawRequest, 'The requester takes it back'],
   remind: [remindPayer, 'The requester has the link texted once more'],
 };
+
+const blockSchema = s.object({
+  id: s.id,
+  phone: s.orNull(s.string),
+  lastDigits: s.orNull(s.string),
+  createdAt: s.orNull(s.instant),
+});
 
 export default async function requestRoutes(app, { ctx }) {
   const present = request => showRequest(ctx, request, request.params.id);
@@ -29,7 +43,10 @@ export default async function requestRoutes(app, { ctx }) {
     summary: 'Ask someone to pay for a recharge; they are texted the link',
     body: s.object(
       { payerPhone: s.typed, card: s.card, amount: s.typedAmount },
-      { message: s.orNull({ type: 'string', maxLength: 1000 }) },
+      {
+        message: s.orNull({ type: 'string', maxLength: 1000 }),
+        displayName: s.orNull(s.typed),
+      },
     ),
     returns: requestSchema,
     act: ({ user, body }, commit) => sendRequest(ctx, user, body, commit),
@@ -60,10 +77,23 @@ export default async function requestRoutes(app, { ctx }) {
   app.get('/requests/:id', about('One request'), present);
 
   app.get(
+    '/requests/:id/recharge',
+    {
+      schema: {
+        summary: 'What the caller paid for a request, even a deleted one',
+        params: s.byId,
+        response: { 200: rechargeSchema },
+      },
+    },
+    request => rechargeOfRequest(ctx, request, request.params.id),
+  );
+
+  app.get(
     '/requests',
     {
       schema: {
-        summary: 'Requests sent (the default) or received, newest first',
+        summary:
+          'Requests sent (the default) or received; those to answer come first',
         querystring: s.object(
           {},
           { box: s.oneOf(['sent', 'received']), before: s.id },
@@ -72,5 +102,28 @@ export default async function requestRoutes(app, { ctx }) {
       },
     },
     request => listRequests(ctx, request, request.query),
+  );
+
+  app.get(
+    '/blocks',
+    {
+      schema: {
+        summary: 'The numbers that the caller takes no requests from',
+        response: { 200: s.object({ items: s.listOf(blockSchema) }) },
+      },
+    },
+    async ({ user }) => ({ items: await listBlocks(ctx, user) }),
+  );
+
+  app.delete(
+    '/blocks/:id',
+    {
+      schema: {
+        summary: 'Take requests from that number again',
+        params: s.byId,
+        response: { 200: s.nothing },
+      },
+    },
+    ({ user, params }) => removeBlock(ctx.db, user, params.id).then(() => ({})),
   );
 }

@@ -7,32 +7,38 @@ import {
   REQUEST_LIFETIME,
   TEXT_LIMITS,
 } from '../../core/rules/index.js';
-import { findUserByPhone, lockCaller } from '../users/users.js';
-import { updateById } from '../db/queries.js';
-import { queueText } from '../messages/outbox.js';
+import { hasBlocked } from '../blocks/blocks.js';
+import { insertRow, updateById } from '../db/queries.js';
 import { spendQuota } from '../quotas.js';
 import { acceptCard, checkRoom } from '../recharges/cards.js';
-import { blocksOf } from './blocks.js';
-import { expireLapsed } from './end.js';
-import { factsOf } from '../transitions/requests.js';
+import { textAbout } from '../transitions/requests.js';
+import { findUserByPhone, lockUsers, stillSignedUp } from '../users/users.js';
+import { expireLapsed, payerOf } from './end.js';
 import { checkOpen, isRequester, lockRequest } from './lock.js';
+import { hasOpenRequest } from './view.js';
 
 const SENT = { name: 'REQUESTS_SENT', limit: 10 };
 const TO_PAYER = { name: 'REQUESTS_TO_PAYER', limit: 5 };
 const RECEIVED = { name: 'REQUESTS_RECEIVED', limit: 20 };
 
-async function textPayer(ctx, trx, request, requester, name) {
+async function textPayer(ctx, trx, { request, requester }, name) {
   const { payerPhone: phone } = request;
-  const payer = await findUserByPhone(trx, phone);
-  if (!phone || (payer && (await blocksOf(ctx, trx, payer))(requester.phone))) {
+  const payer = await payerOf(trx, request, requester);
+  if (payer.id && (await hasBlocked(ctx, trx, payer, requester.phone))) {
     throw new Refusal('PAYER_UNAVAILABLE');
   }
   await spendQuota(ctx, trx, SENT, requester.phone);
   await spendQuota(ctx, trx, TO_PAYER, requester.phone + phone);
   await spendQuota(ctx, trx, RECEIVED, phone);
-  const to = payer ?? { phone, language: requester.language };
-  const facts = factsOf(ctx, request, requester);
-  await queueText(ctx, trx, to, name, facts, request.expiresAt);
+  await textAbout(ctx, trx, { request, requester }, payer, name);
+}
+
+// The payer is locked too, so that a block or a stopped allowance is never missed.
+async function lockBoth(trx, caller, payerPhone) {
+  const account = await findUserByPhone(trx, payerPhone);
+  const ids = account ? [caller.id, account.id] : [caller.id];
+  const [requester, payer] = await lockUsers(trx, ...ids);
+  return { requester: stillSignedUp(requester), payer };
 }
 
 export async function sendRequest(ctx, caller, body, commit) {
@@ -40,46 +46,43 @@ export async function sendRequest(ctx, caller, body, commit) {
   if (payerPhone === caller.phone) {
     throw new Refusal('ASKING_YOURSELF');
   }
+  const { displayName = caller.displayName } = body;
+  const requesterName = parseWords(displayName, TEXT_LIMITS.name);
   const amount = parseRechargeAmount(body.amount);
   const message = parseWords(body.message, TEXT_LIMITS.message);
   const card = await acceptCard(ctx, body.card);
   const id = ctx.random.uuid();
 
   await commit(id, async trx => {
-    const requester = await lockCaller(trx, caller);
-    await expireLapsed(ctx, trx, requester.id);
-    const request = await trx
-      .insertInto('requests')
-      .values({
-        id,
-        requesterId: requester.id,
-        payerPhone,
-        ...card,
-        amount,
-        message,
-        status: 'SENT',
-        createdAt: ctx.now(),
-        expiresAt: after(ctx.now(), REQUEST_LIFETIME),
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!request) {
+    const { requester } = await lockBoth(trx, caller, payerPhone);
+    await expireLapsed(ctx, trx, requester);
+    if (await hasOpenRequest(ctx, trx, requester, card.cardNumber)) {
       throw new Refusal('REQUEST_ALREADY_OPEN');
     }
     await checkRoom(trx, requester.id, card, amount);
-    await textPayer(ctx, trx, request, requester, 'request');
+    const request = await insertRow(trx, 'requests', {
+      id,
+      requesterId: requester.id,
+      requesterName,
+      payerPhone,
+      ...card,
+      amount,
+      message,
+      status: 'SENT',
+      createdAt: ctx.now(),
+      expiresAt: after(ctx.now(), REQUEST_LIFETIME),
+    });
+    await textPayer(ctx, trx, { request, requester }, 'request');
   });
 }
 
 export const remindPayer = (ctx, caller, id) =>
   ctx.transaction(async trx => {
     const locked = await lockRequest(trx, id, caller, isRequester);
-    const { request, requester } = locked;
-    checkOpen(ctx, request);
-    if (request.remindedAt) {
+    checkOpen(ctx, locked.request);
+    if (locked.request.remindedAt) {
       throw new Refusal('ALREADY_REMINDED');
     }
     await updateById(trx, 'requests', id, { remindedAt: ctx.now() });
-    await textPayer(ctx, trx, request, requester, 'reminder');
+    await textPayer(ctx, trx, locked, 'reminder');
   });

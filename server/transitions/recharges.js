@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { checkMove, MOVES } from '../../core/rules/index.js';
 import { findById, updateById } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
-import { followRecharge } from './requests.js';
+import { followRecharge } from './onBehalf.js';
 
 /** Locks the card's owner and the payer, as `lockUsers` does, then reads the recharge. */
 export async function lockRecharge(trx, id) {
@@ -20,10 +20,10 @@ export async function lockRecharge(trx, id) {
 
 /** Every change to a recharge goes through here, so its request never falls out of step. */
 export async function moveRecharge(ctx, trx, locked, changes) {
-  const { id, requestId, status } = locked.recharge;
-  checkMove(MOVES.recharge, status, changes.status);
-  locked.recharge = await updateById(trx, 'recharges', id, changes);
-  if (requestId && changes.status) {
-    await followRecharge(ctx, trx, locked);
+  const before = locked.recharge;
+  checkMove(MOVES.recharge, before.status, changes.status);
+  locked.recharge = await updateById(trx, 'recharges', before.id, changes);
+  if (before.userId !== before.payerId) {
+    await followRecharge(ctx, trx, locked, before);
   }
 }

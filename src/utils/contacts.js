@@ -50,8 +50,19 @@ export function useContacts() {
   return { ...(refused ? DENIED : known), reload };
 }
 
-/** An E.164 number as {name, number}, to show. `name` is the saved contact's, if any. */
-export function useContact(phone) {
+/** An E.164 number as {name, number}, to show. `name` is `ownName` or the contact's, if any. */
+export function useContact(phone, ownName) {
   const { book } = useContacts();
-  return phone ? { name: book.nameOf(phone), number: formatPhone(phone) } : {};
+  return phone
+    ? { name: ownName ?? book.nameOf(phone), number: formatPhone(phone) }
+    : {};
+}
+
+/**
+ * Who a recharge was paid for or by: the payer's own name for them, their name in
+ * Contacts, or their number. Null for one's own recharge, or a deleted account.
+ */
+export function useOtherName({ other }) {
+  const { name, number } = useContact(other?.phone, other?.name);
+  return name ?? number ?? null;
 }
