@@ -1,18 +1,16 @@
-// A card numbers stations in line order. No official table is published, so
-// these runs are inferred from real journeys; see docs/cards.md.
-const LINES = [
+export default [
   {
-    code: 201,
+    codes: [201],
     first: 1,
-    line: 1,
+    line: 'seoul1',
     stations: `서울역 Seoul Station; 시청 City Hall; 종각 Jonggak; 종로3가 Jongno 3-ga;
       종로5가 Jongno 5-ga; 동대문 Dongdaemun; 신설동 Sinseol-dong; 제기동 Jegi-dong;
       청량리 Cheongnyangni`,
   },
   {
-    code: 201,
+    codes: [201],
     first: 10,
-    line: 2,
+    line: 'seoul2',
     stations: `시청 City Hall; 을지로입구 Euljiro 1-ga; 을지로3가 Euljiro 3-ga;
       을지로4가 Euljiro 4-ga; 동대문역사문화공원 Dongdaemun History & Culture Park;
       신당 Sindang; 상왕십리 Sangwangsimni; 왕십리 Wangsimni; 한양대 Hanyang Univ.;
@@ -27,9 +25,9 @@ const LINES = [
       충정로 Chungjeongno; 용답 Yongdap; 신답 Sindap; 신설동 Sinseol-dong`,
   },
   {
-    code: 201,
+    codes: [201],
     first: 56,
-    line: 3,
+    line: 'seoul3',
     stations: `구파발 Gupabal; 연신내 Yeonsinnae; 불광 Bulgwang; 녹번 Nokbeon; 홍제 Hongje;
       무악재 Muakjae; 독립문 Dongnimmun; 경복궁 Gyeongbokgung; 안국 Anguk;
       종로3가 Jongno 3-ga; 을지로3가 Euljiro 3-ga; 충무로 Chungmuro; 동대입구 Dongguk Univ.;
@@ -38,9 +36,9 @@ const LINES = [
       남부터미널 Nambu Bus Terminal; 양재 Yangjae`,
   },
   {
-    code: 201,
+    codes: [201],
     first: 79,
-    line: 4,
+    line: 'seoul4',
     stations: `상계 Sanggye; 노원 Nowon; 창동 Chang-dong; 쌍문 Ssangmun; 수유 Suyu; 미아 Mia;
       미아사거리 Miasageori; 길음 Gireum; 성신여대입구 Sungshin Women's Univ.;
       한성대입구 Hansung Univ.; 혜화 Hyehwa; 동대문 Dongdaemun;
@@ -50,16 +48,16 @@ const LINES = [
       동작 Dongjak; 총신대입구 Chongshin Univ.; 사당 Sadang`,
   },
   {
-    code: 202,
+    codes: [202],
     first: 128,
-    line: 1,
+    line: 'seoul1',
     stations: `서울역 Seoul Station; 남영 Namyeong; 용산 Yongsan; 노량진 Noryangjin;
       대방 Daebang; 영등포 Yeongdeungpo`,
   },
   {
-    code: 203,
+    codes: [203],
     first: 258,
-    line: 5,
+    line: 'seoul5',
     stations: `김포공항 Gimpo Int'l Airport; 송정 Songjeong; 마곡 Magok; 발산 Balsan;
       우장산 Ujangsan; 화곡 Hwagok; 까치산 Kkachisan; 신정 Sinjeong; 목동 Mok-dong;
       오목교 Omokgyo; 양평 Yangpyeong; 영등포구청 Yeongdeungpo-gu Office;
@@ -74,9 +72,9 @@ const LINES = [
       오금 Ogeum; 개롱 Gaerong; 거여 Geoyeo; 마천 Macheon`,
   },
   {
-    code: 203,
+    codes: [203],
     first: 307,
-    line: 6,
+    line: 'seoul6',
     stations: `응암 Eungam; 역촌 Yeokchon; 불광 Bulgwang; 독바위 Dokbawi; 연신내 Yeonsinnae;
       구산 Gusan; 새절 Saejeol; 증산 Jeungsan; 디지털미디어시티 Digital Media City;
       월드컵경기장 World Cup Stadium; 마포구청 Mapo-gu Office; 망원 Mangwon; 합정 Hapjeong;
@@ -88,9 +86,9 @@ const LINES = [
       화랑대 Hwarangdae; 봉화산 Bonghwasan`,
   },
   {
-    code: 203,
+    codes: [203],
     first: 345,
-    line: 7,
+    line: 'seoul7',
     stations: `장암 Jangam; 도봉산 Dobongsan; 수락산 Suraksan; 마들 Madeul; 노원 Nowon;
       중계 Junggye; 하계 Hagye; 공릉 Gongneung; 태릉입구 Taereung; 먹골 Meokgol;
       중화 Junghwa; 상봉 Sangbong; 면목 Myeonmok; 사가정 Sagajeong; 용마산 Yongmasan;
@@ -103,21 +101,25 @@ const LINES = [
       광명사거리 Gwangmyeongsageori; 천왕 Cheonwang; 온수 Onsu`,
   },
   {
-    code: 203,
+    codes: [203],
     first: 387,
-    line: 8,
+    line: 'seoul8',
     stations: `암사 Amsa; 천호 Cheonho; 강동구청 Gangdong-gu Office;
       몽촌토성 Mongchontoseong; 잠실 Jamsil`,
   },
+  {
+    codes: [201, 205],
+    first: 901,
+    line: 'seoul9',
+    stations: `개화 Gaehwa; 김포공항 Gimpo Int'l Airport; 공항시장 Airport Market;
+      신방화 Sinbanghwa; 마곡나루 Magongnaru; 양천향교 Yangcheon Hyanggyo; 가양 Gayang;
+      증미 Jeungmi; 등촌 Deungchon; 염창 Yeomchang; 신목동 Sinmokdong; 선유도 Seonyudo;
+      당산 Dangsan; 국회의사당 National Assembly; 여의도 Yeouido; 샛강 Saetgang;
+      노량진 Noryangjin; 노들 Nodeul; 흑석 Heukseok; 동작 Dongjak; 구반포 Gubanpo;
+      신반포 Sinbanpo; 고속터미널 Express Bus Terminal; 사평 Sapyeong; 신논현 Sinnonhyeon;
+      언주 Eonju; 선정릉 Seonjeongneung; 삼성중앙 Samseongjungang; 봉은사 Bongeunsa;
+      종합운동장 Sports Complex; 삼전 Samjeon; 석촌고분 Seokchon Gobun; 석촌 Seokchon;
+      송파나루 Songpanaru; 한성백제 Hanseong Baekje; 올림픽공원 Olympic Park;
+      둔촌오륜 Dunchon Oryun; 중앙보훈병원 VHS Medical Center`,
+  },
 ];
-
-/** Stop → `{ko, en, line}`. */
-export const STATIONS = new Map(
-  LINES.flatMap(({ code, first, line, stations }) =>
-    stations.split(';').map((entry, index) => {
-      const [ko, ...english] = entry.trim().split(' ');
-      const stop = `${code}-${String(first + index).padStart(7, '0')}`;
-      return [stop, { ko, en: english.join(' '), line }];
-    }),
-  ),
-);

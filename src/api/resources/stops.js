@@ -1,0 +1,4 @@
+export default {
+  getStopsEdition: 'GET /stops/edition',
+  getStops: 'GET /stops',
+};

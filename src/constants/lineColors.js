@@ -1,0 +1,22 @@
+/** The operators' own colours, by the line ids of core/card/rail/lines.js. Too light for text. */
+export const lineColors = {
+  seoul1: '#0052A4',
+  seoul2: '#00A84D',
+  seoul3: '#EF7C1C',
+  seoul4: '#00A5DE',
+  seoul5: '#996CAC',
+  seoul6: '#CD7C2F',
+  seoul7: '#747F00',
+  seoul8: '#E6186C',
+  seoul9: '#BDB092',
+  airport: '#0090D2',
+  bundang: '#F5A200',
+  gtxA: '#9A6292',
+  korail: '#005BAC',
+  shinbundang: '#D4003B',
+  busan1: '#F06A00',
+  busan2: '#81BF48',
+  daegu1: '#D93F5C',
+  daegu2: '#00AA80',
+  daegu3: '#FFB100',
+};
