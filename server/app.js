@@ -21,6 +21,7 @@ import requestRoutes from './requests/routes.js';
 import rewardRoutes from './rewards/routes.js';
 import catalogueRoutes from './shop/catalogueRoutes.js';
 import shopRoutes from './shop/routes.js';
+import stopRoutes from './stops/routes.js';
 import { LANGUAGES, translator } from './text/index.js';
 import walletRoutes from './wallet/routes.js';
 
@@ -123,6 +124,7 @@ export async function buildApp(ctx) {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   app.register(signInRoutes, { ctx });
   app.register(catalogueRoutes, { ctx });
+  app.register(stopRoutes, { ctx });
   app.register(payerPageRoutes, { ctx });
   app.register(accountPages, { ctx });
   app.register(signedInRoutes, { ctx });
