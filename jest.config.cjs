@@ -7,6 +7,7 @@ const shippedUncompiled = [
   'immer',
   'react-redux',
   '@dr.pogodin',
+  'p-timeout',
   'uuid',
 ];
 
