@@ -1,14 +1,12 @@
+import { endSessionsOfDeleted } from '../auth/sessions.js';
 import { statusIn, updateById } from '../db/queries.js';
-import { lockCaller } from '../users/users.js';
+import { cancelTextsTo } from '../messages/outbox.js';
+import { endPayOnBehalf } from '../requests/erase.js';
+import { forgetOrdersOf } from '../shop/forget.js';
+import { forgetGuardian } from './guardians.js';
+import { involving } from './stakes.js';
 
-const OWN_TABLES = {
-  sessions: 'userId',
-  idempotencyKeys: 'userId',
-  adTickets: 'userId',
-  requests: 'requesterId',
-  requestBlocks: 'payerId',
-  walletItems: 'userId',
-};
+const OWN_TABLES = ['adTickets', 'consents', 'idempotencyKeys', 'walletItems'];
 
 // PAID ones fall due for the usual refund now; LOADING ones if they turn out not to be loaded.
 const bringRefundsForward = (ctx, trx, user) =>
@@ -16,63 +14,31 @@ const bringRefundsForward = (ctx, trx, user) =>
     .updateTable('recharges')
     .set({ refundAt: ctx.now() })
     .where(statusIn('PAID', 'LOADING'))
-    .where(eb =>
-      eb('userId', '=', user.id).or(
-        eb('payerId', '=', user.id).and('payerId', '<>', eb.ref('userId')),
-      ),
-    )
-    .execute();
-
-async function leaveReceivedRequests(ctx, trx, user) {
-  const received = trx
-    .updateTable('requests')
-    .where('payerPhone', '=', user.phone);
-  await received
-    .set({ status: 'DECLINED', reason: 'ACCOUNT_DELETED', endedAt: ctx.now() })
-    .where('status', '=', 'SENT')
-    .where('paying', '=', false)
-    .where('expiresAt', '>', ctx.now())
-    .execute();
-  await received.set({ payerPhone: null }).execute();
-}
-
-// A payer's kept reply quotes the request. Without it, a repeat finds the request gone.
-const dropPayersReplies = (trx, user) =>
-  trx
-    .updateTable('idempotencyKeys')
-    .from('recharges')
-    .set({ reply: null })
-    .where('recharges.userId', '=', user.id)
-    .whereRef('idempotencyKeys.userId', '=', 'recharges.payerId')
-    .whereRef('idempotencyKeys.subjectId', '=', 'recharges.paymentId')
-    .execute();
-
-const expireVouchersAway = (trx, user) =>
-  trx
-    .updateTable('vouchers')
-    .from('orders')
-    .set(eb => ({ dueAt: eb.ref('vouchers.expiresAt') }))
-    .whereRef('orders.id', '=', 'vouchers.id')
-    .where('orders.userId', '=', user.id)
+    .where(involving(user))
     .execute();
 
 /** Money rows stay so that they can settle, with nothing in them that names the person. */
 export const deleteAccount = (ctx, caller) =>
   ctx.transaction(async trx => {
-    const user = await lockCaller(trx, caller);
+    // First, since it locks the caller together with everyone who pays for or with them.
+    const user = await endPayOnBehalf(ctx, trx, caller);
     await bringRefundsForward(ctx, trx, user);
-    await leaveReceivedRequests(ctx, trx, user);
-    await dropPayersReplies(trx, user);
-    await expireVouchersAway(trx, user);
-    for (const table of ['recharges', 'orders']) {
-      await trx
-        .updateTable(table)
-        .set({ cardNumber: null })
-        .where('userId', '=', user.id)
-        .execute();
-    }
-    for (const [table, owner] of Object.entries(OWN_TABLES)) {
-      await trx.deleteFrom(table).where(owner, '=', user.id).execute();
+    await forgetGuardian(trx, user.id);
+    await trx
+      .deleteFrom('guardianRequests')
+      .where('guardianPhone', '=', user.phone)
+      .execute();
+    // A voucher that was paid for must still arrive.
+    await cancelTextsTo(trx, user.phone, { except: ['gift', 'voucher'] });
+    await forgetOrdersOf(ctx, trx, user);
+    await trx
+      .updateTable('recharges')
+      .set({ cardNumber: null })
+      .where('userId', '=', user.id)
+      .execute();
+    await endSessionsOfDeleted(trx, user.id);
+    for (const table of OWN_TABLES) {
+      await trx.deleteFrom(table).where('userId', '=', user.id).execute();
     }
     await updateById(trx, 'users', user.id, {
       phone: null,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY, MINUTE } from '../../core/rules/index.js';
+import { findById } from '../db/queries.js';
 import { ask, beginLoad, byCard, recharge, times } from '../testing/steps.js';
 import { testDetails, serverForThisFile } from '../testing/testServer.js';
 
@@ -68,18 +69,23 @@ describe('deleting an account', () => {
     assert.equal((await teen.get(`/requests/${paid.id}`)).reason, 'REFUNDED');
   });
 
-  it('keeps a gift for its recipient until it expires', async () => {
+  it('still delivers a gift, and keeps its code but not its recipient until it expires', async () => {
     const user = await server.signIn({ rewardCash: 1500 });
     const recipientPhone = server.newPhone();
-    await user.post('/vouchers', {
+    const {
+      id,
+      voucher: { code },
+    } = await user.post('/vouchers', {
       productId: 'gimbap',
       payWith: 'REWARD_CASH',
       recipientPhone,
     });
     await remove(user);
-    assert.ok((await server.dump()).includes(recipientPhone));
+    assert.ok((await server.texts(recipientPhone))[0].includes(code));
+    assert.ok(!(await server.dump()).includes(recipientPhone));
+    assert.ok(await findById(server.ctx.db, 'vouchers', id));
 
     await server.advance(31 * DAY);
-    assert.ok(!(await server.dump()).includes(recipientPhone));
+    assert.equal(await findById(server.ctx.db, 'vouchers', id), undefined);
   });
 });

@@ -1,10 +1,18 @@
 import { parseWords, TEXT_LIMITS } from '../../core/rules/index.js';
-import { endSession } from '../auth/sessions.js';
+import { consentSchema, recordConsent } from '../auth/consent.js';
+import { signOut } from '../auth/sessions.js';
 import { updateById } from '../db/queries.js';
 import * as s from '../http/schemas.js';
-import { lockCaller, profileSchema } from '../users/users.js';
+import { consentStatus, lockCaller, profileSchema } from '../users/users.js';
 import { deleteAccount } from './deletion.js';
+import { askedGuardian, askGuardian } from './guardians.js';
+import { countStakes, stakesSchema } from './stakes.js';
 import { summariseAccount, summarySchema } from './summary.js';
+
+const guardianSchema = s.object({
+  consent: consentStatus,
+  guardianPhone: s.orNull(s.string),
+});
 
 export default async function accountRoutes(app, { ctx }) {
   const emptyReply = text => ({
@@ -39,6 +47,66 @@ export default async function accountRoutes(app, { ctx }) {
       }),
   );
 
+  app.post(
+    '/account/consent',
+    {
+      schema: {
+        summary: "Agree to the operator's terms and privacy policy",
+        body: consentSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    ({ user, body }) =>
+      ctx.transaction(async trx =>
+        recordConsent(ctx, trx, await lockCaller(trx, user), {
+          ...body,
+          channel: 'APP',
+        }),
+      ),
+  );
+
+  const showGuardian = async ({ user }) => ({
+    consent: user.consent,
+    guardianPhone: await askedGuardian(ctx, user),
+  });
+
+  app.get(
+    '/account/guardian',
+    {
+      schema: {
+        summary: 'The guardian whose answer a child is waiting for',
+        response: { 200: guardianSchema },
+      },
+    },
+    showGuardian,
+  );
+
+  app.post(
+    '/account/guardian',
+    {
+      schema: {
+        summary: "Text a child's guardian a link to agree by",
+        body: s.object({ phone: s.typed }),
+        response: { 200: guardianSchema },
+      },
+    },
+    async request => {
+      await askGuardian(ctx, request.user, request.body.phone);
+      return showGuardian(request);
+    },
+  );
+
+  app.get(
+    '/account/stakes',
+    {
+      schema: {
+        summary: 'What deleting the account would cost',
+        response: { 200: stakesSchema },
+      },
+    },
+    ({ user }) => countStakes(ctx, user),
+  );
+
   app.delete(
     '/account',
     emptyReply('Delete the account; what is paid and not loaded is refunded'),
@@ -46,6 +114,6 @@ export default async function accountRoutes(app, { ctx }) {
   );
 
   app.post('/auth/sign-out', emptyReply('End this token'), ({ user }) =>
-    endSession(ctx.db, user.sessionId).then(() => ({})),
+    signOut(ctx, user).then(() => ({})),
   );
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY, MINUTE } from '../../core/rules/index.js';
+import { otherThan } from '../testing/callers.js';
 import { replace, times } from '../testing/steps.js';
 import { serverForThisFile } from '../testing/testServer.js';
 
@@ -9,7 +10,25 @@ const sendCode = (phone, options) =>
   server.call('POST', '/auth/otp', { phone }, options);
 const verify = async (phone, code) =>
   (await server.call('POST', '/auth/verify', { phone, code })).body;
-const otherThan = code => (code === '000000' ? '000001' : '000000');
+
+async function sendFrom(remoteAddress, phone = server.newPhone()) {
+  const reply = await server.app.inject({ method: 'POST', url: '/auth/otp', body: { phone }, remoteAddress });
+  return reply.json().code ?? 'SENT';
+}
+
+function withSettings(t, changes) {
+  const before = { ...server.ctx.settings };
+  Object.assign(server.ctx.settings, changes);
+  t.after(() => Object.assign(server.ctx.settings, before));
+}
+
+/** Holds the next text at the provider. Resolves, once it is there, to its code and a way to end it. */
+const holdText = t =>
+  new Promise(held => {
+    const hold = (real, { text }) =>
+      new Promise((deliver, fail) => held({ code: text.match(/\d{6}/)[0], deliver, fail }));
+    replace(t, server.ctx.providers.sms, 'send', hold);
+  });
 
 async function codeSent() {
   const phone = server.newPhone();
@@ -57,12 +76,36 @@ describe('a one-time code', () => {
     assert.equal((await sendCode(phone)).body.code, 'CODES_PER_NUMBER');
   });
 
-  it('is capped per address', async t => {
-    t.after(() => (server.ctx.settings.CODES_PER_ADDRESS = 1000));
-    await codeSent();
-    server.ctx.settings.CODES_PER_ADDRESS = 1;
-    const { body } = await sendCode(server.newPhone());
-    assert.equal(body.code, 'CODES_PER_ADDRESS');
+  it('is capped per IPv4 address and per IPv6 prefix', async t => {
+    withSettings(t, { CODES_PER_ADDRESS: 1 });
+    const expected = {
+      '192.0.2.1': 'SENT',
+      '::ffff:192.0.2.1': 'CODES_PER_ADDRESS',
+      '192.0.2.2': 'SENT',
+      '2001:db8:0:100::1': 'SENT',
+      '2001:db8:0:100:ffff::2': 'CODES_PER_ADDRESS',
+      '2001:db8:0:1ff::1': 'CODES_PER_ADDRESS',
+      '2001:db8:0:200::1': 'SENT',
+    };
+    for (const [address, outcome] of Object.entries(expected)) {
+      assert.equal(await sendFrom(address), outcome, address);
+    }
+  });
+
+  it('is capped abroad, for one network and for the whole service, until the next day', async t => {
+    withSettings(t, { TEXTS_ABROAD_PER_DAY: 22 });
+    const abroad = n => `+8801712345${100 + n}`;
+    const flood = await times(25, n => sendFrom(`2001:db8:1::${n}`, abroad(n)));
+    const others = await times(4, n => sendFrom(`192.0.2.1${n}`, abroad(30 + n)));
+    assert.equal(flood.filter(code => code === 'SENT').length, 20);
+    assert.deepEqual(others.sort(), ['SENT', 'SENT', 'TEXTS_ABROAD', 'TEXTS_ABROAD']);
+    assert.equal(await sendFrom('2001:db8:1::1'), 'SENT');
+
+    await server.advance(DAY);
+    assert.equal(await sendFrom('192.0.2.10', abroad(40)), 'SENT');
+    server.ctx.settings.TEXTS_ABROAD_PER_DAY = 0;
+    await server.advance(DAY);
+    assert.equal(await sendFrom('192.0.2.10', abroad(41)), 'TEXTS_ABROAD');
   });
 
   it('gives the same reply whether or not there is an account', async () => {
@@ -71,12 +114,46 @@ describe('a one-time code', () => {
     assert.deepEqual(await sendCode(phone), await sendCode(server.newPhone()));
   });
 
-  it('says so when the text could not be sent', async t => {
-    replace(t, server.ctx.providers.sms, 'send', async () => assert.fail());
-    assert.equal(
-      (await sendCode(server.newPhone())).body.code,
-      'TEXT_NOT_SENT',
-    );
+  it('says each time that a text failed, and counts none of them', async t => {
+    withSettings(t, { CODES_PER_ADDRESS: 1 });
+    const phone = server.newPhone();
+    const outage = replace(t, server.ctx.providers.sms, 'send', async () => assert.fail());
+    for (let tries = 0; tries < 12; tries++) {
+      assert.equal(await sendFrom('192.0.2.50', phone), 'TEXT_NOT_SENT');
+    }
+    outage.mock.restore();
+    assert.equal(await sendFrom('192.0.2.50', phone), 'SENT');
+  });
+
+  it('counts a failed text whose code was guessed at', async t => {
+    withSettings(t, { CODES_PER_ADDRESS: 1 });
+    const phone = server.newPhone();
+    const holding = holdText(t);
+    const sending = sendFrom('192.0.2.51', phone);
+    const { code, fail } = await holding;
+    await verify(phone, otherThan(code));
+    fail(new Error('outage'));
+    assert.equal(await sending, 'TEXT_NOT_SENT');
+    assert.equal((await verify(phone, code)).code, 'CODE_EXPIRED');
+    assert.equal(await sendFrom('192.0.2.51', phone), 'CODES_PER_ADDRESS');
+  });
+
+  it('gives the true reason for no second code within a minute', async t => {
+    const phone = server.newPhone();
+    const askAgain = async (number = phone) => (await sendCode(number)).body.code;
+    const locked = await codeSent();
+    await times(5, () => verify(locked.phone, otherThan(locked.code)));
+    assert.equal(await askAgain(locked.phone), 'CODE_USED_UP');
+
+    const holding = holdText(t);
+    const sending = sendCode(phone);
+    const { code, deliver } = await holding;
+    assert.equal(await askAgain(), 'CODE_DELAYED');
+    deliver();
+    await sending;
+    assert.equal(await askAgain(), 'CODE_TOO_SOON');
+    await verify(phone, code);
+    assert.equal(await askAgain(), 'CODE_USED_UP');
   });
 
   it("is refused for a landline, in the caller's language", async () => {

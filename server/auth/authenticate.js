@@ -1,8 +1,21 @@
+import { Refusal } from '../../core/rules/index.js';
 import { requireSession } from './sessions.js';
+
+// Until a guardian agrees, a child may read, leave, and settle money that has already moved.
+const OPEN_TO_A_CHILD =
+  /\/(consent|guardian|sign-out|load|loaded|debit|debited|cancel|withdraw|decline)$/;
+
+const needsGuardian = ({ user, method, routeOptions }) =>
+  user.consent === 'GUARDIAN_NEEDED' &&
+  !['GET', 'HEAD', 'DELETE'].includes(method) &&
+  !OPEN_TO_A_CHILD.test(routeOptions.url);
 
 /** The hook in front of every call that needs a bearer token. Sets `request.user`. */
 export const authenticate = ctx => async (request, reply) => {
   reply.header('cache-control', 'no-store');
   const [, token] = /^Bearer (.+)$/i.exec(request.headers.authorization) ?? [];
   request.user = await requireSession(ctx, token, request.lang);
+  if (needsGuardian(request)) {
+    throw new Refusal('GUARDIAN_NEEDED');
+  }
 };

@@ -1,6 +1,7 @@
 import { profileSchema } from '../users/users.js';
 import { integer, object, string, typed } from '../http/schemas.js';
 import { sendCode } from './codes.js';
+import { consentSchema } from './consent.js';
 import { signIn } from './sessions.js';
 
 export default async function signInRoutes(app, { ctx }) {
@@ -24,14 +25,14 @@ export default async function signInRoutes(app, { ctx }) {
     {
       schema: {
         summary: 'Trade the code for an access token',
-        body: object({ phone: typed, code: typed }),
+        body: object({ phone: typed, code: typed }, { consent: consentSchema }),
         response: {
           200: object({ accessToken: string, profile: profileSchema }),
         },
       },
     },
-    async ({ body, lang }) => {
-      const { token, user } = await signIn(ctx, { ...body, language: lang });
+    async ({ body: { phone, code, consent }, lang }) => {
+      const { token, user } = await signIn(ctx, { phone, code, language: lang }, { consent: consent && { ...consent, channel: 'APP' } });
       return { accessToken: token, profile: user };
     },
   );

@@ -1,26 +1,42 @@
 import { createHash } from 'node:crypto';
 import { after, DAY, Refusal } from '../../core/rules/index.js';
 import { updateById } from '../db/queries.js';
+import { lockUsers } from '../users/users.js';
 import { redeemCode } from './codes.js';
+import { recordConsent } from './consent.js';
 
 const IDLE_LIFETIME = 90 * DAY;
 
 const hashOf = token => createHash('sha256').update(token).digest('base64url');
 
-/** Trades a one-time code for a token, making the account if there is none. */
-export async function signIn(ctx, typed, lifetime = IDLE_LIFETIME) {
-  const { language } = typed;
-  const phone = await redeemCode(ctx, typed);
+const findOrCreateUser = (ctx, trx, phone, language) =>
+  trx
+    .insertInto('users')
+    .values({ id: ctx.random.uuid(), phone, language, createdAt: ctx.now() })
+    .onConflict(conflict => conflict.column('phone').doUpdateSet({ language }))
+    .returningAll()
+    .executeTakeFirst();
+
+const lockExistingUser = (trx, phone) =>
+  trx
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal('NO_ACCOUNT'));
+
+/**
+ * Trades `proof`, a one-time code, for a token. Makes the account if there is
+ * none, unless `existingOnly`, and records `consent` if it is given.
+ */
+export async function signIn(ctx, proof, options = {}) {
+  const { lifetime = IDLE_LIFETIME, existingOnly, consent } = options;
+  const phone = await redeemCode(ctx, proof);
   const token = ctx.random.hex(32);
   const user = await ctx.transaction(async trx => {
-    const account = await trx
-      .insertInto('users')
-      .values({ id: ctx.random.uuid(), phone, language, createdAt: ctx.now() })
-      .onConflict(conflict =>
-        conflict.column('phone').doUpdateSet({ language }),
-      )
-      .returningAll()
-      .executeTakeFirst();
+    const account = existingOnly
+      ? await lockExistingUser(trx, phone)
+      : await findOrCreateUser(ctx, trx, phone, proof.language);
     await trx
       .insertInto('sessions')
       .values({
@@ -29,9 +45,18 @@ export async function signIn(ctx, typed, lifetime = IDLE_LIFETIME) {
         expiresAt: after(ctx.now(), lifetime),
       })
       .execute();
-    return account;
+    return consent ? recordConsent(ctx, trx, account, consent) : account;
   });
   return { token, user };
+}
+
+async function refuseToken(ctx, tokenHash) {
+  const deleted = await ctx.db
+    .selectFrom('deletedSessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return new Refusal(deleted ? 'ACCOUNT_DELETED' : 'SIGNED_OUT');
 }
 
 /**
@@ -53,7 +78,7 @@ export async function requireSession(ctx, token, language, { short } = {}) {
     .where('sessions.expiresAt', '>', ctx.now())
     .executeTakeFirst();
   if (!user) {
-    throw new Refusal('SIGNED_OUT');
+    throw await refuseToken(ctx, tokenHash);
   }
   const expiresAt = after(ctx.now(), IDLE_LIFETIME);
   if (!short && expiresAt - user.sessionExpiresAt > DAY) {
@@ -69,5 +94,20 @@ export async function requireSession(ctx, token, language, { short } = {}) {
   return { ...user, language };
 }
 
-export const endSession = (db, sessionId) =>
-  db.deleteFrom('sessions').where('tokenHash', '=', sessionId).execute();
+/** Saved methods end with their sign-in, so this locks the user as a payment does. */
+export const signOut = (ctx, { id, sessionId }) =>
+  ctx.transaction(async trx => {
+    await lockUsers(trx, id);
+    await trx.deleteFrom('sessions').where('tokenHash', '=', sessionId).execute();
+  });
+
+/** Ends a deleted account's sessions so that each of its phones learns why. */
+export async function endSessionsOfDeleted(trx, userId) {
+  await trx
+    .insertInto('deletedSessions')
+    .expression(eb =>
+      eb.selectFrom('sessions').select('tokenHash').where('userId', '=', userId),
+    )
+    .execute();
+  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -6,6 +6,7 @@ import { asRefusal, statusCodeOf } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { explain } from '../text/index.js';
 import { sendPage } from './render.js';
+import { PAYER_SITE } from './site.js';
 import { cookieOptions, languageOf, readVisit } from './visit.js';
 
 const HEADERS = {
@@ -46,13 +47,14 @@ function problemOf(error, request) {
   };
 }
 
-/** Gives the pages their headers, cookies, forgery check and error page. */
-export async function guardPages(app, ctx) {
+/** Gives a site its headers, cookies, forgery check and error page. */
+export async function guardPages(app, ctx, site = PAYER_SITE) {
+  app.decorate('site', site);
   await app.register(formbody);
-  await app.register(cookie, { parseOptions: cookieOptions(ctx) });
+  await app.register(cookie, { parseOptions: cookieOptions(ctx, site) });
   await app.register(csrfProtection, {
     cookieKey: 'form',
-    cookieOpts: cookieOptions(ctx),
+    cookieOpts: cookieOptions(ctx, site),
     getUserInfo: formOwner,
     csrfOpts: { hmacKey: ctx.keyedHash('payerPageForms') },
   });
@@ -79,12 +81,12 @@ export async function guardPages(app, ctx) {
   });
 }
 
-/** Adds `POST /r/:id/<name>`, behind the forgery check. */
+/** Adds the POST of the site's form `name`, behind the forgery check. */
 export const formRoute = (app, name, fields, handler) =>
   app.post(
-    `/:id/${name}`,
+    `${app.site.path}/${name}`,
     {
-      schema: { hide: true, params: s.byId, body: fields ?? s.nothing },
+      schema: { hide: true, params: app.site.params, body: fields ?? s.nothing },
       preValidation: app.csrfProtection,
     },
     handler,

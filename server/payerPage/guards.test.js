@@ -4,7 +4,8 @@ import { describe, it } from 'node:test';
 import { HOUR, MINUTE } from '../../core/rules/index.js';
 import { buildApp } from '../app.js';
 import { updateById } from '../db/queries.js';
-import { ask } from '../testing/steps.js';
+import { otherThan, SAMPLE_SERVICE_SETTINGS } from '../testing/callers.js';
+import { ask, replace } from '../testing/steps.js';
 import { serverForThisFile, testDetails } from '../testing/testServer.js';
 import { newBrowser, openedRequest } from './testing/browser.js';
 
@@ -88,8 +89,7 @@ describe('signing in', () => {
     await browser.submit('phone', { phone: '０１０ ２３４５ ６７８９' });
     assert.match(browser.page.text, /010-2345-6789/);
     const code = await server.lastCode('01023456789');
-    const wrong = code === '000000' ? '000001' : '000000';
-    const refused = await browser.submit('code', { code: wrong });
+    const refused = await browser.submit('code', { code: otherThan(code) });
     assert.match(refused.text, /Tries left: 4/);
     assert.equal((await browser.submit('code', { code })).step, 'notYours');
   });
@@ -103,7 +103,7 @@ describe('signing in', () => {
       (await browser.submit('phone', { phone }, first)).step,
       'code',
     );
-    assert.match((await browser.submit('resend')).text, /in a minute/);
+    assert.match((await browser.submit('resend')).text, /another in 60 s/);
     assert.equal((await server.texts(phone)).length, 1);
 
     await server.advance(MINUTE);
@@ -111,7 +111,7 @@ describe('signing in', () => {
     assert.equal((await server.texts(phone)).length, 2);
   });
 
-  it('takes a double tap on the code, but not that code from another browser', async () => {
+  it('takes a double tap on the code in two processes, but not that code from another browser', async () => {
     const phone = server.newPhone();
     const [browser, other] = [newBrowser(server), newBrowser(server)];
     for (const one of [browser, other]) {
@@ -124,12 +124,58 @@ describe('signing in', () => {
 
     await browser.submit('code', { code });
     browser.cookies = cookiesAtTheTap;
+    browser.app = await appWith({});
 
     assert.equal(
       (await browser.submit('code', { code }, form)).step,
       'notYours',
     );
     assert.equal((await other.submit('code', { code })).step, 'code');
+  });
+
+  it('counts a double tap on a wrong code once', async () => {
+    const phone = server.newPhone();
+    const browser = newBrowser(server);
+    await browser.load(`/r/${randomUUID()}`);
+    await browser.submit('phone', { phone });
+    const code = otherThan(await server.lastCode(phone));
+    await browser.submit('code', { code });
+    assert.match((await browser.submit('code', { code })).text, /Tries left: 4/);
+  });
+
+  it('claims no text when it failed, or when the last code is used up', async t => {
+    const { phone } = await server.signIn();
+    const browser = newBrowser(server);
+    await browser.load(`/r/${randomUUID()}`);
+    const usedUp = await browser.submit('phone', { phone });
+    assert.equal(usedUp.step, 'phone');
+    assert.match(usedUp.text, /can no longer be used.*in 60 s/);
+
+    await server.advance(MINUTE);
+    replace(t, server.ctx.providers.sms, 'send', async () => assert.fail());
+    for (let tries = 0; tries < 2; tries++) {
+      const failed = await browser.submit('phone', { phone });
+      assert.equal(failed.step, 'phone');
+      assert.match(failed.text, /could not send the text/);
+    }
+  });
+
+  it('names the operator and says that it makes an account, then records the consent', async () => {
+    const browser = newBrowser(server);
+    browser.app = await appWith(SAMPLE_SERVICE_SETTINGS);
+    const { text, html } = await browser.load(`/r/${randomUUID()}`);
+    assert.match(text, /Transit Card Balance recharges.*02-0000-0002.*Your mobile number.*makes an account.*123-45-67890/);
+    assert.match(html, /href="https:\/\/example.com\/terms"/);
+
+    const phone = server.newPhone();
+    await browser.signIn(phone);
+    const recorded = await server.ctx.db
+      .selectFrom('consents')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['channel', 'policyVersion'])
+      .where('phone', '=', phone)
+      .execute();
+    assert.deepEqual(recorded, [{ channel: 'WEB', policyVersion: '2027-01-01' }]);
   });
 
   it('ends after 30 minutes, in the database too, however much it is used', async () => {

@@ -1,99 +1,106 @@
-import { parsePhone } from '../../core/rules/index.js';
+import { parsePhone, TEXT_LIMITS } from '../../core/rules/index.js';
 import { sendCode } from '../auth/codes.js';
-import { endSession, signIn } from '../auth/sessions.js';
-import { statusCodeOf } from '../http/refusals.js';
+import { signIn, signOut } from '../auth/sessions.js';
 import * as s from '../http/schemas.js';
-import { shareDoubleTaps } from './doubleTap.js';
 import { codeField, messageOf } from './fields.js';
 import { formRoute } from './guards.js';
-import { backToPage, sendPage } from './render.js';
+import { backToPage } from './render.js';
 import { attempt, forget, remember, VISIT_LIFETIME } from './visit.js';
 
 // Nothing in this file looks the request up, so no step of it can give one away.
+// Every form ends in a redirect, refused or not, so that the browser's Back works.
 
-const phonePage = ({ w }, value, error) => ({
+// The number's form says that going on agrees to the policies, at 14 or older.
+const SIGN_UP = { consent: { under14: false, channel: 'WEB' } };
+const CODE_MAY_ARRIVE = ['CODE_TOO_SOON', 'CODE_DELAYED'];
+
+const phonePage = ({ t, w, flash }) => ({
   view: 'phone',
   field: {
     name: 'phone',
-    label: w.phone.label,
+    label: w.signIn.phone,
+    hint: t('hints.foreignNumber'),
     keypad: 'tel',
     autoComplete: 'tel',
-    focus: true,
-    value,
-    error,
+    focus: Boolean(flash.refusal),
+    value: flash.typed,
+    error: messageOf(t, flash.refusal),
   },
 });
 
-const codePage = ({ w, phone }, error) => ({
-  view: 'code',
-  sentTo: phone,
-  field: codeField(w, error),
-});
+function codePage({ t, w, phone, isDelayed, flash: { refusal, isResent } }) {
+  const message = messageOf(t, refusal);
+  const isNews = CODE_MAY_ARRIVE.includes(refusal?.code);
+  return {
+    view: 'code',
+    lead: isDelayed ? w.signIn.sendingTo : w.signIn.sentTo,
+    sentTo: phone,
+    news: isNews ? message : isResent && w.signIn.resent,
+    field: codeField(w, !isNews && message),
+  };
+}
 
 export const signInPage = visit =>
   visit.phone ? codePage(visit) : phonePage(visit);
 
-export default async function signInForms(app, { ctx }) {
-  const refuse = (reply, refusal, page) =>
-    sendPage(ctx, reply.code(statusCodeOf(refusal)), page);
+/** With `existingOnly`, a number that has no account is refused and gets none. */
+export default async function signInForms(app, { ctx, existingOnly }) {
+  const signInOptions = {
+    lifetime: VISIT_LIFETIME,
+    ...(existingOnly ? { existingOnly } : SIGN_UP),
+  };
 
-  /** Resolves to the refusal, if there is one. */
-  async function textCode({ visit, ip }, reply, phone) {
-    const order = { phone, address: ip, language: visit.lang };
-    const { refusal } = await attempt(sendCode(ctx, order));
-    // After a double tap the first code is on its way, and needs its field.
-    if (!refusal || refusal.code === 'CODE_TOO_SOON') {
-      await remember(ctx, reply, { phone: parsePhone(phone) });
+  async function textCode({ visit, ip }, reply, typed, isResent) {
+    const { refusal } = await attempt(
+      sendCode(ctx, { phone: typed, address: ip, language: visit.lang }),
+    );
+    if (refusal && !CODE_MAY_ARRIVE.includes(refusal.code)) {
+      const kept = typed.slice(0, TEXT_LIMITS.field);
+      await remember(ctx, reply, {}, { refusal, typed: kept });
+    } else {
+      const awaiting = {
+        phone: parsePhone(typed),
+        nonce: ctx.random.hex(16),
+        isDelayed: refusal?.code === 'CODE_DELAYED',
+      };
+      await remember(ctx, reply, awaiting, { refusal, isResent });
     }
-    return refusal;
+    return backToPage(reply);
   }
 
   const typed = name => s.object({ [name]: s.string });
 
-  formRoute(app, 'phone', typed('phone'), async (request, reply) => {
-    const { visit, body } = request;
-    const refusal = await textCode(request, reply, body.phone);
-    if (refusal && refusal.code !== 'CODE_TOO_SOON') {
-      const error = messageOf(visit.t, refusal);
-      return refuse(reply, refusal, phonePage(visit, body.phone, error));
-    }
-    return backToPage(reply, { notice: refusal && 'codeOnItsWay' });
-  });
+  formRoute(app, 'phone', typed('phone'), (request, reply) =>
+    textCode(request, reply, request.body.phone, false),
+  );
 
-  formRoute(app, 'resend', null, async (request, reply) => {
-    const { visit } = request;
-    if (!visit.phone) {
+  formRoute(app, 'resend', null, (request, reply) =>
+    request.visit.phone
+      ? textCode(request, reply, request.visit.phone, true)
+      : backToPage(reply),
+  );
+
+  formRoute(app, 'code', typed('code'), async ({ visit, body }, reply) => {
+    const { phone, nonce, isDelayed, lang: language } = visit;
+    if (!phone) {
       return backToPage(reply);
     }
-    const refusal = await textCode(request, reply, visit.phone);
-    const error = messageOf(visit.t, refusal);
-    return refusal
-      ? refuse(reply, refusal, { ...codePage(visit), error })
-      : backToPage(reply, { notice: 'codeResent' });
-  });
-
-  const share = shareDoubleTaps();
-  formRoute(app, 'code', typed('code'), async (request, reply) => {
-    const { visit, body, cookies } = request;
-    if (!visit.phone) {
-      return backToPage(reply);
-    }
-    const proof = { phone: visit.phone, code: body.code, language: visit.lang };
-    const { value, refusal } = await share(
-      ctx.keyedHash('codeForm', cookies.visit, body.code),
-      () => attempt(signIn(ctx, proof, VISIT_LIFETIME)),
+    const { value, refusal } = await attempt(
+      signIn(ctx, { phone, nonce, language, code: body.code }, signInOptions),
     );
-    if (refusal) {
-      const error = messageOf(visit.t, refusal);
-      return refuse(reply, refusal, codePage(visit, error));
+    if (value) {
+      await remember(ctx, reply, { token: value.token });
+    } else if (refusal.code === 'NO_ACCOUNT') {
+      await remember(ctx, reply, {}, { refusal });
+    } else {
+      await remember(ctx, reply, { phone, nonce, isDelayed }, { refusal });
     }
-    await remember(ctx, reply, { token: value.token });
     return backToPage(reply);
   });
 
   formRoute(app, 'leave', null, async ({ visit }, reply) => {
     if (visit.user) {
-      await endSession(ctx.db, visit.user.sessionId);
+      await signOut(ctx, visit.user);
     }
     return backToPage(forget(reply));
   });

@@ -1,4 +1,4 @@
-import { after, MINUTE, Refusal, SECOND } from '../../core/rules/index.js';
+import { after, DAY, Refusal, SECOND } from '../../core/rules/index.js';
 import { lockCaller } from '../users/users.js';
 import { findById, newestFirst, toPage } from '../db/queries.js';
 import { quotaLeft, spendQuota } from '../quotas.js';
@@ -12,6 +12,8 @@ const CHECKINS = {
   reward: 50,
 };
 const AD_SECONDS = 5;
+// A phone that lost its network during the ad claims the reward when it is back.
+const TICKET_LIFETIME = DAY;
 
 async function earn(ctx, trx, user, quota) {
   await spendQuota(ctx, trx, quota, user.phone);
@@ -35,13 +37,16 @@ export async function issueAdTicket(ctx, user) {
   const ticket = {
     id: ctx.random.uuid(),
     readyAt: after(ctx.now(), AD_SECONDS * SECOND),
-    expiresAt: after(ctx.now(), 10 * MINUTE),
+    expiresAt: after(ctx.now(), TICKET_LIFETIME),
   };
-  await ctx.db
-    .insertInto('adTickets')
-    .values({ userId: user.id, ...ticket })
-    .onConflict(conflict => conflict.column('userId').doUpdateSet(ticket))
-    .execute();
+  await ctx.transaction(async trx => {
+    await lockCaller(trx, user);
+    await trx
+      .insertInto('adTickets')
+      .values({ userId: user.id, ...ticket })
+      .onConflict(conflict => conflict.column('userId').doUpdateSet(ticket))
+      .execute();
+  });
   return { ticket: ticket.id, seconds: AD_SECONDS };
 }
 

@@ -16,6 +16,8 @@ export const SAMPLE_SERVICE_SETTINGS = {
   SUPPORT_EMAIL: 'support@example.com',
 };
 
+export const otherThan = code => (code === '000000' ? '000001' : '000000');
+
 /** Sends to a server that is listening. */
 export const overHttp =
   address =>
@@ -70,10 +72,10 @@ export function createCallers(deliver, firstSerial = 0) {
     };
   }
 
-  async function signIn({ phone = newPhone(), rewardCash } = {}) {
+  async function signIn({ phone = newPhone(), rewardCash, consent } = {}) {
     await call('POST', '/auth/otp', { phone });
     const code = await lastCode(phone);
-    const { body } = await call('POST', '/auth/verify', { phone, code });
+    const { body } = await call('POST', '/auth/verify', { phone, code, consent });
     if (rewardCash) {
       await call('POST', '/sandbox/rewards', { phone, amount: rewardCash });
     }

@@ -4,9 +4,12 @@ import {
   instant,
   integer,
   object,
+  oneOf,
   orNull,
   string,
 } from '../http/schemas.js';
+
+export const consentStatus = oneOf(['NOT_GIVEN', 'GUARDIAN_NEEDED', 'GIVEN']);
 
 export const profileSchema = object({
   id,
@@ -14,6 +17,7 @@ export const profileSchema = object({
   displayName: orNull(string),
   rewardCash: integer,
   createdAt: instant,
+  consent: consentStatus,
 });
 
 /**
@@ -35,13 +39,30 @@ export async function lockUsers(trx, ...ids) {
 /** The account may have been deleted while this call was on its way. */
 export function stillSignedUp(user) {
   if (user.deletedAt) {
-    throw new Refusal('SIGNED_OUT');
+    throw new Refusal('ACCOUNT_DELETED');
   }
   return user;
 }
 
 export const lockCaller = async (trx, caller) =>
   stillSignedUp((await lockUsers(trx, caller.id))[0]);
+
+/** A reply that was kept after its account's deletion may quote a card number. */
+export async function dropKeysIfDeleted(db, userId) {
+  // The lock waits for a deletion that is under way.
+  const { deletedAt } = await db
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  if (deletedAt) {
+    await db
+      .deleteFrom('idempotencyKeys')
+      .where('userId', '=', userId)
+      .execute();
+  }
+}
 
 export const findUserByPhone = (db, phone) =>
   db

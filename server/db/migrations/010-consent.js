@@ -14,7 +14,7 @@ create table consents (
   is_child boolean not null,
   channel text not null check (channel in ('APP', 'WEB')),
   agreed_at timestamptz not null,
-  primary key (user_id, policy_version)
+  primary key (user_id, policy_version, is_child)
 );
 
 create table guardian_requests (
