@@ -27,7 +27,8 @@ export const parseWalletExpiry = input =>
   input?.trim() ? parseDate(input) : null;
 
 function parseEan13(input) {
-  const digits = parseDigits(input, [13]);
+  // A UPC-A is the EAN-13 that begins with 0, and has the same bars.
+  const digits = parseDigits(input, [12, 13]).padStart(13, '0');
   const sum = [...digits].reduce(
     (total, digit, place) => total + digit * (place % 2 ? 3 : 1),
     0,
@@ -42,22 +43,26 @@ function parseEan13(input) {
 const UNDRAWABLE = /[^ -~]/u;
 const UNSEEN = /[\s\p{C}]/u;
 
-/** An EAN-13 loses its separators. Any other value keeps every character. */
-export function parseBarcode(input, format) {
+/**
+ * An EAN-13 loses its separators, and a Code 128 the spaces that pasting puts
+ * around it. A QR code keeps every character.
+ */
+export function parseBarcode(typed, format) {
   if (format === 'EAN13') {
-    return parseEan13(input);
+    return parseEan13(typed);
   }
+  const input = format === 'CODE128' ? typed?.trim() : typed;
   if (!input?.trim()) {
     throw new Refusal('REQUIRED');
   }
   if (input.length > WALLET_LIMITS[format]) {
     throw new Refusal('TEXT_TOO_LONG', { limit: WALLET_LIMITS[format] });
   }
-  const found = UNDRAWABLE.exec(input);
-  if (found) {
-    const [character] = found;
+  const undrawable = UNDRAWABLE.exec(input);
+  if (undrawable) {
+    const [character] = undrawable;
     throw UNSEEN.test(character)
-      ? new Refusal('BARCODE_HIDDEN_CHARACTER', { place: found.index + 1 })
+      ? new Refusal('BARCODE_HIDDEN_CHARACTER', { place: undrawable.index + 1 })
       : new Refusal('BARCODE_CHARACTER', { character });
   }
   return input;

@@ -1,4 +1,10 @@
-import { after, DAY, Refusal, SECOND } from '../../core/rules/index.js';
+import {
+  after,
+  DAY,
+  Refusal,
+  SECOND,
+  seoulDay,
+} from '../../core/rules/index.js';
 import { lockCaller } from '../users/users.js';
 import { findById, newestFirst, toPage } from '../db/queries.js';
 import { quotaLeft, spendQuota } from '../quotas.js';
@@ -67,6 +73,11 @@ export const claimAdReward = (ctx, caller, ticket, commit) =>
     await earn(ctx, trx, user, ADS);
   });
 
+function secondsToMidnight(now) {
+  const midnight = new Date(`${seoulDay(after(now, DAY))}T00:00+09:00`);
+  return Math.ceil((midnight - now) / SECOND);
+}
+
 export async function showRewards(ctx, caller, before) {
   const user = await findById(ctx.db, 'users', caller.id);
   const offer = async quota => ({
@@ -84,6 +95,7 @@ export async function showRewards(ctx, caller, before) {
   ).execute();
   return {
     rewardCash: user.rewardCash,
+    resetsInSeconds: secondsToMidnight(ctx.now()),
     ads: await offer(ADS),
     checkIn: await offer(CHECKINS),
     ...toPage(entries, entry => entry),

@@ -16,6 +16,7 @@ const entry = s.object({
 });
 const rewards = s.object({
   rewardCash: s.integer,
+  resetsInSeconds: s.integer,
   ads: offer,
   checkIn: offer,
   ...s.pageOf(entry).properties,

@@ -11,6 +11,9 @@ const NARROWEST_MODULE = 1.5;
 const LARGEST_QR = 360;
 const BAR_HEIGHT = 150;
 
+// About the size on a plastic card, for a scanner that is narrower than the screen.
+const SMALL_SHARE = 0.6;
+
 const even = length => 2 * Math.floor(length / 2);
 
 function fitBars(modules, room) {
@@ -41,3 +44,9 @@ export function layOutBarcode(format, value, room) {
   const quiet = Math.ceil((width * QUIET_BARS) / fewest);
   return { width, height: BAR_HEIGHT, quiet, turned };
 }
+
+export const shrink = ({ width, height, ...layout }) => ({
+  ...layout,
+  width: even(width * SMALL_SHARE),
+  height: even(height * SMALL_SHARE),
+});

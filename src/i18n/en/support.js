@@ -18,12 +18,17 @@ export default {
     history: {
       question: 'Why are some rides or dates missing?',
       answer:
-        'A card keeps only its last few rides. Each check adds them to this phone, up to {{rides}} rides a card, so check often. Cards record no date for most shop payments, and bus stops show only their number.',
+        'A card keeps only its latest records. Each check adds them to this phone, so check often: what rolled off in between shows as one “Not seen” row with its sum. Cards record no date for most shop payments.',
+    },
+    newPhone: {
+      question: 'How do I take my rides to a new phone?',
+      answer:
+        'Cards and rides are on this phone only, not in your account. In Settings, choose Save or restore cards, and restore that file on the new phone.',
     },
     limits: {
       question: 'How much can I recharge?',
       answer:
-        '{{min}} to {{max}} at a time, in steps of {{step}}, with no fee. A card holds at most {{cardLimit}}, and some hold less.',
+        '{{min, won}} to {{max, won}} at a time, in steps of {{step, won}}, with no fee. A card holds at most {{cardLimit, won}}, and some hold less.',
     },
     notLoaded: {
       question: 'I paid, but the balance has not changed',
@@ -39,6 +44,21 @@ export default {
       question: 'Can someone else pay for my recharge?',
       answer:
         'Yes. Send a request, and they get a link by text and have {{requestHours}} hours to pay. Once they have, hold your card to the phone within {{refundHours}} hours, or they are refunded. A card can have one open request.',
+    },
+    cash: {
+      question: 'Can I top up with cash?',
+      answer:
+        'Not in the app. Hand the card and cash to a convenience store clerk, or use a top-up machine in a subway station. That is also the way if you have no payment method issued in Korea.',
+    },
+    leftover: {
+      question: 'Can I get back what is left on a card?',
+      answer:
+        'Yes, from the card’s issuer, not through the app. For T-money, convenience stores pay out a small balance in cash, less a fee. Take a larger one to a subway station’s information centre, or to Tmoney Town by Seoul Station. The price of the card is not refunded.',
+    },
+    youth: {
+      question: 'How do I get the child or youth fare?',
+      answer:
+        'Register the rider’s date of birth with the card’s issuer; the app cannot do it. For T-money, show the card and an ID at a convenience store or a subway station’s information centre, or register on the T-money website. An unregistered card is charged the adult fare.',
     },
     rewards: {
       question: 'How does reward cash work?',

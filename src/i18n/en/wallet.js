@@ -8,6 +8,8 @@ export default {
   expired: 'Expired',
   noExpiry: 'No expiry',
   barcodeOf: 'Barcode of {{name}}',
+  smaller: 'Not scanning? Make it smaller',
+  larger: 'Back to full size',
   gone: 'This was deleted on another phone',
   empty: {
     title: 'Your wallet is empty',
@@ -40,7 +42,10 @@ export default {
       name: 'QR',
       hint: 'The number or link that the square holds. It is saved exactly as typed.',
     },
-    EAN13: { name: 'EAN-13', hint: 'All 13 digits under the bars.' },
+    EAN13: {
+      name: 'EAN-13',
+      hint: 'All 13 digits under the bars, or the 12 of a UPC-A.',
+    },
   },
   delete: {
     action: 'Delete',

@@ -8,6 +8,8 @@ export default {
   expired: '기간 만료',
   noExpiry: '유효기간 없음',
   barcodeOf: '{{name}} 바코드',
+  smaller: '인식이 안 되면 작게 보기',
+  larger: '원래 크기로 보기',
   gone: '다른 휴대폰에서 삭제한 항목이에요',
   empty: {
     title: '지갑이 비어 있어요',
@@ -39,7 +41,10 @@ export default {
       name: 'QR',
       hint: 'QR 코드에 담긴 번호나 링크예요. 입력한 그대로 저장돼요.',
     },
-    EAN13: { name: 'EAN-13', hint: '바코드 아래 숫자 13자리를 입력해 주세요.' },
+    EAN13: {
+      name: 'EAN-13',
+      hint: '바코드 아래 숫자 13자리(UPC-A는 12자리)를 입력해 주세요.',
+    },
   },
   delete: {
     action: '삭제',

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { MINUTE, SECOND } from '../../../core/rules/index.js';
 import { won } from '../../i18n';
 import {
   Header,
@@ -17,9 +19,23 @@ import EntryRow from './EntryRow';
 
 const renderEntry = ({ item }) => <EntryRow {...item} />;
 
+// The offers return at midnight. A long timer drifts while the phone sleeps, so none is over a minute.
+function useRewards() {
+  const query = useRewardsInfiniteQuery();
+  const { data, isFetching, refetch } = query;
+  const untilReset = data?.pages[0].resetsInSeconds * SECOND;
+  useEffect(() => {
+    if (untilReset && !isFetching) {
+      const timer = setTimeout(refetch, Math.min(untilReset, MINUTE));
+      return () => clearTimeout(timer);
+    }
+  }, [untilReset, isFetching, refetch]);
+  return query;
+}
+
 export default function Rewards() {
   const { t } = useTranslation();
-  const query = useRewardsInfiniteQuery();
+  const query = useRewards();
   const today = query.data?.pages[0];
   const lastKnown = useSelector(state => selectProfile(state)?.rewardCash);
   return (

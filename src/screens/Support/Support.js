@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { HISTORY_LIMIT } from '../../../core/card/index.js';
 import {
   HOUR,
   MAX_CARD_BALANCE,
@@ -10,7 +9,6 @@ import {
   REQUEST_LIFETIME,
   WALLET_LIMITS,
 } from '../../../core/rules/index.js';
-import { won } from '../../i18n';
 import {
   Button,
   Notice,
@@ -24,16 +22,16 @@ import { dial } from '../../device/dialler';
 import { openSystemSettings } from '../../device/permissions';
 import { SUPPORT_PHONE } from '../../device/settings';
 import { selectRefused } from '../../store/device';
+import { selectService } from '../../store/server/session';
 import Question from './Question';
 
 const FIGURES = {
-  min: won(RECHARGE.min),
-  max: won(RECHARGE.max),
-  step: won(RECHARGE.step),
-  cardLimit: won(MAX_CARD_BALANCE),
+  min: RECHARGE.min,
+  max: RECHARGE.max,
+  step: RECHARGE.step,
+  cardLimit: MAX_CARD_BALANCE,
   refundHours: REFUND_AFTER / HOUR,
   requestHours: REQUEST_LIFETIME / HOUR,
-  rides: HISTORY_LIMIT.rides.toLocaleString('en'),
   walletItems: WALLET_LIMITS.items,
 };
 
@@ -41,7 +39,8 @@ export default function Support() {
   const { t } = useTranslation();
   const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
   const faq = t('support.faq', { returnObjects: true, ...FIGURES });
-  const number = SUPPORT_PHONE;
+  // The build's own number serves until the server has been reached.
+  const number = useSelector(selectService).business?.phone ?? SUPPORT_PHONE;
 
   const call = () =>
     dial(number).catch(() =>

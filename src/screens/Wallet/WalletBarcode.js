@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Header, Screen, StateView, Text } from '../../components';
+import { Button, Header, Screen, StateView, Text } from '../../components';
 import Barcode from '../../components/Barcode';
 import { colors, space } from '../../constants';
 import { raiseBrightness } from '../../device/brightness';
@@ -16,6 +17,8 @@ export default function WalletBarcode({ navigation, route }) {
   const { t } = useTranslation();
   const item = useSelector(state => selectWalletItem(state, route.params.id));
   const { width, height } = useWindowDimensions();
+  const [isSmall, setSmall] = useState(false);
+  const resize = () => setSmall(!isSmall);
   useFocusEffect(raiseBrightness);
 
   if (!item) {
@@ -36,12 +39,15 @@ export default function WalletBarcode({ navigation, route }) {
       testID="wallet-barcode"
       contentStyle={styles.content}
     >
-      <Barcode
-        format={item.format}
-        value={item.barcode}
-        label={t('wallet.barcodeOf', { name: item.name })}
-        room={{ width, height: height * HEIGHT_SHARE }}
-      />
+      <Pressable accessible={false} tabIndex={-1} onPress={resize}>
+        <Barcode
+          small={isSmall}
+          format={item.format}
+          value={item.barcode}
+          label={t('wallet.barcodeOf', { name: item.name })}
+          room={{ width, height: height * HEIGHT_SHARE }}
+        />
+      </Pressable>
       <View style={styles.words}>
         <Text
           center
@@ -53,6 +59,13 @@ export default function WalletBarcode({ navigation, route }) {
           {item.barcode}
         </Text>
         <Expiry item={item} />
+        <Button
+          compact
+          kind="text"
+          icon={isSmall ? 'magnify-plus-outline' : 'magnify-minus-outline'}
+          label={t(isSmall ? 'wallet.larger' : 'wallet.smaller')}
+          onPress={resize}
+        />
       </View>
     </Screen>
   );

@@ -2,7 +2,9 @@ import { pagedList, serverApi } from './api';
 
 const rewardsApi = serverApi.injectEndpoints({
   endpoints: build => ({
-    rewards: build.infiniteQuery(pagedList('getRewards')),
+    rewards: build.infiniteQuery(
+      pagedList((client, page) => client.getRewards(page)),
+    ),
   }),
 });
 
