@@ -152,7 +152,7 @@ describe('a mobile payment', () => {
   it('is given back if the user cancels just after approving', async () => {
     const paying = await pay('MOBILE_PAY', {});
     await answer(paying, 'approve');
-    assert.equal((await paying.cancel()).status, 'FAILED');
+    assert.equal((await paying.cancel()).stage, 'REFUNDED');
     assert.equal(await server.booked(paying.payment.id), 'REFUNDED 10000');
   });
 

@@ -5,16 +5,23 @@ import {
   parsePaymentDetails,
   PAYMENT_METHODS,
 } from '../../core/rules/index.js';
-import { stillSignedUp } from '../users/users.js';
 import { insertRow } from '../db/queries.js';
-import { moveRecharge } from '../transitions/recharges.js';
+import { declarationOf } from '../providers/gateway/declarations.js';
 import { spendReward } from '../rewards/ledger.js';
+import { billingKeyOf } from '../savedMethods/savedMethods.js';
+import { moveRecharge } from '../transitions/recharges.js';
+import { stillSignedUp } from '../users/users.js';
 import { checkMethod } from './availability.js';
-import { markPaid, SWEEP_EVERY } from './progress.js';
+import { countTry } from './declines.js';
+import { labelOf } from './labels.js';
+import { charge, SWEEP_EVERY } from './progress.js';
+import { markPaid } from './settle.js';
+import { launchUrlOf } from './windowLinks.js';
+import { CALL_LIFETIME } from './gateway.js';
 
 const TIME_TO_FINISH = { CODE: 3 * MINUTE, APPROVAL: 10 * MINUTE };
-// Twice as long as a gateway may take over a plain charge.
-const TIME_TO_ANSWER = 2 * MINUTE;
+// Three seconds in all, which leaves the gateway its share of the app's fifteen.
+const QUEUE = { retries: 12, pauseMs: 250 };
 
 /** Splits the amount between reward cash and the method, or refuses. */
 export function priceOf(ctx, payer, amount, choice) {
@@ -29,24 +36,59 @@ export function priceOf(ctx, payer, amount, choice) {
 }
 
 /**
- * Records the intent to charge and sets the reward cash aside. Once this has
- * committed, pass the result to `charge`; the details are only ever in memory.
+ * By a saved method, in the gateway's window or by typed details: the payment's
+ * own `columns`, and the `source` for the gateway, which is only ever in memory.
  */
+function wayToPay(ctx, payer, method, choice) {
+  const { savedMethod, paymentId } = choice;
+  if (savedMethod?.method === method) {
+    return {
+      columns: { savedMethodId: savedMethod.id, label: savedMethod.label },
+      source: { details: {}, billingKey: billingKeyOf(ctx, savedMethod) },
+    };
+  }
+  const { entry, canSave } = declarationOf(ctx.providers.gateway, method);
+  const savingSessionId = canSave ? choice.savingSessionId : null;
+  if (entry === 'WINDOW') {
+    return {
+      secondStep: 'APPROVAL',
+      columns: {
+        savingSessionId,
+        inWindow: true,
+        waitingFor: 'APPROVAL',
+        approvalUrl: launchUrlOf(ctx, paymentId),
+      },
+    };
+  }
+  const details = parsePaymentDetails(method, choice.details);
+  const label = labelOf(method, details, payer.language);
+  return {
+    secondStep: PAYMENT_METHODS[method].secondStep,
+    columns: { savingSessionId, label },
+    source: { details, save: Boolean(savingSessionId) },
+  };
+}
+
+/** Records the intent to charge and sets the reward cash aside. Once committed, `charge` the result. */
 export async function openPayment(ctx, trx, locked, choice) {
   const { recharge } = locked;
   const payer = stillSignedUp(locked.payer);
   const price = priceOf(ctx, payer, recharge.amount, choice);
-  const details = parsePaymentDetails(price.method, choice.details);
-  const { secondStep } = PAYMENT_METHODS[price.method];
+  const way = wayToPay(ctx, payer, price.method, choice);
+  // Someone else's requests must not lock the payer out.
+  if (price.charged > 0 && !choice.byAllowance) {
+    await countTry(ctx, trx, payer, choice.paymentId);
+  }
   const now = ctx.now();
   const payment = await insertRow(trx, 'payments', {
     ...price,
+    ...way.columns,
     id: choice.paymentId,
     rechargeId: recharge.id,
     payerId: payer.id,
     status: 'PENDING',
     createdAt: now,
-    expiresAt: after(now, TIME_TO_FINISH[secondStep] ?? TIME_TO_ANSWER),
+    expiresAt: after(now, TIME_TO_FINISH[way.secondStep] ?? CALL_LIFETIME),
     dueAt: after(now, SWEEP_EVERY),
   });
   await spendReward(ctx, trx, payer.id, price.rewardPart, payment.id);
@@ -59,5 +101,22 @@ export async function openPayment(ctx, trx, locked, choice) {
   if (price.charged === 0) {
     await markPaid(ctx, trx, locked, payment);
   }
-  return { payment, details, payer };
+  return { payment, source: way.source, payer };
+}
+
+/**
+ * Commits `open(trx, paymentId)`, which ends in `openPayment`, then charges. A try
+ * with no room under the decline limit waits briefly for those ahead of it to end.
+ */
+export async function startPayment(ctx, commit, open, returnUrl) {
+  const paymentId = ctx.random.uuid();
+  const openOrWait = retries =>
+    commit(paymentId, trx => open(trx, paymentId)).catch(async error => {
+      if (error.code !== 'TOO_MANY_PAYMENTS' || retries === 0) {
+        throw error;
+      }
+      await new Promise(wake => setTimeout(wake, QUEUE.pauseMs));
+      return openOrWait(retries - 1);
+    });
+  await charge(ctx, await openOrWait(QUEUE.retries), returnUrl);
 }

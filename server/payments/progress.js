@@ -1,80 +1,58 @@
 import pTimeout from 'p-timeout';
+import { MINUTE, parseOneTimeCode, SECOND } from '../../core/rules/index.js';
+import { backoff, leasedJob } from '../db/leases.js';
+import { updateById } from '../db/queries.js';
+import { noteDecline } from './declines.js';
 import {
-  after,
-  parseOneTimeCode,
-  REFUND_AFTER,
-  SECOND,
-} from '../../core/rules/index.js';
-import { claimDue, findById, updateById } from '../db/queries.js';
-import { claimRefund } from './refunds.js';
-import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
-import { returnReward } from '../rewards/ledger.js';
-import { askGateway } from './gateway.js';
+  chargeOrder,
+  confirmOrder,
+  lookUpOrder,
+  refundOrder,
+} from './gateway.js';
+import { markRefunded } from './refunds.js';
+import {
+  markFailed,
+  markPaid,
+  markPaidInVain,
+  movePayment,
+  whileStill,
+} from './settle.js';
+import { APP_RETURN_URL, launchUrlOf } from './windowLinks.js';
 
 export const SWEEP_EVERY = 15 * SECOND;
 
-const APP_RETURN_URL = 'transitcard://payment-return';
-const ENDED = { waitingFor: null, approvalUrl: null, dueAt: null };
-
-export async function markPaid(ctx, trx, locked, payment, answer = {}) {
-  await updateById(trx, 'payments', payment.id, {
-    ...ENDED,
-    status: 'PAID',
-    refusal: null,
-    reference: answer.reference ?? null,
-    certificateRemainder: answer.remainder ?? null,
-  });
-  const paidAt = ctx.now();
-  const orphaned = locked.owner.deletedAt || locked.payer.deletedAt;
-  await moveRecharge(ctx, trx, locked, {
-    status: 'PAID',
-    paidAt,
-    refundAt: orphaned ? paidAt : after(paidAt, REFUND_AFTER),
+function waitFor(ctx, trx, payment, { action, url = null, reason }) {
+  const isWindow = action === 'WINDOW';
+  return movePayment(trx, payment, {
+    waitingFor: isWindow ? 'APPROVAL' : action,
+    approvalUrl: isWindow ? launchUrlOf(ctx, payment.id) : url,
+    refusal: reason,
   });
 }
 
-export async function markFailed(ctx, trx, locked, payment, refusal) {
-  const { id, payerId, rewardPart } = payment;
-  await updateById(trx, 'payments', id, {
-    ...ENDED,
-    status: 'FAILED',
-    refusal,
-  });
-  await returnReward(ctx, trx, payerId, rewardPart, id);
-  await moveRecharge(ctx, trx, locked, { status: 'FAILED' });
-}
-
-/** Runs `change` under the recharge's lock, if the payment still has this status. */
-export async function whileStill(trx, status, payment, change) {
-  const locked = await lockRecharge(trx, payment.rechargeId);
-  const current = await findById(trx, 'payments', payment.id);
-  return current.status === status ? change(locked) : undefined;
-}
-
-async function record(ctx, payment, answer) {
+async function record(ctx, pending, answer) {
   if (answer.outcome === 'UNKNOWN') {
     return;
   }
   await ctx.transaction(trx =>
-    whileStill(trx, 'PENDING', payment, locked => {
+    whileStill(trx, 'PENDING', pending, async (locked, payment) => {
       if (answer.outcome === 'PAID') {
         return markPaid(ctx, trx, locked, payment, answer);
       }
+      if (answer.outcome === 'REFUNDED') {
+        await markPaidInVain(ctx, trx, locked, payment);
+        return markRefunded(ctx, trx, locked);
+      }
       if (answer.outcome === 'ACTION') {
-        return updateById(trx, 'payments', payment.id, {
-          waitingFor: answer.action,
-          approvalUrl: answer.url ?? null,
-          refusal: answer.reason ?? null,
-        });
+        await noteDecline(trx, payment.id, answer.reason);
+        return waitFor(ctx, trx, payment, answer);
       }
       const reason = answer.reason ?? 'PAYMENT_DECLINED';
+      await noteDecline(trx, payment.id, reason);
       return markFailed(ctx, trx, locked, payment, reason);
     }),
   );
 }
-
-const askAndRecord = async (ctx, operation, payment, extra) =>
-  record(ctx, payment, await askGateway(ctx, operation, payment, extra));
 
 /** The caller gets an answer in time; a slow gateway's is recorded when it comes. */
 export const awaitWithTimeout = (ctx, work) =>
@@ -83,89 +61,136 @@ export const awaitWithTimeout = (ctx, work) =>
     message: false,
   });
 
-export async function charge(ctx, opened, returnUrl = APP_RETURN_URL) {
-  const { payment, details, payer } = opened;
-  if (payment.charged > 0) {
-    const order = {
+const recordInTime = (ctx, payment, asking) =>
+  awaitWithTimeout(
+    ctx,
+    asking.then(answer => record(ctx, payment, answer)),
+  );
+
+/** `returnUrl` is where the payer goes after an approval or the gateway's window. */
+export async function charge(ctx, { payment, source, payer }, returnUrl) {
+  if (payment.inWindow) {
+    if (returnUrl) {
+      await updateById(ctx.db, 'payments', payment.id, { returnUrl });
+    }
+  } else if (payment.charged > 0) {
+    const asking = chargeOrder(ctx, payment, {
+      ...source,
       method: payment.method,
-      details,
       payerPhone: payer.phone,
       language: payer.language,
       expiresAt: payment.expiresAt,
-      returnUrl,
-    };
-    await awaitWithTimeout(ctx, askAndRecord(ctx, 'charge', payment, order));
+      returnUrl: returnUrl ?? APP_RETURN_URL,
+    });
+    await recordInTime(ctx, payment, asking);
   }
 }
 
+/** The payer has done their part, so from here the money may move at any moment. */
+const stopWaiting = (trx, pending) =>
+  whileStill(trx, 'PENDING', pending, (locked, payment) =>
+    movePayment(trx, payment, { waitingFor: null, refusal: null }),
+  );
+
 export async function confirmPayment(ctx, payment, typedCode, commit) {
   const code = parseOneTimeCode(typedCode);
-  const stillOpen = await commit(payment.id, trx =>
-    whileStill(trx, 'PENDING', payment, () =>
-      updateById(trx, 'payments', payment.id, {
-        waitingFor: null,
-        refusal: null,
-      }),
-    ),
+  const isOpen = await commit(
+    payment.id,
+    trx => !payment.inWindow && stopWaiting(trx, payment),
   );
-  if (stillOpen) {
-    await awaitWithTimeout(
-      ctx,
-      askAndRecord(ctx, 'confirm', payment, { code }),
-    );
+  if (isOpen) {
+    await recordInTime(ctx, payment, confirmOrder(ctx, payment, { code }));
+  }
+}
+
+/** `returned` came through the payer's browser. It proves nothing, and only prompts the confirm. */
+export async function confirmReturn(ctx, payment, returned) {
+  if (await ctx.transaction(trx => stopWaiting(trx, payment))) {
+    await recordInTime(ctx, payment, confirmOrder(ctx, payment, { returned }));
   }
 }
 
 /** Catches up with the gateway, for someone who is waiting on this payment. */
 export async function refreshPayment(ctx, payment) {
   if (payment.status === 'PENDING') {
-    await awaitWithTimeout(ctx, askAndRecord(ctx, 'lookup', payment));
+    await recordInTime(ctx, payment, lookUpOrder(ctx, payment));
   }
 }
 
-// From CANCELLING there is no way back to a load: the gateway may be refunding it.
-async function finishCancelling(ctx, payment) {
-  const { outcome } = await askGateway(ctx, 'refund', payment);
-  if (outcome === 'UNKNOWN') {
-    return;
+async function endCancelled(ctx, trx, locked, payment, { outcome, reason }) {
+  if (outcome === 'DECLINED') {
+    await noteDecline(trx, payment.id, reason);
+    return markFailed(ctx, trx, locked, payment, payment.refusal);
   }
-  await ctx.transaction(trx =>
-    whileStill(trx, 'CANCELLING', payment, async locked => {
-      if (outcome === 'REFUNDED') {
-        return markFailed(ctx, trx, locked, payment, payment.refusal);
-      }
-      // It was paid after all and the money is not back yet: follow it as a refund.
-      await markPaid(ctx, trx, locked, payment);
-      return claimRefund(ctx, trx, locked, 'CANCELLED');
+  if (outcome === 'UNKNOWN' || outcome === 'ACTION') {
+    // The gateway holds nothing now, and does not say whether it ever did.
+    return markFailed(ctx, trx, locked, payment, 'PAYMENT_REVERSED');
+  }
+  await markPaidInVain(ctx, trx, locked, payment);
+  return outcome !== 'REFUSED' && markRefunded(ctx, trx, locked);
+}
+
+/**
+ * Closes a CANCELLING payment's order, and resolves to whether that ended it.
+ * There is no way back to a load from here: the gateway may be refunding it.
+ */
+export async function finishCancelling(ctx, cancelling, alsoCommit) {
+  const closing = await refundOrder(ctx, cancelling);
+  if (closing.outcome === 'UNKNOWN') {
+    return false;
+  }
+  // A refund also closes an unpaid order, so only a look-up says whether it was charged.
+  const answer =
+    closing.outcome === 'REFUSED'
+      ? closing
+      : await lookUpOrder(ctx, cancelling);
+  if (answer.unanswered) {
+    return false;
+  }
+  const ended = await ctx.transaction(trx =>
+    whileStill(trx, 'CANCELLING', cancelling, async (locked, payment) => {
+      await endCancelled(ctx, trx, locked, payment, answer);
+      await alsoCommit?.(trx);
+      return true;
     }),
   );
+  return Boolean(ended);
 }
 
-export async function cancelPayment(ctx, payment, refusal) {
-  const cancelling = await ctx.transaction(trx =>
-    whileStill(trx, 'PENDING', payment, () =>
-      updateById(trx, 'payments', payment.id, {
+export const beginCancelling = (ctx, pending, refusal) =>
+  ctx.transaction(trx =>
+    whileStill(trx, 'PENDING', pending, (locked, payment) =>
+      movePayment(trx, payment, {
         status: 'CANCELLING',
         waitingFor: null,
+        approvalUrl: null,
         refusal,
       }),
     ),
   );
+
+export async function cancelPayment(ctx, payment) {
+  const cancelling = await beginCancelling(ctx, payment, 'PAYMENT_CANCELLED');
   if (cancelling) {
     await awaitWithTimeout(ctx, finishCancelling(ctx, cancelling));
   }
 }
 
 /** Settles payments whose answer never came, as after a crash or an abandoned second step. */
-export const sweepPayments = {
-  due: ctx => claimDue(ctx, 'payments', SWEEP_EVERY),
+export const sweepPayments = leasedJob({
+  table: 'payments',
+  retryAfter: ({ expiresAt }, now) =>
+    backoff(expiresAt, now, { min: SWEEP_EVERY, max: 15 * MINUTE }),
   async run(ctx, payment) {
     if (payment.status === 'CANCELLING') {
       return finishCancelling(ctx, payment);
     }
-    await askAndRecord(ctx, 'lookup', payment);
-    if (payment.expiresAt <= ctx.now()) {
-      await cancelPayment(ctx, payment, 'PAYMENT_TIMED_OUT');
-    }
+    await record(ctx, payment, await lookUpOrder(ctx, payment));
+    const lapsed =
+      payment.expiresAt <= ctx.now() &&
+      (await beginCancelling(ctx, payment, 'PAYMENT_TIMED_OUT'));
+    return lapsed && finishCancelling(ctx, lapsed);
   },
-};
+});
+
+export { markFailed, whileStill };

@@ -1,6 +1,6 @@
-import { after, MINUTE, Refusal } from '../../core/rules/index.js';
+import { after, HOUR, MINUTE, Refusal } from '../../core/rules/index.js';
+import { backoff, LEASE, leasedJob } from '../db/leases.js';
 import {
-  claimDue,
   findById,
   insertRow,
   JOB_BATCH,
@@ -8,71 +8,170 @@ import {
   updateById,
 } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
-import { queueText } from '../messages/outbox.js';
-import { askGateway } from './gateway.js';
+import { cancelTexts, queueText } from '../messages/outbox.js';
 import { returnReward } from '../rewards/ledger.js';
 import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
+import { CALL_LIFETIME, lookUpOrder, refundOrder } from './gateway.js';
 
-// The waits double from a minute, so the operator hears after about four hours.
-const MAX_TRIES = 9;
+const STUCK_AFTER = 4 * HOUR;
+const RETRY = { min: MINUTE, max: 15 * MINUTE };
+
+export const insertRefund = (ctx, trx, id, columns) =>
+  insertRow(trx, 'refunds', {
+    id,
+    status: 'PENDING',
+    createdAt: ctx.now(),
+    dueAt: ctx.now(),
+    ...columns,
+  });
 
 /**
  * Claims a PAID recharge for a refund, before the gateway is called. From here
  * no tap can load it. Returns the refund, or nothing if it cannot be claimed.
  */
-export async function claimRefund(ctx, trx, locked, refundReason) {
+export async function claimRefund(ctx, trx, locked, refundReason, refundBy) {
   const { id, status } = locked.recharge;
   if (status !== 'PAID' || locked.recharge.refundReason) {
     return undefined;
   }
-  await moveRecharge(ctx, trx, locked, { refundReason });
-  const now = ctx.now();
-  return insertRow(trx, 'refunds', {
-    id,
-    status: 'PENDING',
-    createdAt: now,
-    dueAt: now,
-  });
+  await moveRecharge(ctx, trx, locked, { refundReason, refundBy });
+  return insertRefund(ctx, trx, id);
 }
 
-export async function markRefunded(ctx, trx, id) {
-  const locked = await lockRecharge(trx, id);
-  const { recharge, payer } = locked;
-  if (recharge.status !== 'PAID') {
+/**
+ * Ends a claimed refund, and resolves to false if it had already ended. `route` is
+ * how the charged part went back: by the METHOD, as REWARD_CASH, or OUTSIDE the server.
+ */
+export async function markRefunded(ctx, trx, locked, route = 'METHOD') {
+  locked = locked.recharge ? locked : await lockRecharge(trx, locked);
+  const { id, status, amount, rewardPart } = locked.recharge;
+  const { payer } = locked;
+  if (status !== 'PAID') {
     return false;
   }
   await updateById(trx, 'refunds', id, {
     status: 'DONE',
+    route,
+    refused: false,
     doneAt: ctx.now(),
     dueAt: null,
   });
-  await returnReward(ctx, trx, payer.id, recharge.rewardPart, id);
+  const asReward = route === 'REWARD_CASH' ? amount : rewardPart;
+  await returnReward(ctx, trx, payer.id, asReward, id);
+  await cancelTexts(trx, id, ['refundRefused']);
   await moveRecharge(ctx, trx, locked, { status: 'REFUNDED' });
-  await queueText(ctx, trx, payer, 'refunded', {
-    amount: recharge.amount,
-  });
+  await queueText(ctx, trx, payer, 'refunded', { amount, context: route });
   return true;
 }
 
-export async function payRefund(ctx, { id, tries }) {
-  const { paymentId } = await findById(ctx.db, 'recharges', id);
-  const payment = await findById(ctx.db, 'payments', paymentId);
-  const isBack =
-    payment.charged === 0 ||
-    (await askGateway(ctx, 'refund', payment)).outcome === 'REFUNDED';
-  if (isBack) {
-    return ctx.transaction(trx => markRefunded(ctx, trx, id));
-  }
-  const next =
-    tries + 1 < MAX_TRIES
-      ? { dueAt: after(ctx.now(), 2 ** tries * MINUTE) }
-      : { dueAt: null, status: 'STUCK' };
-  return ctx.db
+export const paymentOfRecharge = (db, id) =>
+  db
+    .selectFrom('recharges')
+    .innerJoin('payments', 'payments.id', 'recharges.paymentId')
+    .selectAll('payments')
+    .where('recharges.id', '=', id)
+    .executeTakeFirst();
+
+/** Changes an unfinished refund, unless another try has begun since it was read. */
+const changeRefund = (db, { id, tries }, changes) =>
+  db
     .updateTable('refunds')
-    .set({ tries: tries + 1, ...next })
+    .set(changes)
     .where('id', '=', id)
-    .where('status', '=', 'PENDING')
-    .execute();
+    .where('tries', '=', tries)
+    .where('status', '<>', 'DONE')
+    .returningAll()
+    .executeTakeFirst();
+
+/** A silent gateway is asked until it answers. One that keeps refusing is left to the payer and the operator. */
+async function putOff(ctx, trx, refund, refused) {
+  const { payer, recharge } = await lockRecharge(trx, refund.id);
+  const now = ctx.now();
+  const isStuck = now - refund.createdAt >= STUCK_AFTER;
+  const isLastTry = isStuck && refused;
+  const changed = await changeRefund(trx, refund, {
+    refused,
+    status: isStuck ? 'STUCK' : refund.status,
+    dueAt: isLastTry ? null : after(now, backoff(refund.createdAt, now, RETRY)),
+  });
+  if (changed && isLastTry && refund.dueAt) {
+    const { id: about, amount } = recharge;
+    await queueText(ctx, trx, payer, 'refundRefused', { amount }, { about });
+  }
+}
+
+/** Asks the gateway for a claimed refund. Resolves to whether this try ended it. */
+export async function payRefund(ctx, refund, alsoCommit) {
+  const now = ctx.now();
+  const tries = refund.tries + 1;
+  const begun = await changeRefund(ctx.db, refund, {
+    tries,
+    refused: false,
+    askedAt: now,
+    dueAt: after(now, LEASE),
+  });
+  if (!begun) {
+    return false;
+  }
+  const payment = await paymentOfRecharge(ctx.db, refund.id);
+  const outcome =
+    payment.charged === 0
+      ? 'REFUNDED'
+      : (await refundOrder(ctx, payment)).outcome;
+
+  return ctx.transaction(async trx => {
+    if (outcome !== 'REFUNDED') {
+      // A refusal is firm only if no earlier call can still go through after it.
+      const isOnlyCall =
+        refund.refused ||
+        !refund.askedAt ||
+        now - refund.askedAt >= CALL_LIFETIME;
+      const refused = outcome === 'REFUSED' && isOnlyCall;
+      await putOff(ctx, trx, { ...refund, tries }, refused);
+      return false;
+    }
+    const locked = await lockRecharge(trx, refund.id);
+    const ended = await markRefunded(ctx, trx, locked);
+    if (ended) {
+      await alsoCommit?.(trx);
+    }
+    return ended;
+  });
+}
+
+/**
+ * Pays a refund in reward cash, if the gateway has firmly refused it and `order`,
+ * a fresh look-up, shows that it still holds the money. Otherwise it could be paid twice.
+ */
+export async function refundAsReward(ctx, trx, locked, order) {
+  const refund = await trx
+    .selectFrom('refunds')
+    .select('refused')
+    .where('id', '=', locked.recharge.id)
+    .forUpdate()
+    .executeTakeFirst();
+  const isSafe = refund?.refused && order.outcome === 'PAID';
+  return isSafe && !locked.payer.deletedAt
+    ? markRefunded(ctx, trx, locked, 'REWARD_CASH')
+    : false;
+}
+
+export async function takeRefundAsReward(ctx, caller, id, commit) {
+  const recharge = await findById(ctx.db, 'recharges', id);
+  orNotFound(recharge?.payerId === caller.id);
+  if (!recharge.refundReason) {
+    throw new Refusal('NO_REFUND_WAITING');
+  }
+  const order = await lookUpOrder(ctx, await paymentOfRecharge(ctx.db, id));
+  await commit(id, async trx => {
+    const locked = await lockRecharge(trx, id);
+    await (order.outcome === 'REFUNDED'
+      ? markRefunded(ctx, trx, locked)
+      : refundAsReward(ctx, trx, locked, order));
+    if (locked.recharge.status !== 'REFUNDED') {
+      throw new Refusal('REFUND_UNDER_WAY');
+    }
+  });
 }
 
 /** Claims the refund that the owner or the payer asks for. */
@@ -84,10 +183,11 @@ export const cancelRecharge = (ctx, caller, id, commit) =>
     if (status !== 'PAID' && !refundReason) {
       throw new Refusal(status === 'LOADING' ? 'TAP_TO_SETTLE' : 'NOT_PAID');
     }
-    return claimRefund(ctx, trx, locked, 'CANCELLED');
+    const by = caller.id === payerId ? 'PAYER' : 'OWNER';
+    return claimRefund(ctx, trx, locked, 'CANCELLED', by);
   });
 
-/** Never LOADING: that money may be on the card. */
+/** Never LOADING: that money may be on the card. Deleting an account makes its refunds due at once. */
 export const refundUnloaded = {
   due: ctx =>
     ctx.db
@@ -101,12 +201,17 @@ export const refundUnloaded = {
       .limit(JOB_BATCH)
       .execute(),
   run: (ctx, { id }) =>
-    ctx.transaction(async trx =>
-      claimRefund(ctx, trx, await lockRecharge(trx, id), 'NOT_LOADED'),
-    ),
+    ctx.transaction(async trx => {
+      const locked = await lockRecharge(trx, id);
+      const { payer, owner } = locked;
+      const gone = (payer.deletedAt && 'PAYER') || (owner.deletedAt && 'OWNER');
+      const reason = gone ? 'ACCOUNT_DELETED' : 'NOT_LOADED';
+      return claimRefund(ctx, trx, locked, reason, gone);
+    }),
 };
 
-export const payRefunds = {
-  due: ctx => claimDue(ctx, 'refunds', 2 * MINUTE),
+export const payRefunds = leasedJob({
+  table: 'refunds',
+  retryAfter: ({ createdAt }, now) => backoff(createdAt, now, RETRY),
   run: payRefund,
-};
+});

@@ -2,16 +2,21 @@ import { findById } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { idempotentRoute } from '../idempotency/idempotentRoute.js';
+import { ENTRIES } from '../providers/gateway/declarations.js';
+import savedMethodRoutes from '../savedMethods/routes.js';
 import { explain } from '../text/index.js';
 import { listMethods } from './availability.js';
 import { cancelPayment, confirmPayment, refreshPayment } from './progress.js';
-import { isBeingPaid, paymentSchema, presentPayment } from './view.js';
+import { isBeingPaid, paymentSchema, showPayment } from './view.js';
 
 const methodSchema = s.object({
   method: s.method,
   available: s.boolean,
   reason: s.orNull(s.refusal),
   minimum: s.integer,
+  entry: s.oneOf(ENTRIES),
+  canSave: s.boolean,
+  refundAt: s.orNull(s.instant),
 });
 
 export default async function paymentRoutes(app, { ctx }) {
@@ -19,14 +24,15 @@ export default async function paymentRoutes(app, { ctx }) {
     const payment = await findById(ctx.db, 'payments', params.id);
     return orNotFound(payment?.payerId === user.id && payment);
   }
-  const present = async request =>
-    presentPayment(request.t, await ownPayment(request));
+  const present = ({ t, params }) => showPayment(ctx, t, params.id);
   const aboutPayment = {
     params: s.byId,
     returns: paymentSchema,
     present,
     isPending: payment => isBeingPaid({ payment }),
   };
+
+  app.register(savedMethodRoutes, { ctx });
 
   app.get(
     '/payment-methods',
@@ -72,9 +78,9 @@ export default async function paymentRoutes(app, { ctx }) {
   });
 
   idempotentRoute(app, ctx, '/payments/:id/cancel', {
-    summary: 'Give up a pending payment, so that another method can be tried',
+    summary:
+      'Give up a pending payment. Its `stage` says what became of the money',
     ...aboutPayment,
-    act: async request =>
-      cancelPayment(ctx, await ownPayment(request), 'PAYMENT_CANCELLED'),
+    act: async request => cancelPayment(ctx, await ownPayment(request)),
   });
 }

@@ -8,7 +8,7 @@ import {
 } from '../../core/rules/index.js';
 import { statusIn } from '../db/queries.js';
 import * as s from '../http/schemas.js';
-import { askProvider } from '../providers/ask.js';
+import { issuerServes } from '../providers/issuer/calls.js';
 
 /** The card as the app read it, if the issuer can write to it. Checked before any payment. */
 export async function acceptCard(ctx, card) {
@@ -16,9 +16,7 @@ export async function acceptCard(ctx, card) {
   if (capabilityOf(card.type) !== 'FULL') {
     throw new Refusal('CARD_READ_ONLY');
   }
-  if (
-    !(await askProvider(ctx, 'issuer', 'serves', { number, type: card.type }))
-  ) {
+  if (!(await issuerServes(ctx, { number, type: card.type }))) {
     throw new Refusal(
       ctx.settings.sandbox ? 'CARD_NOT_SIMULATED' : 'CARD_NOT_SERVED',
     );

@@ -7,8 +7,8 @@ import {
 import { lockCaller } from '../users/users.js';
 import { insertRow, JOB_BATCH } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
-import { openPayment, priceOf } from '../payments/open.js';
-import { charge } from '../payments/progress.js';
+import { readChoice } from '../payments/choice.js';
+import { openPayment, priceOf, startPayment } from '../payments/open.js';
 import { acceptCard, checkRoom } from './cards.js';
 import { lockRecharge } from '../transitions/recharges.js';
 
@@ -39,25 +39,25 @@ export async function createRecharge(ctx, caller, body, commit) {
 }
 
 /** Pays a new recharge, or a FAILED one by another method. */
-export async function payRecharge(ctx, caller, id, body, commit) {
-  const paymentId = ctx.random.uuid();
-  const opened = await commit(paymentId, async trx => {
+export const payRecharge = (ctx, caller, id, body, commit) =>
+  startPayment(ctx, commit, async (trx, paymentId) => {
     const locked = await lockRecharge(trx, id);
     const { recharge } = locked;
     orNotFound(recharge.userId === caller.id && recharge.payerId === caller.id);
     if (recharge.paidAt) {
-      throw new Refusal('ALREADY_PAID');
+      throw new Refusal(
+        recharge.refundReason ? 'RECHARGE_CANCELLED' : 'ALREADY_PAID',
+      );
     }
     if (recharge.paymentId && recharge.status !== 'FAILED') {
       throw new Refusal('PAYMENT_IN_PROGRESS');
     }
     await checkRoom(trx, caller.id, recharge, recharge.amount);
     const { method, rewardPart } = recharge;
-    const choice = { method, rewardPart, ...body, paymentId };
-    return openPayment(ctx, trx, locked, choice);
+    const asked = { method, rewardPart, ...body };
+    const choice = await readChoice(ctx, trx, caller, asked);
+    return openPayment(ctx, trx, locked, { ...choice, paymentId });
   });
-  await charge(ctx, opened);
-}
 
 /** A recharge that nobody tried to pay holds no money. It outlives its key, then goes. */
 export const dropUnpaidRecharges = {

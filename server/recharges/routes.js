@@ -1,16 +1,17 @@
 import * as s from '../http/schemas.js';
 import { idempotentRoute } from '../idempotency/idempotentRoute.js';
-import { awaitWithTimeout } from '../payments/progress.js';
+import { choiceSchema } from '../payments/choice.js';
+import { awaitWithTimeout, refreshPayment } from '../payments/progress.js';
 import { isBeingPaid } from '../payments/view.js';
 import { addTapRoutes } from '../taps/routes.js';
 import { createRecharge, payRecharge } from './create.js';
-import { cancelRecharge, payRefund } from '../payments/refunds.js';
 import {
-  listRecharges,
-  presentRecharge,
-  rechargeSchema,
-  showRecharge,
-} from './view.js';
+  cancelRecharge,
+  payRefund,
+  takeRefundAsReward,
+} from '../payments/refunds.js';
+import { listRecharges, monthSchema } from './history.js';
+import { presentRecharge, rechargeSchema, showRecharge } from './view.js';
 
 export default async function rechargeRoutes(app, { ctx }) {
   const present = request => showRecharge(ctx, request, request.params.id);
@@ -35,7 +36,7 @@ export default async function rechargeRoutes(app, { ctx }) {
     ...aboutRecharge,
     body: s.object(
       {},
-      { details: s.details, method: s.method, rewardPart: s.won },
+      { ...choiceSchema, method: s.method, rewardPart: s.won },
     ),
     isPending: isBeingPaid,
     act: ({ user, params, body }, commit) =>
@@ -62,13 +63,25 @@ export default async function rechargeRoutes(app, { ctx }) {
     },
   });
 
+  idempotentRoute(app, ctx, '/recharges/:id/refund-as-reward', {
+    summary: 'Take a refund that the gateway refuses as reward cash',
+    ...aboutRecharge,
+    act: ({ user, params }, commit) =>
+      takeRefundAsReward(ctx, user, params.id, commit),
+  });
+
   app.get(
     '/recharges',
     {
       schema: {
         summary: 'Recharges that the user received or paid for, newest first',
         querystring: s.pageQuery,
-        response: { 200: s.pageOf(rechargeSchema) },
+        response: {
+          200: s.object({
+            ...s.pageOf(rechargeSchema).properties,
+            months: s.listOf(monthSchema),
+          }),
+        },
       },
     },
     request => listRecharges(ctx, request, request.query.before),
@@ -78,11 +91,19 @@ export default async function rechargeRoutes(app, { ctx }) {
     '/recharges/:id',
     {
       schema: {
-        summary: 'One recharge',
+        summary:
+          'One recharge, checked with the gateway while it is being paid',
         params: s.byId,
         response: { 200: rechargeSchema },
       },
     },
-    present,
+    async request => {
+      const recharge = await present(request);
+      if (!isBeingPaid(recharge) || recharge.payment.cancelling) {
+        return recharge;
+      }
+      await refreshPayment(ctx, recharge.payment);
+      return present(request);
+    },
   );
 }

@@ -1,8 +1,12 @@
 import { Refusal } from '../../core/rules/index.js';
 import { statusIn } from '../db/queries.js';
-import { askProvider } from '../providers/ask.js';
+import {
+  issuerVerifyAnswer,
+  issuerVerifyProof,
+} from '../providers/issuer/calls.js';
 import { loading } from './loading.js';
 import { debiting } from './debiting.js';
+import { referenceOf } from './references.js';
 
 export const OPERATIONS = { LOAD: loading, DEBIT: debiting };
 
@@ -41,8 +45,8 @@ export async function closeAttempt(ctx, trx, attempt, outcome, balanceAfter) {
 
 /** False unless this is the card's signed answer to this attempt's own challenge. */
 export async function settleByAnswer(ctx, attempt, answer) {
-  const verdict = await askProvider(ctx, 'issuer', 'verifyAnswer', {
-    reference: JSON.parse(attempt.reference),
+  const verdict = await issuerVerifyAnswer(ctx, {
+    reference: referenceOf(ctx, attempt),
     nonce: attempt.nonce,
     answer,
   });
@@ -60,8 +64,8 @@ export async function settleByProof(ctx, attempt, proof) {
   }
   const verdict =
     attempt.reference &&
-    (await askProvider(ctx, 'issuer', 'verifyProof', {
-      reference: JSON.parse(attempt.reference),
+    (await issuerVerifyProof(ctx, {
+      reference: referenceOf(ctx, attempt),
       proof,
     }));
   if (!verdict) {

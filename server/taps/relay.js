@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../core/rules/index.js';
 import { findById } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
-import { askProvider } from '../providers/ask.js';
+import { issuerAuthorise, issuerChallenge } from '../providers/issuer/calls.js';
 import {
   cardHashOf,
   findOpenAttempt,
@@ -10,13 +10,14 @@ import {
   settleByAnswer,
   settleByProof,
 } from './attempts.js';
+import { encryptReference } from './references.js';
 
 const DONE = { step: 'DONE', command: null };
 
 async function authorise(ctx, name, subject, { selectReply, initReply }) {
   const { rows } =
     await sql`select nextval('attempt_serials') as serial`.execute(ctx.db);
-  const grant = await askProvider(ctx, 'issuer', 'authorise', {
+  const grant = await issuerAuthorise(ctx, {
     operation: name,
     serial: rows[0].serial,
     cardNumber: subject.cardNumber,
@@ -36,24 +37,24 @@ async function openAttempt(ctx, name, subject, grant, commit) {
   const { reference, terminal } = grant;
   // New with each attempt, so no earlier answer fits; and answering voids the write command.
   const nonce = ctx.random.hex(16);
+  const id = ctx.random.uuid();
   const attempt = {
-    id: ctx.random.uuid(),
+    id,
     operation: name,
     subjectId: subject.id,
     cardHash: cardHashOf(ctx, subject.cardNumber),
     status: 'OPEN',
     terminal,
-    reference: JSON.stringify(reference),
+    reference: encryptReference(ctx, id, reference),
     nonce,
-    challenge: await askProvider(ctx, 'issuer', 'challenge', {
-      reference,
-      nonce,
-    }),
+    challenge: await issuerChallenge(ctx, { reference, nonce }),
     createdAt: ctx.now(),
   };
   return commit(attempt.id, async trx => {
     const locked = await operation.lock(trx, subject.id);
-    if (!operation.needsWrite(operation.subjectOf(locked))) {
+    const current = operation.subjectOf(locked);
+    // The card's number is gone if its owner has just deleted their account.
+    if (!current.cardNumber || !operation.needsWrite(current)) {
       return DONE;
     }
     const opened = await trx

@@ -1,4 +1,8 @@
-export const statusCodes = {};
+export const statusCodes = {
+  SAVED_METHOD_GONE: 404,
+  TOO_MANY_DECLINES: 429,
+  TOO_MANY_PAYMENTS: 429,
+};
 
 export const en = {
   refusals: {
@@ -7,19 +11,36 @@ export const en = {
     NO_REWARD_CASH: 'You have no reward cash yet.',
     BANK_DOWNTIME: 'Banks are closed from {{from}} to {{until}}, Seoul time.',
     BELOW_MINIMUM: 'For charges of {{min, won}} or more.',
+    BILLING_MONTH_END:
+      'Closed until midnight in Seoul, since a charge now could not be refunded once the month ends.',
+    TOO_MANY_DECLINES:
+      'Too many payments were declined. Try again at {{time}}, Seoul time.',
+    TOO_MANY_DECLINES_tomorrow:
+      'Too many payments were declined. Try again tomorrow at {{time}}, Seoul time.',
+    TOO_MANY_PAYMENTS:
+      'An earlier payment is still open. Finish or cancel it, then try again.',
+    SAVED_METHOD_GONE:
+      'This saved method can no longer be used. Choose another method.',
+    SAVED_ELSEWHERE:
+      'This method was saved on another phone or sign-in, and pays only there. Enter it again, or choose another.',
 
     PAYMENT_DECLINED: 'The payment was declined. Try another method.',
     PAYMENT_CANCELLED: 'The payment was cancelled. Nothing was charged.',
     PAYMENT_TIMED_OUT:
       'The payment was not finished in time. Nothing was charged. Try again.',
+    PAYMENT_REVERSED:
+      'The payment was cancelled. If anything was charged, it has been returned.',
     NOT_TEST_DETAILS:
       'This test server takes only its test payment details. Nothing was charged.',
     CREDIT_MINIMUM: 'Cards take ₩1,000 or more. Use less reward cash.',
     CREDIT_LIMIT: 'This card is over its limit. Try another card or method.',
     CREDIT_EXPIRED: 'This card has expired. Check the date or use another.',
+    CREDIT_EXPIRED_saved:
+      'This saved card has expired. Use another card or method.',
     CREDIT_LOST:
       'This card is reported lost or stolen. Call the card company, or use another.',
-    CREDIT_WRONG_PIN: 'The PIN or date of birth is wrong. Check both.',
+    CREDIT_WRONG_PIN:
+      "The PIN or date of birth is wrong. A company's card takes its business number.",
     CREDIT_FOREIGN:
       'Cards issued abroad cannot be used. Try a Korean card or another method.',
     BILLING_MINOR:
@@ -56,11 +77,25 @@ export const ko = {
     NO_REWARD_CASH: '아직 적립금이 없어요.',
     BANK_DOWNTIME: '은행 점검 시간({{from}}~{{until}})이에요.',
     BELOW_MINIMUM: '{{min, won}} 이상 결제할 때 쓸 수 있어요.',
+    BILLING_MONTH_END:
+      '휴대폰 결제는 달이 바뀌면 환불할 수 없어요. 자정 이후에 이용해 주세요.',
+    TOO_MANY_DECLINES:
+      '결제가 여러 번 거절됐어요. {{time}}부터 다시 시도할 수 있어요.',
+    TOO_MANY_DECLINES_tomorrow:
+      '결제가 여러 번 거절됐어요. 내일 {{time}}부터 다시 시도할 수 있어요.',
+    TOO_MANY_PAYMENTS:
+      '아직 끝나지 않은 결제가 있어요. 마치거나 취소한 뒤 다시 시도해 주세요.',
+    SAVED_METHOD_GONE:
+      '더 이상 쓸 수 없는 결제 수단이에요. 다른 결제 수단을 골라 주세요.',
+    SAVED_ELSEWHERE:
+      '다른 휴대폰이나 이전 로그인에서 저장한 결제 수단이에요. 다시 입력하거나 다른 수단을 골라 주세요.',
 
     PAYMENT_DECLINED: '결제가 거절됐어요. 다른 결제 수단을 이용해 주세요.',
     PAYMENT_CANCELLED: '결제를 취소했어요. 결제된 금액은 없어요.',
     PAYMENT_TIMED_OUT:
       '결제 시간이 지났어요. 결제된 금액은 없으니 다시 시도해 주세요.',
+    PAYMENT_REVERSED:
+      '결제가 취소됐어요. 결제된 금액이 있었다면 모두 환불됐어요.',
     NOT_TEST_DETAILS:
       '테스트 서버에서는 테스트 결제 정보만 쓸 수 있어요. 결제된 금액은 없어요.',
     CREDIT_MINIMUM: '카드 결제는 1,000원부터예요. 적립금을 줄여 주세요.',
@@ -68,9 +103,12 @@ export const ko = {
       '카드 한도를 넘었어요. 다른 카드나 결제 수단을 이용해 주세요.',
     CREDIT_EXPIRED:
       '유효기간이 지난 카드예요. 날짜를 확인하거나 다른 카드를 써 주세요.',
+    CREDIT_EXPIRED_saved:
+      '저장한 카드의 유효기간이 지났어요. 다른 카드나 결제 수단을 이용해 주세요.',
     CREDIT_LOST:
       '분실·도난 신고된 카드예요. 카드사에 문의하거나 다른 카드를 써 주세요.',
-    CREDIT_WRONG_PIN: '비밀번호나 생년월일이 맞지 않아요. 다시 확인해 주세요.',
+    CREDIT_WRONG_PIN:
+      '비밀번호나 생년월일(사업자등록번호)이 맞지 않아요. 다시 확인해 주세요.',
     CREDIT_FOREIGN:
       '해외 발급 카드는 쓸 수 없어요. 국내 카드나 다른 결제 수단을 이용해 주세요.',
     BILLING_MINOR:

@@ -13,13 +13,28 @@ export const en = {
     ALREADY_PAID: 'This recharge is already paid.',
     PAYMENT_IN_PROGRESS: 'A payment for this recharge is still in progress.',
     NOT_PAID: 'This recharge is not waiting to be loaded.',
-    BEING_REFUNDED: 'This recharge is being refunded, so it cannot be loaded.',
+    BEING_REFUNDED:
+      'This recharge was cancelled, so it cannot be loaded. Its receipt shows the refund.',
+    RECHARGE_CANCELLED: 'This recharge was cancelled. Start a new one.',
+    NO_REFUND_WAITING: 'This recharge has no refund waiting.',
+    REFUND_UNDER_WAY:
+      'This refund may still go back the way you paid. Check again in a few minutes.',
     TAP_TO_SETTLE:
       'This money may already be on the card. Hold the card to the phone first.',
   },
   texts: {
     refunded:
-      '[Transit Card] Your {{amount, won}} recharge was not loaded, and has been refunded the way you paid.',
+      '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and has been refunded the way you paid.',
+    refunded_REWARD_CASH:
+      '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and has been refunded as reward cash.',
+    refunded_OUTSIDE:
+      '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and our support team has refunded it.',
+    refundRefused:
+      '[Transit Card Balance] Your {{amount, won}} recharge could not be refunded the way you paid. Take it as reward cash in the app, or contact support.',
+    reviewLoaded:
+      '[Transit Card Balance] We checked your {{amount, won}} recharge. It was loaded onto your card.',
+    reviewNotCharged:
+      '[Transit Card Balance] We checked the payment for your {{amount, won}} recharge. Nothing was charged.',
   },
 };
 
@@ -34,12 +49,27 @@ export const ko = {
     CARD_FULL: '지금은 카드 잔액 한도를 넘어서 충전할 수 없어요.',
     ALREADY_PAID: '이미 결제한 충전이에요.',
     PAYMENT_IN_PROGRESS: '이 충전의 결제가 아직 진행 중이에요.',
-    NOT_PAID: '충전 대기 중인 건이 아니에요.',
-    BEING_REFUNDED: '환불 중인 건이라 충전할 수 없어요.',
+    NOT_PAID: '카드에 넣을 충전 금액이 없어요.',
+    BEING_REFUNDED:
+      '취소된 충전이에요. 환불 내역은 영수증에서 확인할 수 있어요.',
+    RECHARGE_CANCELLED: '취소된 충전이에요. 처음부터 다시 충전해 주세요.',
+    NO_REFUND_WAITING: '환불받을 금액이 없어요.',
+    REFUND_UNDER_WAY:
+      '결제한 수단으로 환불되는지 확인하고 있어요. 몇 분 뒤에 다시 확인해 주세요.',
     TAP_TO_SETTLE: '이미 카드에 충전됐을 수 있어요. 먼저 카드를 대 주세요.',
   },
   texts: {
     refunded:
-      '[교통카드 잔액] 카드에 충전되지 않은 {{amount, won}}을 결제하신 수단으로 환불했어요.',
+      '[교통카드 잔액] 카드에 충전되지 않은 {{amount, won}}을 결제한 수단으로 환불했어요.',
+    refunded_REWARD_CASH:
+      '[교통카드 잔액] 카드에 충전되지 않은 {{amount, won}}을 적립금으로 환불했어요.',
+    refunded_OUTSIDE:
+      '[교통카드 잔액] 카드에 충전되지 않은 {{amount, won}}을 고객센터에서 직접 환불했어요.',
+    refundRefused:
+      '[교통카드 잔액] 충전 금액 {{amount, won}}을 결제한 수단으로 환불하지 못했어요. 앱에서 적립금으로 받거나 고객센터에 문의해 주세요.',
+    reviewLoaded:
+      '[교통카드 잔액] 확인해 보니 {{amount, won}}이 카드에 충전됐어요.',
+    reviewNotCharged:
+      '[교통카드 잔액] 확인해 보니 {{amount, won}} 충전은 결제되지 않았어요.',
   },
 };

@@ -1,117 +1,79 @@
-import { sql } from 'kysely';
-import {
-  CODE_LENGTH,
-  formatWon,
-  SECOND,
-  seoulMonth,
-} from '../../../core/rules/index.js';
-import { VERDICTS } from './verdicts.js';
+import { CODE_LENGTH, formatWon } from '../../../core/rules/index.js';
+import { fitForCarriers } from '../sms/encoding.js';
+import { createBooks, declined, referenceOf, WAITING } from './books.js';
+import { everyMethodBy } from './declarations.js';
+import { createVault } from './vault.js';
 
-const TABLE = 'sandbox.charges';
-const WAITING = ['CODE', 'APPROVAL'];
 const MAX_CODE_TRIES = 5;
-const SLOW_ANSWER = 20 * SECOND;
 const CODE_TEXTS = {
-  ko: (amount, code) =>
-    `[테스트 결제] ${amount} 결제 인증번호는 ${code}입니다.`,
+  ko: (amount, code) => `[테스트 결제] ${amount} 결제 인증번호: ${code}`,
   en: (amount, code) => `[Test payment] The code to pay ${amount} is ${code}.`,
 };
 
-const declined = reason => ({ status: 'DECLINED', reason });
-
-/** A payment gateway with books of its own. It keeps no details, only a keyed hash. */
+/** A gateway that takes typed details, and is its own adapter. */
 export function createSandboxGateway(ctx, sms) {
-  const find = orderId =>
-    ctx.db
-      .selectFrom(TABLE)
-      .selectAll()
-      .where('orderId', '=', orderId)
-      .executeTakeFirst();
-  const change = (orderId, statuses, changes) =>
-    ctx.db
-      .updateTable(TABLE)
-      .set(changes)
-      .where('orderId', '=', orderId)
-      .where('status', 'in', statuses)
-      .returningAll();
-  const enter = (db, values) =>
-    db
-      .insertInto(TABLE)
-      .values({ createdAt: ctx.now(), ...values })
-      .onConflict(conflict => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst();
+  const books = createBooks(ctx);
+  const vault = createVault(ctx, books);
   const codeHashOf = (orderId, code) => ctx.keyedHash('gateway', orderId, code);
 
-  async function current(orderId) {
-    const row = await find(orderId);
-    if (WAITING.includes(row?.status) && row.expiresAt <= ctx.now()) {
-      await change(orderId, WAITING, declined('PAYMENT_TIMED_OUT')).execute();
-      return find(orderId);
-    }
-    return row;
+  async function paidOutcome({ orderId, remainder, label, saves }) {
+    const saved = saves && (await vault.find(orderId));
+    return {
+      outcome: 'PAID',
+      reference: referenceOf(orderId),
+      remainder,
+      label,
+      ...(saved && { billingKey: vault.keyOf(orderId), expiry: saved.expiry }),
+    };
   }
 
   function outcomeOf(row) {
-    const isSlow =
-      row?.quirk === 'SLOW' && ctx.now() - row.createdAt < SLOW_ANSWER;
-    if (!row || (row.status === 'PAID' && isSlow)) {
+    if (!row || books.isStillSlow(row)) {
       return { outcome: 'UNKNOWN' };
     }
-    const { status, reason, remainder, orderId } = row;
+    const { status, reason, orderId } = row;
     if (!WAITING.includes(status)) {
-      const reference = `TEST-${orderId.slice(0, 8).toUpperCase()}`;
-      return { outcome: status, reason, remainder, reference };
+      return status === 'PAID' ? paidOutcome(row) : { outcome: status, reason };
     }
     const page = `${ctx.settings.PUBLIC_URL}/sandbox/approvals/${orderId}`;
     const url = status === 'APPROVAL' ? page : null;
     return { outcome: 'ACTION', action: status, url, reason };
   }
 
-  function judgeAndEnter(order, codeHash) {
-    const { orderId, method, amount, details, expiresAt, returnUrl } = order;
-    const { account: field, judge } = VERDICTS[method];
-    const now = ctx.now();
-    const entry = past => ({
-      ...{ orderId, method, amount, expiresAt, returnUrl, codeHash },
-      ...judge({ ...order, now, settings: ctx.settings }, past),
-    });
-    if (!field) {
-      return enter(ctx.db, entry([]));
+  const lookup = async ({ orderId }) => outcomeOf(await books.current(orderId));
+
+  async function chargeDetails(order) {
+    const { orderId, amount, language, returnUrl, save } = order;
+    const code = ctx.random.digits(CODE_LENGTH);
+    if (save) {
+      await vault.add(orderId, order, 'ACTIVE');
     }
-    const account = ctx.keyedHash('gateway', method, details[field]);
-    return ctx.transaction(async trx => {
-      await sql`select pg_advisory_xact_lock(hashtext(${account}))`.execute(
-        trx,
-      );
-      const past = await trx
-        .selectFrom(TABLE)
-        .selectAll()
-        .where('account', '=', account)
-        .execute();
-      return enter(trx, { ...entry(past), account });
-    });
+    const row = await books.judgeAndEnter(order, () => ({
+      returnUrl,
+      codeHash: codeHashOf(orderId, code),
+      saves: save,
+    }));
+    if (row?.status === 'CODE') {
+      const text = CODE_TEXTS[language](formatWon(amount, language), code);
+      const to = order.details.phone ?? order.payerPhone;
+      await sms.send({ to, ...fitForCarriers(text) });
+    }
+    return row;
   }
 
-  const lookup = async ({ orderId }) => outcomeOf(await current(orderId));
-
   return {
+    methods: everyMethodBy('TYPED'),
     lookup,
 
     async charge(order) {
-      const code = ctx.random.digits(CODE_LENGTH);
-      const row = await judgeAndEnter(order, codeHashOf(order.orderId, code));
-      if (row?.status === 'CODE') {
-        await sms.send({
-          to: order.details.phone ?? order.payerPhone,
-          text: CODE_TEXTS[order.language](formatWon(order.amount), code),
-        });
-      }
+      const row = await (order.billingKey
+        ? vault.charge(order)
+        : chargeDetails(order));
       return row ? outcomeOf(row) : lookup(order);
     },
 
     async confirm({ orderId, code }) {
-      const row = await current(orderId);
+      const row = await books.current(orderId);
       if (row?.status === 'CODE') {
         const wrong =
           row.tries + 1 < MAX_CODE_TRIES
@@ -119,45 +81,39 @@ export function createSandboxGateway(ctx, sms) {
             : declined('PAYMENT_CODE_LOCKED');
         const right = { status: 'PAID', reason: null };
         const isRight = row.codeHash === codeHashOf(orderId, code);
-        await change(orderId, ['CODE'], isRight ? right : wrong).execute();
+        await books.change(orderId, ['CODE'], isRight ? right : wrong);
       }
       return lookup({ orderId });
     },
 
     async refund({ orderId, amount }) {
       const cancelled = declined('PAYMENT_CANCELLED');
-      await enter(ctx.db, { orderId, amount, ...cancelled });
-      await change(orderId, WAITING, cancelled).execute();
-      const row = await find(orderId);
-      const monthTurned =
-        row.method === 'PHONE_BILLING' &&
-        seoulMonth(row.createdAt) !== seoulMonth(ctx.now());
-      if (row.status === 'PAID' && (monthTurned || row.quirk === 'NO_REFUND')) {
-        return { outcome: 'REFUSED' };
-      }
-      await change(orderId, ['PAID'], { status: 'REFUNDED' }).execute();
-      return { outcome: 'REFUNDED' };
+      await books.enter({ orderId, amount, ...cancelled });
+      await books.change(orderId, WAITING, cancelled);
+      const isBack = await books.refund(await books.current(orderId));
+      return { outcome: isBack ? 'REFUNDED' : 'REFUSED' };
     },
+
+    async endBillingKey({ orderId }) {
+      await vault.end(orderId);
+    },
+
+    transactions: books.transactions,
 
     // What follows is the sandbox's own, and no part of the interface.
 
     approval: orderId =>
-      current(orderId).then(row => row?.method === 'MOBILE_PAY' && row),
+      books.current(orderId).then(row => row?.method === 'MOBILE_PAY' && row),
 
     async answer(orderId, approved) {
-      await current(orderId);
+      await books.current(orderId);
       const verdict = approved
         ? { status: 'PAID' }
         : declined('PAYMENT_CANCELLED');
-      await change(orderId, ['APPROVAL'], verdict).execute();
+      await books.change(orderId, ['APPROVAL'], verdict);
     },
 
-    books: () =>
-      ctx.db
-        .selectFrom(TABLE)
-        .select(['orderId', 'amount', 'status'])
-        .where('status', 'not in', WAITING)
-        .orderBy('seq')
-        .execute(),
+    books: books.list,
+    billingKeys: vault.list,
   };
 }

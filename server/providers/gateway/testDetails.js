@@ -7,7 +7,8 @@ const rows = (method, usual, cases) =>
 
 /**
  * Made-up details that the sandbox gateway knows. `outcome` is PAID, a refusal
- * code, SLOW (paid after 20 s) or NO_REFUND (paid, and every refund is refused).
+ * code, SLOW (paid after 20 s), NO_REFUND (paid, and every refund is refused) or
+ * DECLINES_ONCE_SAVED (paid, but over its limit when charged as a saved method).
  * A certificate is known by its first four characters, so there is no end of them.
  */
 export const TEST_DETAILS = [
@@ -21,6 +22,7 @@ export const TEST_DETAILS = [
     },
     [
       ['PAID'],
+      ['PAID', { number: '5555555555554444', birthDate: '9998100005' }],
       ['CREDIT_WRONG_PIN', { pinPrefix: '99' }],
       ['CREDIT_EXPIRED', { expiry: '01/20' }],
       ['CREDIT_LIMIT', { number: '4000000000009995' }],
@@ -28,6 +30,7 @@ export const TEST_DETAILS = [
       ['CREDIT_FOREIGN', { number: '4000000000000002' }],
       ['SLOW', { number: '4000000000000077' }],
       ['NO_REFUND', { number: '4000000000005126' }],
+      ['DECLINES_ONCE_SAVED', { number: '4000000000000341' }],
     ],
   ),
   ...rows(

@@ -1,6 +1,13 @@
-import { DAY, seoulDay, seoulMonth } from '../../../core/rules/index.js';
+import {
+  DAY,
+  maskCardNumber,
+  seoulDay,
+  seoulMonth,
+} from '../../../core/rules/index.js';
+import { translator } from '../../text/index.js';
 import { TEST_DETAILS } from './testDetails.js';
 
+const CARD_COMPANY = { ko: '신한카드', en: 'Shinhan' };
 const CERTIFICATE_VALUES = { 4180: 100000, 4181: 500, 4182: 0, 4183: 100000 };
 
 const testRows = method => TEST_DETAILS.filter(row => row.method === method);
@@ -48,22 +55,51 @@ function isMinor(residentPrefix, now) {
   return Number(seoulDay(now).replace(/-/g, '')) - born < 190000;
 }
 
+function hasExpired(expiry, now) {
+  const [month, year] = expiry.split('/');
+  return `20${year}-${month}` < seoulMonth(now);
+}
+
+/** What the sandbox keeps of a card or an account, to judge it by later. */
+export function savedAs(order) {
+  const { method, details } = order;
+  const isCard = method === 'CREDIT_CARD';
+  return {
+    method,
+    label: VERDICTS[method].label(order),
+    expiry: isCard ? details.expiry : null,
+    quirk: isCard ? listedOutcome(method, 'number', details) : null,
+  };
+}
+
+export function judgeSaved(saved, now) {
+  const fault =
+    (saved?.status !== 'ACTIVE' && 'SAVED_METHOD_GONE') ||
+    (saved.expiry && hasExpired(saved.expiry, now) && 'CREDIT_EXPIRED') ||
+    (saved.quirk === 'DECLINES_ONCE_SAVED' && 'CREDIT_LIMIT');
+  return fault ? refuse(fault) : paid({ quirk: saved.quirk });
+}
+
 /**
  * How the sandbox judges each method. `account` names the field whose earlier
  * orders matter; `judge(order, past)` gives the new order's status.
  */
 export const VERDICTS = {
   CREDIT_CARD: {
+    label: ({ details, language }) =>
+      `${CARD_COMPANY[language]} ${maskCardNumber(details.number)}`,
     judge({ method, details, amount, now }) {
       const listed = listedOutcome(method, 'number', details);
-      const [month, year] = details.expiry.split('/');
-      const { birthDate, pinPrefix } = usual(method);
+      // A company's card gives its business number, and any will do.
+      const isHolder =
+        details.birthDate.length === 10 ||
+        details.birthDate === usual(method).birthDate;
       const fault =
         (amount < 1000 && 'CREDIT_MINIMUM') ||
         (!listed && 'NOT_TEST_DETAILS') ||
-        (`20${year}-${month}` < seoulMonth(now) && 'CREDIT_EXPIRED') ||
-        (details.pinPrefix !== pinPrefix && 'CREDIT_WRONG_PIN') ||
-        (details.birthDate !== birthDate && 'CREDIT_WRONG_PIN') ||
+        (hasExpired(details.expiry, now) && 'CREDIT_EXPIRED') ||
+        (details.pinPrefix !== usual(method).pinPrefix && 'CREDIT_WRONG_PIN') ||
+        (!isHolder && 'CREDIT_WRONG_PIN') ||
         (listed.startsWith('CREDIT_') && listed);
       return fault ? refuse(fault) : paid({ quirk: listed });
     },
@@ -101,6 +137,8 @@ export const VERDICTS = {
   },
 
   ACCOUNT_TRANSFER: {
+    label: ({ details: { bank, account }, language }) =>
+      `${translator(language)(`choices.${bank}`)} ${maskCardNumber(account)}`,
     judge({ method, details }) {
       const listed = listedOutcome(method, 'account', details) ?? 'PAID';
       return listed === 'PAID' ? { status: 'CODE' } : refuse(listed);
