@@ -2,6 +2,7 @@ import stringify from 'safe-stable-stringify';
 import { after, DAY, Refusal, SECOND } from '../../core/rules/index.js';
 import { statusCodeOf } from '../http/refusals.js';
 import { explain } from '../text/index.js';
+import { dropKeysIfDeleted } from '../users/users.js';
 
 const KEPT_FOR = 8 * DAY;
 // A call that has not answered by now died with its process.
@@ -96,7 +97,10 @@ export async function once(ctx, call, { act, present }) {
     await whereKey(ctx.db.updateTable('idempotencyKeys'), call)
       .set(kept)
       .execute();
-  } else if (!(await claimKey(ctx, ctx.db, call, { fingerprint, ...kept }))) {
+  } else if (await claimKey(ctx, ctx.db, call, { fingerprint, ...kept })) {
+    // The reply may quote a card number, which must not outlive the account.
+    await dropKeysIfDeleted(ctx.db, call.userId);
+  } else {
     return replay(ctx, call, fingerprint, present);
   }
   return answer;
