@@ -14,10 +14,11 @@ const HERMESC = {
 
 const megabytes = file => Number((statSync(file).size / 1e6).toFixed(2));
 
-/** Builds a release bundle with Metro and compiles it with Hermes. */
-export function buildBundle(platform) {
-  const script = join(OUTPUT, `${platform}.js`);
-  const bytecode = join(OUTPUT, `${platform}.hbc`);
+const scriptOf = platform => join(OUTPUT, `${platform}.js`);
+const built = {};
+
+function build(platform) {
+  const script = scriptOf(platform);
   mkdirSync(OUTPUT, { recursive: true });
   reactNative(
     [
@@ -27,13 +28,22 @@ export function buildBundle(platform) {
     ],
     SETTINGS,
   );
-  const hermesc = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
-
   const map = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
   return {
     code: readFileSync(script, 'utf8'),
     map: { ...map, sources: map.sources.map(path => relative(ROOT, path)) },
-    megabytes: { script: megabytes(script), bytecode: megabytes(bytecode) },
   };
+}
+
+/** The release bundle, {code, map}, which Metro builds on first use. */
+export const bundleOf = platform => (built[platform] ??= build(platform));
+
+/** Compiles the bundle with Hermes, and gives both sizes in megabytes. */
+export function compileBundle(platform) {
+  bundleOf(platform);
+  const script = scriptOf(platform);
+  const bytecode = join(OUTPUT, `${platform}.hbc`);
+  const hermesc = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC);
+  run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+  return { script: megabytes(script), bytecode: megabytes(bytecode) };
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { buildBundle, SETTINGS } from './buildBundle.js';
+import { bundleOf, compileBundle, SETTINGS } from './buildBundle.js';
 import { findMissingApis } from './hermes.js';
 import { assertNone } from './project.js';
 import { measureStarts } from './standIn/starts.js';
@@ -9,12 +9,11 @@ const DEVELOPMENT_ONLY =
 const TEST_PAYMENT_DETAILS = /(4242[ -]?){4}|4000[ -]?0000[ -]?0000[ -]?\d{4}/g;
 
 export function bundleChecks(platform) {
-  let built;
-  const bundle = () => (built ??= buildBundle(platform));
+  const bundle = () => bundleOf(platform);
 
   return {
     'the bundle builds, and Hermes compiles it'() {
-      const { script, bytecode } = bundle().megabytes;
+      const { script, bytecode } = compileBundle(platform);
       return `${script} MB, ${bytecode} MB as bytecode`;
     },
 

@@ -4,6 +4,7 @@ import { androidChecks } from './android.js';
 import { bundleChecks } from './bundle.js';
 import { iosChecks } from './ios.js';
 import { linkingChecks } from './linking.js';
+import { checkNotices } from './notices.js';
 import { OUTPUT, PLATFORMS } from './project.js';
 
 const checks = PLATFORMS.flatMap(platform =>
@@ -13,6 +14,10 @@ const checks = PLATFORMS.flatMap(platform =>
     ...bundleChecks(platform),
   }).map(([name, check]) => ({ name: `${platform}: ${name}`, check })),
 );
+checks.push({
+  name: 'the open-source notices are current',
+  check: checkNotices,
+});
 
 rmSync(OUTPUT, { recursive: true, force: true });
 mkdirSync(OUTPUT, { recursive: true });

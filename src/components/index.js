@@ -25,6 +25,7 @@ export { default as HoldCard } from './HoldCard';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconWell } from './IconWell';
+export { default as LinkRow } from './LinkRow';
 export { default as List } from './List';
 export { default as Loader } from './Loader';
 export { default as NfcNotice } from './NfcNotice';

@@ -1,0 +1,3 @@
+export default [
+  { name: 'Notices', getComponent: () => require('./Notices').default },
+];
