@@ -35,8 +35,19 @@ module.exports = {
   env: { es2022: true },
   parserOptions: { ecmaVersion: 2022 },
   ignorePatterns: ['preview/dist/', 'build/', '/data/', '!.*.cjs'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.js', '.web.js', '.json'] } },
+    'import/ignore': ['node_modules'],
+  },
   rules: {
     'react/react-in-jsx-scope': 'off',
+    // The resolver knows nothing of packages' `exports`, so package.json vouches for those.
+    'import/no-unresolved': ['error', { commonjs: true, ignore: ['^[^.]'] }],
+    'import/no-extraneous-dependencies': 'error',
+    'import/named': 'error',
+    'import/default': 'error',
+    'import/namespace': ['error', { allowComputed: true }],
+    'import/export': 'error',
     // Imports run one way: screens → store and flows → api and device → core.
     'import/no-restricted-paths': [
       'error',
