@@ -4,6 +4,7 @@ import recharges from './resources/recharges.js';
 import requests from './resources/requests.js';
 import rewards from './resources/rewards.js';
 import shop from './resources/shop.js';
+import stops from './resources/stops.js';
 import wallet from './resources/wallet.js';
 
 export const CALLS = {
@@ -13,6 +14,7 @@ export const CALLS = {
   ...requests,
   ...rewards,
   ...shop,
+  ...stops,
   ...wallet,
 };
 
@@ -23,6 +25,14 @@ export const refused = ({ code, message, field }) =>
 /** No answer, or a broken one: the call may or may not have been carried out. */
 export const unanswered = (code = 'NO_REPLY') =>
   Object.assign(new Error(code), { code, unanswered: true });
+
+/** An error as plain data. `fromServer` means that `message` is for the user. */
+export const plainError = ({ code, message, field, fromServer }) => ({
+  code,
+  message,
+  field,
+  fromServer,
+});
 
 /**
  * The client interface: `client.payRecharge({ id, key, ...fields })`. `id` goes in

@@ -2,6 +2,9 @@ import axios from 'axios';
 import { buildClient, refused, unanswered } from './client.js';
 
 const TIMEOUT_MS = 15000;
+// An iPhone lets go of a card after 20 s, and a hold may need two of these calls.
+const WHILE_CARD_HELD = ['relayLoad', 'relayDebit'];
+const HELD_TIMEOUT_MS = 8000;
 
 /**
  * `onReachable(bool)` hears whether the server answered each call, and
@@ -19,7 +22,7 @@ export function createHttpClient({
   if (!allowPlainHttp && !baseURL.startsWith('https://')) {
     throw new Error("The server's address must begin with https://");
   }
-  const http = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS });
+  const http = axios.create({ baseURL, adapter });
 
   function explainFailure({ response }, token) {
     // A proxy or a captive portal answers in its own words, and is not our server.
@@ -37,13 +40,14 @@ export function createHttpClient({
       : refused(response.data);
   }
 
-  return buildClient(async ({ method, url, key, fields }) => {
+  return buildClient(async ({ name, method, url, key, fields }) => {
     const token = await getToken();
     const hasBody = ['POST', 'PUT', 'PATCH'].includes(method);
     const { data } = await http
       .request({
         method,
         url,
+        timeout: WHILE_CARD_HELD.includes(name) ? HELD_TIMEOUT_MS : TIMEOUT_MS,
         [hasBody ? 'data' : 'params']: fields,
         headers: {
           'Accept-Language': getLanguage(),

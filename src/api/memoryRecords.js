@@ -34,7 +34,10 @@ const recharge = {
   stage: 'READY',
   payment,
   createdAt: at,
+  paidAt: at,
+  refundAt: '2027-01-05T00:00:00.000Z',
 };
+const refunded = { ...recharge, status: 'REFUNDED', stage: 'REFUNDED' };
 const request = {
   id: id(4),
   role: 'REQUESTER',
@@ -76,7 +79,13 @@ const voucher = {
   status: 'ACTIVE',
   expiresAt: '2027-04-04',
 };
-const order = { id: id(5), amount: 3000, status: 'ISSUED', voucher };
+const order = {
+  id: id(5),
+  amount: 3000,
+  status: 'ISSUED',
+  stage: 'ISSUED',
+  voucher,
+};
 const offer = { reward: 20, limit: 10, left: 10 };
 const rewards = { rewardCash: 3000, ads: offer, checkIn: offer, ...page() };
 
@@ -120,7 +129,8 @@ export default {
   payRecharge: recharge,
   relayLoad: { step: 'DONE', subject: recharge },
   proveLoad: { ...recharge, status: 'LOADED', stage: 'LOADED' },
-  cancelRecharge: { ...recharge, status: 'REFUNDED', stage: 'REFUNDED' },
+  cancelRecharge: refunded,
+  takeRefundAsReward: refunded,
   listRequests: page(request),
   getRequest: request,
   sendRequest: request,
@@ -155,5 +165,13 @@ export default {
   getOrder: order,
   relayDebit: { step: 'DONE', subject: order },
   proveDebit: order,
+  abandonOrder: order,
+  getStopsEdition: { edition: null },
+  getStops: {
+    format: 'transit-card-stops',
+    version: 1,
+    edition: '0',
+    blocks: [],
+  },
   syncWallet: { items: [] },
 };

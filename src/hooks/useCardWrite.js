@@ -5,8 +5,7 @@ import { onCardHeld } from '../utils/heldCard';
 /**
  * Waits for the card and writes to it, while `active`. `write(session)` is given
  * withCard's options, and resolves to whether the card took the write. `state` is
- * 'waiting', 'reading', 'done' (the card has answered) or 'failed'; `held` is
- * whether the tap had begun.
+ * 'waiting', 'reading', 'done' (the card has answered) or 'failed'.
  */
 export default function useCardWrite({ active, write }) {
   const [progress, setProgress] = useState({ state: 'waiting' });
@@ -20,7 +19,7 @@ export default function useCardWrite({ active, write }) {
     write({
       signal,
       presented: attempt.presented,
-      onHeld: () => update({ state: 'reading', held: true }),
+      onHeld: () => update({ state: 'reading' }),
     }).then(
       written => update({ state: written ? 'done' : 'failed' }),
       error => {

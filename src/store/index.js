@@ -4,12 +4,15 @@ import cards from './cards';
 import device from './device';
 import { createDisk } from './disk';
 import histories from './histories';
+import money from './money/slice.js';
 import { attachDisk } from './persistence';
 import { serverApi } from './server/api';
 import { connectServer } from './server/connect';
+import { connectFollower } from './server/connectFollower';
 import session from './server/session';
 import catalogue from './server/shop';
 import settings from './settings';
+import stops from './stops';
 import storageTrouble, { troubleChanged } from './storageTrouble';
 import wallet from './wallet';
 
@@ -18,9 +21,11 @@ const reducers = {
   catalogue,
   device,
   histories,
+  money,
   server: serverApi.reducer,
   session,
   settings,
+  stops,
   storageTrouble,
   wallet,
 };
@@ -28,26 +33,31 @@ const reducers = {
 // Development's checks would walk thousands of rides on every action.
 const ignoredPaths = ['histories', 'wallet'];
 
-/** Thunks receive `dependencies`, plus `disk` and `server`, as their third argument. */
+/** Thunks receive `dependencies`, `disk`, `server` and `follower` as their third argument. */
 export function createStore(dependencies) {
   const disk = createDisk(dependencies, trouble =>
     store.dispatch(troubleChanged(trouble)),
   );
-  const server = connectServer(dependencies, {
+  const lateStore = {
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),
-  });
+  };
+  const server = connectServer(dependencies, lateStore);
+  const { follower, middleware } = connectFollower(
+    { ...dependencies, client: server.client },
+    lateStore,
+  );
   const store = configureStore({
     reducer: attachDisk(reducers, disk),
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { ...dependencies, disk, server } },
+        thunk: { extraArgument: { ...dependencies, disk, server, follower } },
         immutableCheck: { ignoredPaths },
         serializableCheck: {
           ignoredPaths,
           ignoredActions: [FLUSH, PERSIST, REHYDRATE],
         },
-      }).concat(serverApi.middleware),
+      }).concat(serverApi.middleware, ...middleware),
   });
   return { store, persistor: persistStore(store) };
 }

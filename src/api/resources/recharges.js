@@ -6,4 +6,5 @@ export default {
   relayLoad: 'POST /recharges/:id/load',
   proveLoad: 'POST /recharges/:id/loaded',
   cancelRecharge: 'POST /recharges/:id/cancel',
+  takeRefundAsReward: 'POST /recharges/:id/refund-as-reward',
 };

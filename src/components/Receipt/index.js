@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { seoulTime } from '../../../core/rules/index.js';
 import { won } from '../../i18n';
 import { colors, gradients, radius, space } from '../../constants';
-import { formatDateTime } from '../../utils/dates';
+import { shareText } from '../../device/share';
+import { formatDate, formatDateTime } from '../../utils/dates';
 import Button from '../Button';
 import DetailRows from '../DetailRows';
 import Gradient from '../Gradient';
@@ -11,6 +13,7 @@ import Notice from '../Notice';
 import Panel from '../Panel';
 import Sheet from '../Sheet';
 import Text from '../Text';
+import { toast } from '../Toast';
 
 const ICONS = {
   success: 'check-bold',
@@ -18,9 +21,14 @@ const ICONS = {
   error: 'close-thick',
 };
 
+// "Today" would be false by the time that a shared receipt is read.
+const fullDateTime = instant => `${formatDate(instant)} ${seoulTime(instant)}`;
+
 /**
  * The status-coloured sheet. `amount` is in won, `date` an instant, `rows` are
  * DetailRows', and `actions` are Buttons' props, of which falsy ones are skipped.
+ * `canShare` offers all of it as text, beside the first action; a row that shows a
+ * time gives its `instant` too.
  */
 export default function Receipt({
   tone = 'success',
@@ -31,18 +39,55 @@ export default function Receipt({
   rows = [],
   note,
   actions = [],
+  canShare,
   children,
   ...sheet
 }) {
   const { t } = useTranslation();
-  const buttons = actions
-    .filter(Boolean)
-    .map(action => <Button key={action.label} {...action} />);
+  const [first, ...rest] = actions.filter(Boolean);
+
+  function share() {
+    const lines = [
+      `${t('home.appName')} · ${t('payment.receipt')}`,
+      `${title} · ${won(amount)}`,
+      date && fullDateTime(date),
+      ...rows.map(
+        row =>
+          row &&
+          `${row.label}: ${
+            row.instant ? fullDateTime(row.instant) : row.value
+          }`,
+      ),
+    ];
+    shareText(lines.filter(Boolean).join('\n')).catch(() =>
+      toast(t('common.failed'), 'error'),
+    );
+  }
+
+  const footer = first && (
+    <>
+      <View style={styles.pair}>
+        {canShare && (
+          <Button
+            kind="outline"
+            icon="share-variant-outline"
+            label={t('recharge.share')}
+            style={styles.grow}
+            onPress={share}
+          />
+        )}
+        <Button {...first} style={styles.growMore} />
+      </View>
+      {rest.map(action => (
+        <Button key={action.label} {...action} />
+      ))}
+    </>
+  );
   return (
     <Sheet
       title={t('payment.receipt')}
       testID="receipt"
-      footer={buttons.length > 0 && buttons}
+      footer={footer}
       {...sheet}
     >
       <Gradient
@@ -100,5 +145,8 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.white,
   },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grow: { flexGrow: 1 },
+  growMore: { flexGrow: 4 },
   details: { paddingVertical: space.xs },
 });

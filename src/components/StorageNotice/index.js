@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
+  acknowledgeDamage,
+  selectJournalDamaged,
+} from '../../store/money/index.js';
+import {
   discardCorrupt,
   saveAgain,
   selectStorageTrouble,
@@ -14,8 +18,22 @@ export default function StorageNotice({ style }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const trouble = useSelector(selectStorageTrouble);
+  const isJournalDamaged = useSelector(selectJournalDamaged);
   if (!trouble) {
-    return null;
+    // Nothing has to be erased first: the server lists whatever the journal was for.
+    return isJournalDamaged ? (
+      <Notice
+        tone="error"
+        title={t('common.storage.CORRUPT.title')}
+        message={t('recharge.journalDamaged')}
+        action={{
+          label: t('common.ok'),
+          onPress: () => dispatch(acknowledgeDamage()),
+        }}
+        testID="storage-notice"
+        style={style}
+      />
+    ) : null;
   }
 
   async function startAfresh() {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { won } from '../../i18n';
+import { seoulTime } from '../../../core/rules/index.js';
 import {
   Button,
   CodeInput,
@@ -18,51 +18,62 @@ import { selectOnline } from '../../store/device';
 import { errorText } from '../../utils/errorText';
 import { openApproval } from './usePayment';
 
-const STEPS = {
-  CODE: { words: 'code', icon: 'message-lock-outline' },
-  APPROVAL: { words: 'approval', icon: 'cellphone-check' },
-};
+const ICONS = { CODE: 'message-lock-outline', APPROVAL: 'cellphone-check' };
+
+function topicOf({ stage, payment, unanswered }, busy) {
+  // While a code is on its way the field stays, in case it turns out wrong.
+  if ((stage === 'NEEDS_USER' || busy) && payment?.waitingFor in ICONS) {
+    return payment.waitingFor;
+  }
+  return unanswered === 'CANCEL' || payment?.cancelling
+    ? 'CANCELLING'
+    : 'CHECKING';
+}
 
 /** A payment that is open: it wants a code or an approval, or is being checked. */
 export default function PendingStep({ title, progress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
-  const { pending, busy, error } = progress;
-  const step = STEPS[pending.waitingFor];
+  const { pending, busy } = progress;
+  const { payment } = pending;
+  const topic = topicOf(pending, busy);
+  const needsUser = topic in ICONS;
   const say = part =>
-    t(`payment.${step?.words ?? 'checking'}.${part}`, {
-      amount: won(pending.charged ?? 0),
+    t(`recharge.paying.${topic}.${part}`, {
+      amount: payment?.charged,
+      time: payment && seoulTime(payment.expiresAt),
     });
-  const trouble = error ? errorText(error) : pending.refusal?.message;
+  const error = progress.error ?? pending.refusal;
+  const trouble = error && errorText(error);
 
   async function askToCancel() {
     const sure = await confirm({
       tone: 'pending',
       icon: 'close-circle-outline',
-      title: t('payment.cancel.title'),
-      message: t('payment.cancel.message'),
-      confirmLabel: t('payment.cancel.action'),
-      cancelLabel: t('payment.cancel.keep'),
+      title: t('recharge.paying.cancel.title'),
+      message: t('recharge.paying.cancel.message'),
+      confirmLabel: t('recharge.paying.cancel.action'),
+      cancelLabel: t('recharge.paying.cancel.keep'),
     });
     return sure && progress.cancel();
   }
   const goHome = () => navigation.popTo('Home');
-  const goBack = step && online ? askToCancel : goHome;
+  const goBack = needsUser && online ? askToCancel : goHome;
   useBackStep(goBack);
 
-  const footer = step ? (
+  const footer = needsUser ? (
     <>
-      {pending.waitingFor === 'APPROVAL' && (
+      {topic === 'APPROVAL' && (
         <Button
           icon="open-in-new"
-          label={t('payment.approval.open')}
+          label={t('recharge.paying.APPROVAL.open')}
           onPress={() => openApproval(pending)}
         />
       )}
       <Button
         kind="outline"
-        label={t('payment.cancel.action')}
+        label={t('recharge.paying.cancel.action')}
         disabled={busy || !online}
         onPress={askToCancel}
       />
@@ -70,7 +81,7 @@ export default function PendingStep({ title, progress }) {
   ) : (
     <Button
       kind="outline"
-      label={t('payment.checking.leave')}
+      label={t('recharge.paying.leave')}
       onPress={goHome}
     />
   );
@@ -83,11 +94,9 @@ export default function PendingStep({ title, progress }) {
       footer={footer}
       testID="payment-pending"
     >
-      <View
-        style={[styles.body, pending.waitingFor !== 'CODE' && styles.centred]}
-      >
-        {step && !busy ? (
-          <IconWell icon={step.icon} size={64} style={styles.well} />
+      <View style={[styles.body, topic !== 'CODE' && styles.centred]}>
+        {needsUser && !busy ? (
+          <IconWell icon={ICONS[topic]} size={64} style={styles.well} />
         ) : (
           <ActivityIndicator
             aria-label={t('common.loading')}
@@ -109,14 +118,14 @@ export default function PendingStep({ title, progress }) {
         <Text center color={colors.textSoft}>
           {say('message')}
         </Text>
-        {pending.waitingFor === 'CODE' ? (
+        {topic === 'CODE' ? (
           <CodeInput
             label={t('signIn.code.label')}
             error={trouble}
             onComplete={progress.giveCode}
           />
         ) : (
-          <FieldNote error={step && trouble} />
+          <FieldNote error={needsUser && trouble} />
         )}
       </View>
     </Screen>

@@ -1,122 +1,108 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { onForegroundChange } from '../../device/appState';
+import { confirm } from '../../components';
 import { onUrl, openUrl } from '../../device/links';
 import { logError } from '../../device/log';
 import { useKeptState } from '../../hooks/kept';
-import { money } from '../../store/server/account';
-import { outcomesFound, outcomeTold } from '../../store/server/session';
-import useEvery from '../../utils/useEvery';
+import { useRecharge } from '../../hooks/useFollowed';
+import {
+  cancelPayment,
+  confirmPayment,
+  isBeingPaid,
+  tookMoney,
+} from '../../store/money/index.js';
+import { errorText } from '../../utils/errorText';
 
-// While a code is being typed, a check only notices that it has lapsed.
-const CHECK_EVERY_MS = {
-  CODE: 10000,
-  APPROVAL: 3000,
-  GATEWAY: 2000,
-  REPLY: 2000,
-};
+export const openApproval = ({ payment }) =>
+  openUrl(payment.approvalUrl).catch(error => logError(error, 'approval page'));
 
-export const openApproval = ({ approvalUrl }) =>
-  openUrl(approvalUrl).catch(error => logError(error, 'approval page'));
+/** Why a payment that is no longer open has not led on to the card. */
+function troubleWith(recharge) {
+  if (!recharge || isBeingPaid(recharge) || tookMoney(recharge)) {
+    return null;
+  }
+  return recharge.stage === 'FAILED'
+    ? { ...recharge.refusal, declined: Boolean(recharge.payment) }
+    : { earlierId: recharge.id };
+}
 
 /**
- * Follows one payment after another until one is paid. `pending` is the open one,
- * `error` says why the last step failed, and `tries` counts the payments begun.
+ * Takes one payment after another until one is paid. `pay(choice, lastTry)` resolves
+ * to a recharge's Item, or `resumeId` names one that is open already. `pending` is
+ * the open one, `error` says why the last step failed, and `tries` counts those begun.
  */
-export default function usePayment({ pay, onPaid }) {
+export default function usePayment({ pay, resumeId = null, onPaid }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   // Kept with the form, so that an open payment is followed and not offered again.
-  const [payment, setPayment] = useKeptState('payment', null);
+  const [id, setId] = useKeptState('payment', resumeId);
+  const { item, refresh } = useRecharge(id);
   const [error, setError] = useState(null);
+  const [isDismissed, setDismissed] = useState(false);
   const [busy, setBusy] = useState(false);
   const [tries, setTries] = useState(0);
-  // Counts the user's steps, so that a check cannot undo one that overtook it.
-  const step = useRef(0);
-  const stepping = useRef(false);
-  const pending = payment?.status === 'PENDING' ? payment : null;
+  const isStepping = useRef(false);
+  const isPaid = Boolean(item) && tookMoney(item);
 
-  function follow(next) {
-    step.current += 1;
-    setPayment(next);
-    if (next.status === 'FAILED') {
-      setError({ ...next.refusal, fromServer: Boolean(next.refusal?.message) });
-    }
-    if (next.status === 'PENDING') {
-      // If the user leaves now, Home takes over.
-      dispatch(outcomesFound([next]));
-    }
-  }
-
-  async function take(work) {
-    if (stepping.current) {
+  async function step(work) {
+    if (isStepping.current) {
       return;
     }
-    stepping.current = true;
-    step.current += 1;
+    isStepping.current = true;
     setBusy(true);
     setError(null);
-    await work().then(follow, failure => {
+    setDismissed(false);
+    await work().catch(failure => {
       if (!failure.code) {
         logError(failure, 'payment');
       }
       setError(failure);
     });
-    stepping.current = false;
+    isStepping.current = false;
     setBusy(false);
   }
 
-  async function check() {
-    const began = step.current;
-    if (pending && !stepping.current) {
-      const next = await dispatch(money('check', pending)).catch(failure => {
-        const refusal = failure.fromServer
-          ? { message: failure.message }
-          : { code: failure.code };
-        return failure.didNothing && { ...pending, status: 'FAILED', refusal };
-      });
-      if (next && began === step.current) {
-        follow(next);
-      }
+  async function start(choice) {
+    setTries(tries + 1);
+    const begun = await pay(choice, item);
+    setId(begun.id);
+    if (begun.stage === 'NEEDS_USER' && begun.payment.approvalUrl) {
+      openApproval(begun);
     }
   }
 
-  useEvery(CHECK_EVERY_MS[pending?.waitingFor], check);
+  const cancel = () =>
+    dispatch(cancelPayment(id)).catch(failure =>
+      failure.code === 'TOO_LATE_TO_CANCEL'
+        ? confirm({
+            tone: 'pending',
+            icon: 'check-bold',
+            title: t('recharge.paying.tooLate'),
+            message: errorText(failure),
+            cancelLabel: null,
+          })
+        : Promise.reject(failure),
+    );
 
-  const cameBack = useEffectEvent(check);
+  // The provider's page comes back by a link.
+  useEffect(() => (id ? onUrl(refresh) : undefined), [id, refresh]);
+
+  const goOn = useEffectEvent(() => onPaid(item));
   useEffect(() => {
-    const watches = [
-      onForegroundChange(inFront => inFront && cameBack()),
-      onUrl(() => cameBack()),
-    ];
-    return () => watches.forEach(stop => stop());
-  }, []);
-
-  const arrive = useEffectEvent(() => {
-    if (pending?.waitingFor === 'APPROVAL') {
-      openApproval(pending);
-    } else if (payment && !pending) {
-      dispatch(outcomeTold(payment.key));
-      if (payment.status === 'PAID') {
-        onPaid(payment);
-      }
+    if (isPaid && !busy) {
+      goOn();
     }
-  });
-  useEffect(() => {
-    arrive();
-  }, [payment?.key, payment?.status, payment?.waitingFor]);
+  }, [isPaid, busy]);
 
   return {
-    pending,
-    error,
+    pending: item && isBeingPaid(item) ? item : null,
+    error: busy || isDismissed ? null : error ?? troubleWith(item),
     tries,
-    busy: busy || payment?.status === 'PAID',
-    start(choice) {
-      setTries(tries + 1);
-      return take(() => pay(choice, payment));
-    },
-    giveCode: code =>
-      take(() => dispatch(money('confirmPayment', pending, code))),
-    cancel: () => take(() => dispatch(money('cancelPayment', pending))),
-    dismissError: () => setError(null),
+    busy: busy || isPaid,
+    start: choice => step(() => start(choice)),
+    giveCode: code => step(() => dispatch(confirmPayment(id, code))),
+    cancel: () => step(cancel),
+    dismissError: () => setDismissed(true),
   };
 }

@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { awaitsTap } from '../../../core/rules/index.js';
-import { won } from '../../i18n';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   HoldCard,
@@ -12,108 +10,135 @@ import {
   Screen,
   StateView,
 } from '../../components';
+import useCardWrite from '../../hooks/useCardWrite';
+import { useRecharge } from '../../hooks/useFollowed';
 import { selectCard } from '../../store/cards';
 import { selectNfc, selectOnline } from '../../store/device';
-import { selectWaiting } from '../../store/server/session';
+import {
+  awaitsCard,
+  loadCard,
+  selectCardWork,
+} from '../../store/money/index.js';
+import { cardLabel } from '../../utils/cardWords';
 import { errorText } from '../../utils/errorText';
+import HoldReceipt from './HoldReceipt';
 import { failureWords } from './loadWords';
-import { labelOf } from './looks';
-import RechargeReceipt from './RechargeReceipt';
-import useLoad from './useLoad';
-import useRecharge from './useRecharge';
+import useRechargeButtons from './useRechargeButtons';
 
-/** "Hold card again" for the paid recharge `id`, and then its receipt. */
+/** "Hold card again" for the recharge `id` and all else that waits, then the receipt. */
 export default function Load({ navigation, route }) {
   const { t } = useTranslation();
-  const { id } = route.params;
-  const known = useSelector(state =>
-    selectWaiting(state).recharges.find(one => one.id === id && awaitsTap(one)),
-  );
-  const { recharge, error, refetch } = useRecharge(id, { known });
-  const card = useSelector(state => selectCard(state, recharge?.card.number));
-  const waits = recharge && awaitsTap(recharge);
+  const dispatch = useDispatch();
+  const { item, error, refresh } = useRecharge(route.params.id);
+  const card = useSelector(state => selectCard(state, item?.card?.number));
+  const online = useSelector(selectOnline);
+  const nfc = useSelector(selectNfc);
+  const [done, setDone] = useState(null);
+  const canHold = online && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
+  const waits = Boolean(item) && awaitsCard(item);
+
+  const hold = useCardWrite({
+    active: useIsFocused() && canHold && waits && Boolean(card),
+    async write(session) {
+      const { number, aid } = card;
+      const prompt = t('recharge.load.hold');
+      const outcome = await dispatch(
+        loadCard({ ...session, number, aid, prompt }),
+      );
+      if (outcome.refusal?.itemId === item.id) {
+        throw outcome.refusal;
+      }
+      setDone(outcome.recharges.length > 0 ? outcome : null);
+      return !outcome.recharges.some(awaitsCard);
+    },
+  });
 
   // This phone has never read the card. A scan learns it, and loads it in the same tap.
-  const unread = waits && !card;
+  const isUnread = waits && !card;
   useEffect(() => {
-    if (unread) {
+    if (isUnread) {
       navigation.replace('Scan');
     }
-  }, [unread, navigation]);
+  }, [isUnread, navigation]);
 
-  if (waits && card) {
-    return <Tap recharge={recharge} card={card} onLater={navigation.goBack} />;
+  const goBack = () => navigation.goBack();
+  if (card && (waits || hold.state === 'reading')) {
+    return (
+      <HoldStep
+        recharge={item}
+        card={card}
+        hold={hold}
+        canHold={canHold}
+        onLater={goBack}
+      />
+    );
   }
   return (
     <Screen needsNetwork title={t('recharge.load.title')} testID="load">
-      {recharge?.status === 'LOADED' && (
+      {(item?.stage === 'LOADED' || item?.proofPending) && (
         <HoldCard
           state="done"
-          cardType={recharge.card.type}
-          title={t('recharge.states.LOADED.badge')}
+          cardType={item.card.type}
+          title={t('recharge.load.done')}
         />
       )}
-      {recharge && !waits && (
-        <RechargeReceipt
-          id={id}
-          known={recharge}
-          onClose={() => navigation.goBack()}
-        />
+      {item && !waits && (
+        <HoldReceipt done={done ?? { recharges: [item] }} onClose={goBack} />
       )}
-      {!recharge && (
+      {!item && (
         <StateView
           state={error ? 'error' : 'loading'}
           title={t('recharge.load.paused')}
           message={errorText(error)}
-          onRetry={refetch}
+          onRetry={refresh}
         />
       )}
     </Screen>
   );
 }
 
-function Tap({ recharge, card, onLater }) {
+function HoldStep({ recharge, card, hold, canHold, onLater }) {
   const { t } = useTranslation();
-  const online = useSelector(selectOnline);
-  const nfc = useSelector(selectNfc);
-  const able = online && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
-  const load = useLoad({
-    recharge,
-    aid: card.aid,
-    active: useIsFocused() && able,
-  });
-  const label = labelOf(recharge, card);
-  const paused = !able && load.state === 'waiting';
+  const { loads } = useSelector(state => selectCardWork(state, card.number));
+  const buttons = useRechargeButtons(recharge);
+  const label = cardLabel(card);
+  // A hold that is over while the recharge still waits has not done its job.
+  const state = hold.state === 'done' ? 'failed' : hold.state;
+
+  // The list shrinks as the hold goes on, and the notice should not.
+  const others = loads.filter(({ id }) => id !== recharge.id);
+  const [more, setMore] = useState(0);
+  const moreNow = others.reduce((sum, { amount }) => sum + amount, 0);
+  if (state !== 'reading' && more !== moreNow) {
+    setMore(moreNow);
+  }
 
   const say = name => ({
     title: t(`recharge.load.${name}`),
     hint: t(`recharge.load.${name}Hint`, { card: label }),
   });
-  const words = {
-    waiting: () => say('hold'),
-    reading: () => say('writing'),
-    // Still here, so the server has not had the card's proof: it is not done yet.
-    done: () => ({ ...say('confirming'), state: 'reading' }),
-    failed: () => failureWords(t, { ...load, card: label }),
-  }[load.state]();
+  const words =
+    state === 'failed'
+      ? failureWords(t, { error: hold.error, card: label })
+      : say(state === 'reading' ? 'writing' : 'hold');
 
-  const footer = load.state !== 'reading' && (
+  const wasRefused = hold.error?.fromServer && recharge.stage === 'READY';
+  const footer = state !== 'reading' && (
     <>
-      {load.state === 'failed' && (
+      {state === 'failed' && (
         <Button
           icon="cellphone-nfc"
           label={t('recharge.load.again')}
-          disabled={!able}
-          onPress={load.retry}
+          disabled={!canHold}
+          onPress={hold.retry}
         />
       )}
+      {wasRefused && <Button {...buttons.refund} />}
       <Button
         compact
         kind="text"
-        label={t(
-          load.state === 'done' ? 'common.close' : 'recharge.load.later',
-        )}
-        onPress={() => onLater()}
+        label={t('recharge.load.later')}
+        onPress={onLater}
       />
     </>
   );
@@ -128,9 +153,13 @@ function Tap({ recharge, card, onLater }) {
       <NfcNotice />
       <Notice
         tone="success"
-        title={t('recharge.load.paid', { amount: won(recharge.amount) })}
+        title={t('recharge.load.paid', { amount: recharge.amount })}
+        message={more > 0 && t('recharge.load.withOthers', { amount: more })}
       />
-      {paused ? (
+      {buttons.error && (
+        <Notice tone="error" message={errorText(buttons.error)} />
+      )}
+      {!canHold && state === 'waiting' ? (
         <StateView
           icon="shield-check-outline"
           title={say('paused').title}
@@ -138,9 +167,9 @@ function Tap({ recharge, card, onLater }) {
         />
       ) : (
         <HoldCard
-          key={load.startedAt}
-          compact={load.state === 'failed'}
-          state={load.state}
+          key={hold.startedAt}
+          compact={state === 'failed'}
+          state={state}
           cardType={card.type}
           {...words}
         />

@@ -1,157 +1,114 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { awaitsTap } from '../../../core/rules/index.js';
+import { useSelector } from 'react-redux';
+import { Notice, OfflineBanner, Receipt } from '../../components';
+import { useRecharge } from '../../hooks/useFollowed';
 import { won } from '../../i18n';
-import { confirm, Notice, OfflineBanner, Receipt } from '../../components';
-import { selectCard } from '../../store/cards';
 import { selectNfc, selectOnline } from '../../store/device';
-import { money } from '../../store/server/account';
-import { rechargeReturned } from '../../store/server/recharges';
+import { awaitsCard } from '../../store/money/index.js';
+import { selectService } from '../../store/server/session';
 import { formatDateTime } from '../../utils/dates';
 import { errorText } from '../../utils/errorText';
-import { labelOf, lookOf } from './looks';
-import useRecharge from './useRecharge';
+import { useMoneyWords } from '../../utils/moneyWords';
+import useRechargeButtons from './useRechargeButtons';
 
-const ROLE_SUFFIXES = { SELF: '', PAYER: 'Payer', REQUESTER: 'Requester' };
-
-/** The live receipt of a recharge, in any state, with what can be done about it. */
-export default function RechargeReceipt({ id, known, ...receipt }) {
-  const { recharge } = useRecharge(id, { known });
-  return recharge ? <ReceiptOf recharge={recharge} {...receipt} /> : null;
+/** The live receipt of a recharge, at any stage, with what can be done about it. */
+export default function RechargeReceipt({ id, ...receipt }) {
+  const { item } = useRecharge(id);
+  return item ? <ReceiptOf recharge={item} {...receipt} /> : null;
 }
 
-function rowsOf(t, recharge, card, state) {
-  const {
-    role,
-    payment,
-    rewardPart,
-    charged,
-    balanceAfter,
-    refundAt,
-    refund,
-    paymentRef,
-  } = recharge;
+function rowsOf(t, recharge, { topic, card, method, who }, business) {
+  const { role, payment, rewardPart, refund, paidAt } = recharge;
   const row = (name, value, more) =>
     value && { label: t(`recharge.rows.${name}`), value, ...more };
+  const timeRow = (name, instant) =>
+    row(name, instant && formatDateTime(instant), { instant });
   const wonIfKnown = amount => Number.isInteger(amount) && won(amount);
-  const iPaid = role !== 'REQUESTER';
-  const wasPaid = iPaid && recharge.paidAt;
+  const isOnCard = topic === 'LOADED' || topic === 'ON_CARD';
+  const iPaid = role !== 'REQUESTER' && paidAt;
   return [
-    row('newBalance', state === 'LOADED' && wonIfKnown(balanceAfter), {
+    row('newBalance', isOnCard && wonIfKnown(recharge.balanceAfter), {
       strong: true,
     }),
-    row('card', labelOf(recharge, card)),
-    row('paidBy', !iPaid && t('recharge.rows.someoneElse')),
-    iPaid && {
-      label: t('payment.method.label'),
-      value: t(`rules.methods.${recharge.method}`),
-    },
-    wasPaid &&
-      rewardPart > 0 && {
-        label: t('payment.reward.title'),
-        value: won(-rewardPart),
-      },
-    row('charged', wasPaid && wonIfKnown(charged)),
+    row('paidFor', role === 'PAYER' && who),
+    row('card', card),
+    row(
+      'paidBy',
+      role === 'REQUESTER' && (who ?? t('recharge.rows.someoneElse')),
+    ),
+    row('method', method),
+    row('reward', iPaid && rewardPart > 0 && won(-rewardPart)),
+    row('charged', iPaid && wonIfKnown(recharge.charged)),
     row('remainder', !refund && wonIfKnown(payment?.certificateRemainder)),
-    row('refundAt', state === 'PAID' && formatDateTime(refundAt)),
-    row('paidAt', refund?.doneAt && formatDateTime(recharge.paidAt)),
-    row('reference', paymentRef),
+    timeRow('refundAt', topic === 'READY' && recharge.refundAt),
+    timeRow('paidAt', refund?.doneAt && paidAt),
+    row('reference', recharge.paymentRef),
+    row('seller', iPaid && business?.name),
+    row('sellerNumber', iPaid && business?.registrationNumber),
   ];
 }
 
 function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
   const nfc = useSelector(selectNfc);
-  const card = useSelector(state => selectCard(state, recharge.card.number));
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState(null);
-  const { id, amount, payment, role, rewardPart } = recharge;
-  const { state, tone, icon } = lookOf(recharge);
-  const words = `recharge.states.${state}`;
+  const { business } = useSelector(selectService);
+  const words = useMoneyWords(recharge);
+  const buttons = useRechargeButtons(recharge);
+  const { id, role, stage, refund, loadedAt, paidAt, createdAt } = recharge;
+  const { topic } = words;
 
-  const cancelling = (topic, cancel) => ({
-    kind: 'outline',
-    label: t(`${topic}.action`),
-    busy,
-    disabled: !online,
-    async onPress() {
-      const sure = await confirm({
-        tone: 'pending',
-        icon: 'undo-variant',
-        title: t(`${topic}.title`),
-        message: t(`${topic}.message`, { amount: won(amount) }),
-        confirmLabel: t(`${topic}.action`),
-        cancelLabel: t(`${topic}.keep`),
-      });
-      if (sure) {
-        setBusy(true);
-        setError(null);
-        await cancel().catch(setError);
-        setBusy(false);
-      }
-    },
-  });
-  const refund = async () =>
-    dispatch(rechargeReturned(await dispatch(money('cancelRecharge', { id }))));
-  const giveUp = () =>
-    dispatch(money('cancelPayment', { ...payment, kind: 'PAYMENT' }));
   const goTo = (name, params) => () => {
     onLeave();
     navigation.navigate(name, params);
   };
-
+  const needsUser = topic === 'CODE' || topic === 'APPROVAL';
   const done = { label: t('common.done'), onPress: () => onClose() };
   const actions = [
-    state === 'PAID' && role === 'PAYER' && done,
-    awaitsTap(recharge) &&
-      role !== 'PAYER' && {
-        label: t('recharge.loadNow'),
-        icon: 'cellphone-nfc',
-        disabled: busy || !online || nfc === 'UNSUPPORTED',
-        onPress: goTo('Load', { id }),
-      },
-    state === 'PAID' && cancelling('recharge.cancel', refund),
-    state === 'CREATED' && payment && cancelling('payment.cancel', giveUp),
-    state === 'OPERATOR' && {
+    topic === 'READY' && role === 'PAYER' && done,
+    awaitsCard(recharge) && {
+      label: t('recharge.loadNow'),
+      icon: 'cellphone-nfc',
+      disabled: !online || nfc === 'UNSUPPORTED',
+      onPress: goTo('Load', { id }),
+    },
+    needsUser && {
+      label: t('recharge.paying.resume'),
+      disabled: !online,
+      onPress: goTo('FinishPayment', { id }),
+    },
+    (needsUser || (topic === 'CHECKING' && !recharge.unanswered)) &&
+      buttons.cancelPayment,
+    topic === 'READY' && buttons.refund,
+    refund?.canTakeAsReward &&
+      topic === stage && { ...buttons.takeAsReward, kind: 'primary' },
+    topic === 'IN_REVIEW' && {
       kind: 'outline',
       label: t('recharge.support'),
       onPress: goTo('Support'),
     },
   ].filter(Boolean);
-  const wording = part =>
-    t([`${words}.${part}${ROLE_SUFFIXES[role]}`, `${words}.${part}`]);
-  const refundsReward =
-    recharge.refund && role !== 'REQUESTER' && rewardPart > 0;
-  const notes = [
-    (state === 'FAILED' && payment?.refusal?.message) || wording('note'),
-    refundsReward && t('recharge.rewardBack', { amount: won(rewardPart) }),
-  ];
 
   return (
     <Receipt
       visible
-      tone={tone}
-      icon={icon}
-      title={wording('title')}
-      amount={amount}
-      date={
-        recharge.refund?.doneAt ??
-        recharge.loadedAt ??
-        recharge.paidAt ??
-        recharge.createdAt
-      }
-      rows={rowsOf(t, recharge, card, state)}
-      note={notes.filter(Boolean).join(' ')}
+      canShare={stage === 'LOADED' || stage === 'REFUNDED' || topic === 'READY'}
+      tone={words.tone}
+      icon={words.icon}
+      title={words.title}
+      amount={recharge.amount}
+      date={refund?.doneAt ?? loadedAt ?? paidAt ?? createdAt}
+      rows={rowsOf(t, recharge, words, business)}
+      note={words.note}
       actions={actions.length > 0 ? actions : [done]}
       onClose={() => onClose()}
     >
-      {actions.length > 0 && <OfflineBanner />}
-      {error && <Notice tone="error" message={errorText(error)} />}
+      {(actions.length > 0 || topic !== stage) && <OfflineBanner />}
+      {buttons.error && (
+        <Notice tone="error" message={errorText(buttons.error)} />
+      )}
       {children}
     </Receipt>
   );

@@ -1,22 +1,36 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { won } from '../../i18n';
-import { ActivityRow, PagedList, Screen, StatusBadge } from '../../components';
-import { colors } from '../../constants';
-import { selectCard } from '../../store/cards';
+import { StyleSheet, View } from 'react-native';
+import { seoulMonth } from '../../../core/rules/index.js';
+import { PagedList, Screen, Text } from '../../components';
+import { colors, space } from '../../constants';
 import { useListRechargesInfiniteQuery } from '../../store/server/recharges';
-import { formatDateTime } from '../../utils/dates';
-import { labelOf, lookOf } from './looks';
+import { formatMonthOfYear } from '../../utils/dates';
 import RechargeReceipt from './RechargeReceipt';
+import RechargeRow from './RechargeRow';
+
+/** The server's totals for each month, by the id of that month's first row. */
+function headingsOf(pages = []) {
+  const totals = pages.flatMap(page => page.months ?? []);
+  const headings = new Map();
+  let lastMonth;
+  for (const { id, createdAt } of pages.flatMap(page => page.items)) {
+    const month = seoulMonth(createdAt);
+    if (month !== lastMonth) {
+      headings.set(id, totals.find(row => row.month === month) ?? { month });
+    }
+    lastMonth = month;
+  }
+  return headings;
+}
 
 /** Every recharge, newest first. The param `id` is the one whose receipt is open. */
 export default function Recharges({ navigation, route }) {
   const { t } = useTranslation();
   const query = useListRechargesInfiniteQuery();
+  const headings = useMemo(() => headingsOf(query.data?.pages), [query.data]);
   const openId = route.params?.id;
   const show = id => navigation.setParams({ id });
-  const listed = id =>
-    query.data?.pages.flatMap(page => page.items).find(one => one.id === id);
   return (
     <Screen
       needsNetwork
@@ -27,7 +41,12 @@ export default function Recharges({ navigation, route }) {
       <PagedList
         query={query}
         renderItem={({ item }) => (
-          <Row recharge={item} onPress={() => show(item.id)} />
+          <>
+            {headings.has(item.id) && (
+              <MonthHeading {...headings.get(item.id)} />
+            )}
+            <RechargeRow recharge={item} onPress={() => show(item.id)} />
+          </>
         )}
         empty={{
           icon: 'receipt-text-outline',
@@ -40,39 +59,42 @@ export default function Recharges({ navigation, route }) {
         }}
       />
       {openId && (
-        <RechargeReceipt
-          id={openId}
-          known={listed(openId)}
-          onClose={() => show(undefined)}
-        />
+        <RechargeReceipt id={openId} onClose={() => show(undefined)} />
       )}
     </Screen>
   );
 }
 
-function Row({ recharge, onPress }) {
+function MonthHeading({ month, paid, received }) {
   const { t } = useTranslation();
-  const card = useSelector(state => selectCard(state, recharge.card.number));
-  const { state, tone, icon } = lookOf(recharge);
-  const { role, method, amount, createdAt } = recharge;
-  const how = t(
-    role === 'SELF' ? `rules.methods.${method}` : `recharge.list.roles.${role}`,
-  );
+  const totals = [
+    (paid > 0 || received === 0) && t('recharge.list.paid', { amount: paid }),
+    received > 0 && t('recharge.list.received', { amount: received }),
+  ];
   return (
-    <ActivityRow
-      icon={icon}
-      tone={tone}
-      title={labelOf(recharge, card)}
-      amount={won(amount)}
-      amountColor={
-        ['FAILED', 'REFUNDED'].includes(state) ? colors.textSoft : colors.text
-      }
-      subtitle={`${how}\n${formatDateTime(createdAt)}`}
-      badge={
-        <StatusBadge tone={tone} label={t(`recharge.states.${state}.badge`)} />
-      }
-      testID="recharge-row"
-      onPress={onPress}
-    />
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      testID="month"
+      style={styles.month}
+    >
+      <Text variant="heading">{formatMonthOfYear(month)}</Text>
+      <Text variant="small" color={colors.textSoft}>
+        {totals.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  month: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+});

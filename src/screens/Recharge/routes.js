@@ -12,6 +12,12 @@ export default [
     ownsCard: true,
   },
   {
+    name: 'FinishPayment',
+    getComponent: () => require('./FinishPayment').default,
+    needsAccount: true,
+    ownsCard: true,
+  },
+  {
     name: 'Recharges',
     getComponent: () => require('./Recharges').default,
     needsAccount: true,

@@ -1,19 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, HoldCard, Notice, Screen } from '../../components';
+import MoneyNotice from '../../components/MoneyNotice';
+import { useOrder } from '../../hooks/useFollowed';
 import { selectCard } from '../../store/cards';
 import { selectOnline } from '../../store/device';
+import { selectItem, tookMoney } from '../../store/money/index.js';
+import HoldReceipt from '../Recharge/HoldReceipt';
 import { failureWords } from '../Recharge/loadWords';
 import RechargeReceipt from '../Recharge/RechargeReceipt';
+import useRechargeButtons from '../Recharge/useRechargeButtons';
 import ScannedBalance from './ScannedBalance';
 
-const wasCharged = order => ['PAID', 'ISSUED'].includes(order.status);
-
-function wordsFor(t, { state, waiting, done, error, offline }) {
+function wordsFor(t, { state, waiting, done, offline }) {
   const isLoad = waiting.loads.length > 0;
   const say = name => t(`scan.pending.${name}`);
-  const failure = error ?? done?.refusal;
+  const error = done?.error ?? done?.refusal;
   if (offline) {
     return {
       state: 'done',
@@ -21,10 +25,10 @@ function wordsFor(t, { state, waiting, done, error, offline }) {
       hint: say('offlineHint'),
     };
   }
-  if (failure) {
-    const words = isLoad
-      ? failureWords(t, { error: failure, held: true })
-      : { title: say('unknownDebit'), hint: say('unknownDebitHint') };
+  if (error) {
+    const words = waiting.debits.some(({ id }) => id === error.itemId)
+      ? { title: say('unknownDebit'), hint: say('unknownDebitHint') }
+      : failureWords(t, { error });
     return { state: 'failed', ...words };
   }
   return {
@@ -41,19 +45,17 @@ export default function Finishing({ card, retry, onDone, ...outcome }) {
   const balance = useSelector(
     state => selectCard(state, card.number)?.lastBalance,
   );
-  const [receiptsSeen, setReceiptsSeen] = useState(0);
+  const { recharges = [], orders = [], refusal } = outcome.done ?? {};
+  const refused = useSelector(state => selectItem(state, refusal?.itemId));
+  const buttons = useRechargeButtons(refused ?? {});
+  const [isReceiptClosed, setReceiptClosed] = useState(false);
   const words = wordsFor(t, outcome);
-  const { recharges = [], orders = [] } = outcome.done ?? {};
   const unfinished = outcome.offline || words.state === 'failed';
-  const recharge = recharges[receiptsSeen];
+  const showsReceipt = recharges.length > 0 && !isReceiptClosed;
 
   function closeReceipt() {
-    setReceiptsSeen(receiptsSeen + 1);
-    if (
-      receiptsSeen + 1 === recharges.length &&
-      !unfinished &&
-      orders.length === 0
-    ) {
+    setReceiptClosed(true);
+    if (!unfinished && orders.length === 0) {
       onDone();
     }
   }
@@ -68,6 +70,7 @@ export default function Finishing({ card, retry, onDone, ...outcome }) {
           onPress={retry}
         />
       )}
+      {refused?.stage === 'READY' && <Button {...buttons.refund} />}
       <Button
         compact={unfinished}
         kind={unfinished ? 'text' : 'primary'}
@@ -83,34 +86,38 @@ export default function Finishing({ card, retry, onDone, ...outcome }) {
         compact
         cardType={card.type}
         {...words}
-        title={recharge ? t('scan.done') : words.title}
+        title={showsReceipt ? t('scan.done') : words.title}
       >
         <ScannedBalance card={{ ...card, balance: balance ?? card.balance }} />
       </HoldCard>
-      {orders
-        .filter(order => order.status !== 'DEBITING')
-        .map(order => (
-          <Notice
-            key={order.id}
-            tone={wasCharged(order) ? 'success' : 'gold'}
-            title={t(
-              wasCharged(order)
-                ? 'scan.pending.bought'
-                : 'scan.pending.notBought',
-            )}
-            message={order.name}
-          />
-        ))}
-      {recharge && (
-        <RechargeReceipt
-          id={recharge.id}
-          known={recharge}
+      {orders.map(order => (
+        <SettledOrder key={order.id} order={order} />
+      ))}
+      {showsReceipt && (
+        <HoldReceipt
+          done={outcome.done}
           onClose={closeReceipt}
-          onLeave={() => setReceiptsSeen(recharges.length)}
+          onLeave={() => setReceiptClosed(true)}
         >
           <Notice icon="cellphone-nfc" title={t('scan.pending.load')} />
-        </RechargeReceipt>
+        </HoldReceipt>
+      )}
+      {!showsReceipt && refused?.refund && (
+        <RechargeReceipt id={refused.id} onClose={onDone} />
       )}
     </Screen>
+  );
+}
+
+function SettledOrder({ order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const item = useOrder(order.id).item ?? order;
+  return (
+    <MoneyNotice
+      item={item}
+      title={tookMoney(item) ? t('scan.pending.bought') : undefined}
+      open={navigation.replace}
+    />
   );
 }

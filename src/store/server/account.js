@@ -1,71 +1,45 @@
 import { selectOnline } from '../device';
+import * as follower from '../money/index.js';
+import { fetchAccount, followingChanged, poll } from '../money/index.js';
 import { selectOnboarded } from '../settings';
 import { LIVE, serverApi } from './api';
-import {
-  accountFetched,
-  outcomesFound,
-  selectFound,
-  selectProfile,
-  serviceFetched,
-  signedIn,
-} from './session';
+import { serviceFetched, signedIn } from './session';
 
 const PROBE_EVERY_MS = 5000;
 
-/** Brings the profile and what is waiting up to date. Rejects if it cannot. */
-export const fetchAccount =
-  () =>
-  async (dispatch, getState, { server }) => {
-    if (selectProfile(getState())) {
-      dispatch(accountFetched(await server.client.getAccount()));
-    }
-  };
+export { fetchAccount, poll as recover };
 
-/** The same, with every list on show. Never rejects: the Offline banner tells. */
+/** Fetches the account and every list on show. Never rejects: the Offline banner tells. */
 export const refreshServerData = () => dispatch => {
   dispatch(serverApi.util.invalidateTags(LIVE));
   return dispatch(fetchAccount()).catch(() => {});
 };
 
-/** Runs a flow of src/flows/money.js by name, then refreshes what it may have changed. */
-export const money =
-  (flow, ...args) =>
-  (dispatch, _getState, { server }) =>
-    server
-      .money()
-      [flow](...args)
-      .finally(() => {
-        dispatch(refreshServerData());
-      });
+const MOVED = {
+  ...follower,
+  payRequest: ({ id, ...choice }) =>
+    follower.payRequest({ request: { id }, ...choice }),
+  cancelPayment: ({ rechargeId }) => follower.cancelPayment(rechargeId),
+  claimAdReward: ({ ticket }) => follower.claimAdReward(ticket),
+  debit: ({ id }, tap) => follower.debitCard(id, tap),
+  check:
+    ({ id }) =>
+    async (dispatch, getState) => {
+      await dispatch(follower.refreshItem('ORDER', id));
+      return follower.selectItem(getState(), id);
+    },
+};
 
-/** Finishes what a lost reply or a killed app left, and keeps the news for Home. */
-export const recover =
-  () =>
-  async (dispatch, getState, { server }) => {
-    if (!selectProfile(getState())) {
-      return;
-    }
-    const open = selectFound(getState()).filter(
-      ({ status }) => status === 'PENDING',
-    );
-    const checkAgain = outcome =>
-      server
-        .money()
-        .check(outcome)
-        .catch(error =>
-          error.didNothing ? { ...outcome, status: 'FAILED' } : outcome,
-        );
-    const checked = await Promise.all(open.map(checkAgain));
-    const found = await dispatch(money('recover')).catch(() => []);
-    dispatch(outcomesFound([...checked, ...found]));
-  };
+/** For screens that have yet to move to the named thunks of store/money. */
+export const money = (flow, ...args) => MOVED[flow](...args);
 
 export const catchUp =
   () =>
   async (dispatch, _getState, { server }) => {
+    dispatch(serverApi.util.invalidateTags(LIVE));
     await Promise.allSettled([
-      server.client.getService().then(found => dispatch(serviceFetched(found))),
-      dispatch(recover()),
+      server.client.getService().then(reply => dispatch(serviceFetched(reply))),
+      dispatch(poll()),
     ]);
   };
 
@@ -92,36 +66,51 @@ export const signOut =
   };
 
 /**
- * Catches up at the start, on each return to the front and on reconnecting, and
- * keeps asking while the server is out of reach. Returns the function that stops.
+ * Catches up at the start, on each return to the front and on reconnecting, lets
+ * the follower poll in between, and keeps asking while the server is out of reach.
+ * Returns the function that stops.
  */
-export const watchServer = subscribe => (dispatch, getState, parts) => {
+export const watchServer = subscribe => (dispatch, getState, dependencies) => {
+  const { clearToken, logError, onForegroundChange, server } = dependencies;
   if (!selectOnboarded(getState())) {
     // An iPhone's keychain outlives a reinstall.
-    parts.clearToken().catch(error => parts.logError(error, 'keychain'));
+    clearToken().catch(error => logError(error, 'keychain'));
   }
-  let wasOnline = selectOnline(getState());
+  let online = selectOnline(getState());
+  let inFront = true;
   let probe;
+
+  function follow() {
+    clearInterval(probe);
+    dispatch(followingChanged(online && inFront));
+    if (online && inFront) {
+      dispatch(catchUp());
+    } else if (inFront) {
+      probe = setInterval(askHealth, PROBE_EVERY_MS);
+    }
+  }
+  const askHealth = () => server.client.health().catch(() => {});
+
   const stopWatching = subscribe(() => {
-    const online = selectOnline(getState());
-    if (online !== wasOnline) {
-      wasOnline = online;
-      clearInterval(probe);
-      if (online) {
-        dispatch(catchUp());
-      } else {
-        const ask = () => parts.server.client.health().catch(() => {});
-        probe = setInterval(ask, PROBE_EVERY_MS);
-      }
+    if (online !== selectOnline(getState())) {
+      online = !online;
+      follow();
     }
   });
-  const stopListening = parts.onForegroundChange(
-    inFront => inFront && dispatch(catchUp()),
-  );
-  dispatch(catchUp());
+  const stopListening = onForegroundChange(isInFront => {
+    const { onFocus, onFocusLost } = serverApi.internalActions;
+    inFront = isInFront;
+    dispatch(inFront ? onFocus() : onFocusLost());
+    follow();
+    if (inFront && !online) {
+      askHealth();
+    }
+  });
+  follow();
   return () => {
     clearInterval(probe);
     stopWatching();
     stopListening();
+    dispatch(followingChanged(false));
   };
 };

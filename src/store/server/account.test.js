@@ -1,9 +1,10 @@
 import { createSimulatedCard } from '../../../core/simulator/index.js';
 import { createMemoryClient } from '../../api/memoryClient';
 import { selectCards } from '../cards';
+import { fetchAccount, selectNotices } from '../money/index.js';
 import { startApp } from '../testing/phone';
-import { fetchAccount, signIn, signOut } from './account';
-import { selectProfile, selectSessionExpired, selectWaiting } from './session';
+import { signIn, signOut } from './account';
+import { selectProfile, selectSessionExpired } from './session';
 
 async function signedInApp(script) {
   const keychain = {};
@@ -27,9 +28,7 @@ test('the token goes to the keychain and nowhere else', async () => {
 
 test('what is waiting is known after a restart, before any call', async () => {
   const app = await startApp((await signedInApp()).storage);
-  expect(app.select(selectWaiting).recharges).toMatchObject([
-    { status: 'PAID' },
-  ]);
+  expect(app.select(selectNotices)).toMatchObject([{ stage: 'READY' }]);
 });
 
 test('a 401 signs the user out and keeps their cards', async () => {

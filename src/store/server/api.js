@@ -1,12 +1,14 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { plainError } from '../../api/client.js';
+import { updateList } from '../money/updates.js';
 
-/** An error as plain data. `fromServer` means that `message` is for the user. */
-export const plainError = ({ code, message, field, fromServer }) => ({
-  code,
-  message,
-  field,
-  fromServer,
-});
+export { plainError };
+
+/**
+ * A query is fetched again when an item of a kind that it is tagged with changes
+ * stage, and when the app comes back. These are all the kinds.
+ */
+export const LIVE = ['RECHARGE', 'REQUEST', 'ORDER'];
 
 /**
  * The cache of server data. A feature adds its endpoints with `injectEndpoints`;
@@ -22,13 +24,10 @@ export const serverApi = createApi({
       data => ({ data }),
       error => ({ error: plainError(error) }),
     ),
-  // Everything on show is fetched again after money moves, or the app comes back.
-  tagTypes: ['Live'],
+  tagTypes: [...LIVE],
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
-
-export const LIVE = ['Live'];
 
 /** `build.infiniteQuery`'s options. `fetchPage(client, fields)` replies { items, next }. */
 export const pagedList = fetchPage => ({
@@ -43,4 +42,12 @@ export const pagedList = fetchPage => ({
       : (client, dispatch) => fetchPage(client, fields, dispatch);
   },
   providesTags: LIVE,
+});
+
+/** The same for a list of recharges, requests or orders, which the follower hears too. */
+export const followedList = (kind, fetchPage) => ({
+  ...pagedList((_client, fields, dispatch) =>
+    dispatch(updateList(kind, client => fetchPage(client, fields))),
+  ),
+  providesTags: [kind],
 });

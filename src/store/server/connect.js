@@ -1,15 +1,13 @@
-import { createMoneyFlows } from '../../flows/money.js';
-import { cardWritten } from '../cards';
 import { connectionChanged, selectOnline } from '../device';
+import { eraseMoney } from '../money/index.js';
 import { selectLanguage } from '../settings';
 import { serverApi } from './api';
 import { selectProfile, signedOut } from './session';
 
-/** Ties the client, the token and the money flows to the store. Thunks get it as `server`. */
+/** Ties the client and the token to the store. Thunks get it as `server`. */
 export function connectServer(dependencies, { dispatch, getState }) {
   // The keychain is slow, so it is read once, and only when a call needs it.
   let token;
-  let flows;
 
   const getToken = () =>
     selectProfile(getState()) ? (token ??= dependencies.readToken()) : null;
@@ -39,13 +37,6 @@ export function connectServer(dependencies, { dispatch, getState }) {
     },
   });
 
-  // `onHeld` tells a screen that the card has arrived, and the write may begin.
-  const withCard = (work, { onHeld, ...session } = {}) =>
-    dependencies.withCard(transceive => {
-      onHeld?.();
-      return work(transceive);
-    }, session);
-
   return {
     client,
     endSession,
@@ -59,13 +50,8 @@ export function connectServer(dependencies, { dispatch, getState }) {
     },
 
     money() {
-      const userId = selectProfile(getState())?.id;
-      if (!flows || flows.userId !== userId) {
-        const onWritten = write => dispatch(cardWritten(write));
-        const given = { ...dependencies, userId, client, onWritten, withCard };
-        flows = { ...createMoneyFlows(given), userId };
-      }
-      return flows;
+      const { id } = selectProfile(getState());
+      return { erase: () => dispatch(eraseMoney(id)) };
     },
   };
 }

@@ -1,40 +1,41 @@
-import { unsettledDebits, waitingLoads } from '../../flows/writes.js';
+import pTimeout from 'p-timeout';
 import { scan } from '../cards';
 import { selectOnline } from '../device';
-import { fetchAccount, money } from './account';
-import { rechargeReturned } from './recharges';
-import { selectProfile, selectService, selectWaiting } from './session';
+import { selectCardWork } from '../money/selectors.js';
+import { fetchAccount } from '../money/updates.js';
+import { finishHeldCard } from '../money/writes.js';
+import { selectProfile, selectService } from './session';
 
 // The longest that a read card is kept waiting for news of a load.
-const ACCOUNT_WAIT_MS = 1200;
-
-function untilOrFor(promise, ms) {
-  let timer;
-  const timeUp = new Promise(resolve => (timer = setTimeout(resolve, ms)));
-  return Promise.race([promise, timeUp]).finally(() => clearTimeout(timer));
-}
+const ACCOUNT_WAIT = { milliseconds: 1200, message: false };
 
 /**
- * Reads a card and, in the same tap, finishes whatever waits for it. Resolves to
- * {number, waiting, done, error, offline}: once the card is read, nothing rejects.
- * `onWaiting({loads, debits})` is told before the writes begin.
+ * Reads a card and, in the same hold, finishes whatever waits for it. Resolves to
+ * { number, waiting, offline, done }: once the card is read, nothing rejects.
+ * `onWaiting({ loads, debits })` is told before the writes begin, and `done` is
+ * `finishHeldCard`'s outcome.
  */
 export const scanAndFinish =
-  ({ onWaiting, ...options }) =>
+  ({ onWaiting, onBalance, ...options }) =>
   async (dispatch, getState) => {
-    const fetched = dispatch(fetchAccount()).catch(() => {});
+    let fetching;
+    const fetchOnce = () =>
+      (fetching ??= dispatch(fetchAccount()).catch(() => {}));
+    // A card that is on the phone already is asked for its balance before anything else.
+    if (!options.presented) {
+      fetchOnce();
+    }
     const outcome = {};
+    let afterRelease;
 
     async function whileHeld(transceive, card) {
       if (!selectProfile(getState()) || card.capability !== 'FULL') {
         return;
       }
       if (selectOnline(getState())) {
-        await untilOrFor(fetched, ACCOUNT_WAIT_MS);
+        await pTimeout(fetchOnce(), ACCOUNT_WAIT);
       }
-      const account = selectWaiting(getState());
-      const loads = waitingLoads(account, card.number);
-      const debits = unsettledDebits(account, card.number);
+      const { loads, debits } = selectCardWork(getState(), card.number);
       if (loads.length + debits.length === 0) {
         return;
       }
@@ -42,22 +43,20 @@ export const scanAndFinish =
       outcome.offline = !selectOnline(getState());
       if (!outcome.offline) {
         onWaiting?.(outcome.waiting);
-        try {
-          outcome.done = await dispatch(
-            money('finishWaiting', transceive, card, account),
-          );
-          outcome.done.recharges.forEach(one =>
-            dispatch(rechargeReturned(one)),
-          );
-        } catch (error) {
-          outcome.error = error;
-        }
+        afterRelease = await dispatch(finishHeldCard(transceive, card));
       }
     }
 
-    const { cardTypes } = selectService(getState());
     const { number } = await dispatch(
-      scan({ ...options, cardTypes, whileHeld }),
+      scan({
+        ...options,
+        cardTypes: selectService(getState()).cardTypes,
+        whileHeld,
+        onBalance(card) {
+          onBalance?.(card);
+          fetchOnce();
+        },
+      }),
     );
-    return { number, ...outcome };
+    return { number, ...outcome, done: await afterRelease?.() };
   };

@@ -1,76 +1,72 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { recordsOfReleased } from '../money/released.js';
+import { selectOpenOrders, selectOpenRecharges } from '../money/selectors.js';
+import { accountFetched, restored } from '../money/slice.js';
 import { persisted } from '../persistence';
-
-const NOTHING_WAITING = { recharges: [], orders: [], requestsWaiting: 0 };
 
 // A copy of what the server last said, for the first frame and for offline.
 const slice = createSlice({
   name: 'session',
   initialState: {
     profile: null,
-    waiting: NOTHING_WAITING,
+    requestsWaiting: 0,
     service: { sandbox: false, cardTypes: [] },
     expired: false,
-    // Payments and orders that no screen saw to their end, by key. Null once told.
-    found: {},
   },
   reducers: {
     signedIn(state, { payload: profile }) {
-      Object.assign(state, {
-        profile,
-        waiting: NOTHING_WAITING,
-        expired: false,
-      });
+      Object.assign(state, { profile, requestsWaiting: 0, expired: false });
     },
     signedOut(state, { payload: { expired } }) {
-      Object.assign(state, {
-        profile: null,
-        waiting: NOTHING_WAITING,
-        expired,
-        found: {},
-      });
-    },
-    accountFetched(state, { payload: { profile, ...waiting } }) {
-      // A reply may outlive the session that asked for it.
-      if (state.profile?.id === profile.id) {
-        Object.assign(state, { profile, waiting });
-      }
-    },
-    outcomesFound(state, { payload: outcomes }) {
-      for (const outcome of outcomes) {
-        if (state.profile && state.found[outcome.key] !== null) {
-          state.found[outcome.key] = outcome;
-        }
-      }
-    },
-    outcomeTold(state, { payload: key }) {
-      state.found[key] = null;
+      Object.assign(state, { profile: null, requestsWaiting: 0, expired });
     },
     serviceFetched(state, { payload }) {
       state.service = payload;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(accountFetched, (state, { payload: { account } }) => {
+        const { profile, requestsWaiting } = account;
+        // A reply may outlive the session that asked for it.
+        if (state.profile?.id === profile.id) {
+          Object.assign(state, { profile, requestsWaiting });
+        }
+      })
+      .addCase(restored, state => {
+        delete state.earlierRecords;
+      }),
 });
 
-export const {
-  signedIn,
-  signedOut,
-  accountFetched,
-  outcomesFound,
-  outcomeTold,
-  serviceFetched,
-} = slice.actions;
+export const { signedIn, signedOut, serviceFetched } = slice.actions;
+
+export { seen as outcomeTold } from '../money/slice.js';
 
 export default persisted(slice.reducer, {
-  version: 1,
-  whitelist: ['profile', 'waiting', 'service'],
+  version: 2,
+  whitelist: ['profile', 'requestsWaiting', 'service'],
+  migrations: {
+    // The follower takes `earlierRecords` over, and stores them under its own key.
+    2: ({ waiting, ...session }) => ({
+      ...session,
+      requestsWaiting: waiting.requestsWaiting,
+      earlierRecords: recordsOfReleased(waiting),
+    }),
+  },
 });
 
 export const selectProfile = state => state.session.profile;
-export const selectWaiting = state => state.session.waiting;
-export const selectFound = createSelector(
-  state => state.session.found,
-  found => Object.values(found).filter(Boolean),
+/** How many requests wait for this user to pay or decline. */
+export const selectRequestsWaiting = state => state.session.requestsWaiting;
+export const selectWaiting = createSelector(
+  selectOpenRecharges,
+  selectOpenOrders,
+  selectRequestsWaiting,
+  (recharges, orders, requestsWaiting) => ({
+    recharges,
+    orders,
+    requestsWaiting,
+  }),
 );
 export const selectService = state => state.session.service;
 /** True once a 401 has ended the session, until the next sign-in. */

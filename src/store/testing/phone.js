@@ -15,6 +15,7 @@ export function createMemoryStorage() {
     reads: [],
     failReads: null,
     failWrites: null,
+    getAllKeys: async () => [...storage.items.keys()],
     async getItem(key) {
       storage.reads.push(key);
       check(storage.failReads, key);
@@ -32,8 +33,11 @@ export function createMemoryStorage() {
   return storage;
 }
 
-/** The real store, started on `storage` and ready. `parts` replace the defaults. */
-export async function startApp(storage = createMemoryStorage(), parts = {}) {
+/** The real store, started on `storage` and ready. `overrides` replace the defaults. */
+export async function startApp(
+  storage = createMemoryStorage(),
+  overrides = {},
+) {
   let field;
   const { store, persistor } = createStore({
     storage,
@@ -42,12 +46,15 @@ export async function startApp(storage = createMemoryStorage(), parts = {}) {
     logError: () => {},
     createClient: () => createMemoryClient(),
     withCard: work => work(field.transceive),
-    ...parts,
+    ...overrides,
   });
   await new Promise(resolve =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
   );
   await persistor.flush();
+  await store.dispatch((_dispatch, _getState, { follower }) =>
+    follower.user().catch(() => {}),
+  );
 
   /** Dispatches, and waits for whatever that writes. */
   async function run(action) {

@@ -1,30 +1,22 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { SECOND } from '../../core/rules/index.js';
-import { isWriteCommand } from '../../core/simulator/index.js';
+import { SECOND } from '../../../core/rules/index.js';
+import { isWriteCommand } from '../../../core/simulator/index.js';
 import {
   described,
-  testDetails,
   serverForThisFile,
-} from '../../server/testing/testServer.js';
-import { createTestPhone } from './testing/testPhone.js';
+} from '../../../server/testing/testServer.js';
+import { buyVoucher, claimAdReward, confirmPayment } from './index.js';
+import { newCommuter, payingBy } from './testing/testPhone.js';
 
 const server = serverForThisFile();
-const byTransfer = {
-  method: 'ACCOUNT_TRANSFER',
-  details: testDetails('ACCOUNT_TRANSFER'),
-};
+const byTransfer = payingBy('ACCOUNT_TRANSFER');
 
-async function commuter(rewardCash) {
-  const user = await server.signIn({ rewardCash });
-  return {
-    user,
-    phone: createTestPhone(server, user),
-    card: server.newCard({ balance: 5000 }),
-    statuses: async () =>
-      (await user.get('/recharges')).items.map(({ status }) => status),
-    voucherCount: async () => (await user.get('/vouchers')).items.length,
-  };
+async function commuter(rewardCash, balance) {
+  const person = await newCommuter(server, { rewardCash, balance });
+  const voucherCount = async () =>
+    (await person.user.get('/vouchers')).items.length;
+  return { ...person, voucherCount };
 }
 
 describe('a payment with no reply', () => {
@@ -64,7 +56,7 @@ describe('a payment with no reply', () => {
   it('stops another method until it is settled', async () => {
     const { phone, card, statuses } = await commuter();
     phone.loseReplies(/pay$|keys/);
-    assert.equal((await phone.pay(card)).waitingFor, 'REPLY');
+    assert.equal((await phone.pay(card)).unanswered, 'PAYMENT');
     await assert.rejects(phone.pay(card, byTransfer), { unanswered: true });
 
     phone.interfere = null;
@@ -86,7 +78,8 @@ describe('a payment with no reply', () => {
     };
 
     const pending = await phone.pay(card);
-    await assert.rejects(phone.flows.check(pending), { code: 'NOT_SENT' });
+    await phone.poll();
+    assert.equal(phone.item(pending.id).refusal.code, 'NOT_SENT');
     await assert.rejects(late[0](), ({ response }) => response.status === 410);
     assert.deepEqual(await statuses(), []);
   });
@@ -96,9 +89,8 @@ describe('a payment with no reply', () => {
     await phone.killAfter(/pay$/, () => phone.pay(card));
     assert.doesNotMatch([...phone.disk.values()].join(), /42424242|900101/);
 
-    const [found] = await phone.flows.recover();
-    assert.equal(found.status, 'PAID');
-    assert.equal(phone.disk.size, 0);
+    await phone.poll();
+    assert.deepEqual(phone.notices(), ['READY 10000']);
   });
 });
 
@@ -123,25 +115,27 @@ describe('paying', () => {
 
   it('waits out a slow gateway before anything else is paid', async () => {
     const { phone, card } = await commuter();
-    const details = testDetails('CREDIT_CARD', 'SLOW');
-    const pending = await phone.pay(card, { details });
-    assert.equal(pending.waitingFor, 'GATEWAY');
+    const pending = await phone.pay(card, payingBy('CREDIT_CARD', 'SLOW'));
+    assert.equal(pending.stage, 'CHECKING');
     await assert.rejects(phone.pay(card), { code: 'EARLIER_PAYMENT_OPEN' });
 
     await server.advance(20 * SECOND);
-    assert.equal((await phone.flows.check(pending)).status, 'PAID');
+    await phone.poll();
+    assert.equal(phone.item(pending.id).stage, 'READY');
   });
 
   it('takes another method on the same recharge after a refusal', async () => {
     const { user, phone, card, statuses } = await commuter();
-    const details = testDetails('CREDIT_CARD', 'CREDIT_LIMIT');
-    const { rechargeId, refusal } = await phone.pay(card, { details });
-    assert.match(refusal.message, /over its limit/);
+    const retryOf = await phone.pay(
+      card,
+      payingBy('CREDIT_CARD', 'CREDIT_LIMIT'),
+    );
+    assert.match(retryOf.refusal.message, /over its limit/);
 
-    const pending = await phone.pay(card, { rechargeId, ...byTransfer });
+    const pending = await phone.pay(card, { retryOf, ...byTransfer });
     const code = await server.lastCode(user.phone);
     assert.equal(
-      (await phone.flows.confirmPayment(pending, code)).status,
+      (await phone.run(confirmPayment(pending.id, code))).status,
       'PAID',
     );
     assert.deepEqual(await statuses(), ['PAID']);
@@ -160,16 +154,14 @@ describe('paying', () => {
 describe('buying a voucher', () => {
   const americano = { productId: 'americano' };
   const orderBy = (phone, card) =>
-    phone.flows.buyVoucher({
-      ...americano,
-      payWith: 'CARD',
-      card: described(card),
-    });
+    phone.run(
+      buyVoucher({ ...americano, payWith: 'CARD', card: described(card) }),
+    );
 
   it('spends reward cash once when the app is killed and the user buys again', async () => {
     const { user, phone, voucherCount } = await commuter(9000);
     const buy = () =>
-      phone.flows.buyVoucher({ ...americano, payWith: 'REWARD_CASH' });
+      phone.run(buyVoucher({ ...americano, payWith: 'REWARD_CASH' }));
     await phone.killAfter(/vouchers$/, buy);
 
     await assert.rejects(buy(), { code: 'EARLIER_PAYMENT_MADE' });
@@ -197,7 +189,7 @@ describe('buying a voucher', () => {
     );
     assert.equal(await voucherCount(), 0);
 
-    await phone.tap(card);
+    await phone.load(card);
     assert.equal((await phone.debit(order, card)).status, 'ISSUED');
     assert.deepEqual([card.balance, await voucherCount()], [2000, 1]);
   });
@@ -209,7 +201,54 @@ describe('buying a voucher', () => {
       phone.debit(order, card, { leaveBefore: isWriteCommand }),
     );
 
-    await phone.tap(card);
+    await phone.load(card);
     assert.deepEqual([card.balance, await voucherCount()], [5000, 0]);
+  });
+
+  it('says that the card may have been charged only once the command was sent', async () => {
+    const { phone, card } = await commuter();
+    const order = await orderBy(phone, card);
+    await assert.rejects(phone.debit(order, card, { leaveAfter: 1 }), {
+      mayHaveWritten: false,
+    });
+    await assert.rejects(
+      phone.debit(order, card, { leaveAfter: isWriteCommand }),
+      {
+        mayHaveWritten: true,
+      },
+    );
+    await assert.rejects(phone.debit(order, card, { leaveAfter: 1 }), {
+      mayHaveWritten: true,
+    });
+  });
+
+  it('dates a torn debit on the card when a second purchase settles it', async () => {
+    const { phone, card } = await commuter(0, 9000);
+    const first = await orderBy(phone, card);
+    await assert.rejects(
+      phone.debit(first, card, { leaveAfter: isWriteCommand }),
+    );
+
+    await phone.debit(await orderBy(phone, card), card);
+    const balances = phone.written.map(({ balanceAfter }) => balanceAfter);
+    assert.deepEqual([...new Set(balances)].sort(), [3000, 6000]);
+  });
+});
+
+describe('an ad watched while the network drops', () => {
+  it('is paid once, after a restart', async () => {
+    const { user, phone } = await commuter();
+    const { ticket, seconds } = await phone.client.getAdTicket();
+    await server.advance(seconds * SECOND);
+    phone.loseCalls();
+    await assert.rejects(phone.run(claimAdReward(ticket)), {
+      unanswered: true,
+    });
+
+    await phone.restart();
+    await phone.poll();
+    await phone.poll();
+    assert.equal(await user.rewardCash(), 20);
+    assert.equal(phone.disk.size, 0);
   });
 });
