@@ -1,5 +1,6 @@
 import cards from '../screens/Cards/routes';
 import home from '../screens/Home/routes';
+import notices from '../screens/Notices/routes';
 import onboarding from '../screens/Onboarding/routes';
 import recharge from '../screens/Recharge/routes';
 import requests from '../screens/Requests/routes';
@@ -30,4 +31,5 @@ export default [
   ...wallet,
   ...support,
   ...settings,
+  ...notices,
 ];

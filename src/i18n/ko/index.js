@@ -4,6 +4,7 @@ export { default as common } from './common';
 export { default as contacts } from './contacts';
 export { default as errors } from './errors';
 export { default as home } from './home';
+export { default as notices } from './notices';
 export { default as onboarding } from './onboarding';
 export { default as payment } from './payment';
 export { default as recharge } from './recharge';
