@@ -1,4 +1,4 @@
-import { button, checkCard } from './testing/cardScreens.js';
+import { button, cardDetail, checkCard } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 
 test('onboarding explains the three permissions, and shows once', async ({
@@ -6,7 +6,7 @@ test('onboarding explains the three permissions, and shows once', async ({
 }) => {
   const phone = await newPhone({ onboarded: false });
   await expect(phone.app.getByTestId('onboarding')).toContainText(
-    /Phone.+Contacts.+Storage/,
+    /Phone \(required\).+Contacts \(optional\).+Storage \(optional\)/,
   );
   await phone.expectAccessible();
 
@@ -47,7 +47,7 @@ test('with the phone permission refused, only the card check works until it is g
   await checkCard(phone, await phone.addCard({ balance: 5000 }));
   await button(phone, 'Recharge').click();
   await expect(phone.app.getByTestId('dialog')).toContainText(
-    'Only the card check works',
+    'The phone permission is needed',
   );
   await phone.expectAccessible();
   await button(phone, 'Not now').click();
@@ -57,4 +57,41 @@ test('with the phone permission refused, only the card check works until it is g
   await expect(notice).toBeVisible();
   await phone.setPermission('phone', 'granted');
   await expect(notice).toBeHidden();
+});
+
+test('a card tapped on the welcome screen is read, and granting from the refusal screen goes on to Home', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({
+    onboarded: false,
+    permissions: { contacts: 'blocked' },
+  });
+  await expect(phone.app.getByTestId('onboarding')).toBeVisible();
+
+  await phone.tap(await phone.addCard({ balance: 7000 }));
+  await expect(cardDetail(phone).getByTestId('balance')).toHaveText('₩7,000');
+  await phone.back();
+  await button(phone, 'Continue').click();
+  await expect(phone.app.getByTestId('permission-gate')).toBeVisible();
+  await phone.setPermission('contacts', 'granted');
+
+  await expect(phone.app.getByTestId('last-card')).toContainText('₩7,000');
+});
+
+test('with no NFC and the phone permission refused, one notice tells of both', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({
+    nfc: 'none',
+    permissions: { phone: 'blocked' },
+  });
+
+  await expect(phone.app.getByText('Only the card check works')).toBeHidden();
+  await button(phone, /cannot read cards.+allow the phone permission/).click();
+  expect((await phone.events()).pop().type).toBe('openSettings');
+
+  await phone.setPermission('phone', 'granted');
+  await expect(phone.app.getByTestId('nfc-notice')).toContainText(
+    'You can still pay',
+  );
 });

@@ -18,7 +18,7 @@ export default {
     cancelLabel: 'Keep editing',
   },
   phoneRefused: {
-    title: 'Only the card check works',
+    title: 'The phone permission is needed',
     message:
       'Sign-up, payments, reward cash and support need the phone permission.',
   },
@@ -26,6 +26,8 @@ export default {
     UNSUPPORTED: {
       title: 'This phone cannot read cards',
       message: 'It has no NFC. You can still pay for someone else’s recharge.',
+      phoneRefused:
+        'It has no NFC. To pay for someone else’s recharge, allow the phone permission.',
     },
     OFF: {
       title: 'NFC is off',

@@ -17,6 +17,7 @@ export default {
     Requests: 'Requests',
     Wallet: 'Wallet',
   },
+  onlyCardCheck: 'Only the card check works',
   scanHint: 'Balance, history and rides',
   badge: '{{label}}, {{badge}} waiting',
   rewardCash: 'Reward cash',

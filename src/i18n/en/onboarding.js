@@ -7,7 +7,7 @@ export default {
   phone: {
     name: 'Phone',
     purpose: 'For sign-up, payments, reward cash and support',
-    without: 'Only the card check works.',
+    without: 'You cannot sign in or pay.',
   },
   contacts: {
     name: 'Contacts',
@@ -19,12 +19,15 @@ export default {
     purpose: 'For temporary log files',
     without: 'Logs are lost when the app closes.',
   },
+  required: '(required)',
+  optional: '(optional)',
   allowed: 'Allowed',
   refused: 'Refused',
   gate: {
     title: 'Some permissions were refused',
     message:
       'The service is restricted without them. You can still check a card’s balance, history and rides.',
+    messageNoNfc: 'The service is restricted without them.',
     continue: 'Continue without them',
   },
 };

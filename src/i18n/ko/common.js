@@ -18,13 +18,16 @@ export default {
     cancelLabel: '계속 입력',
   },
   phoneRefused: {
-    title: '지금은 카드 조회만 할 수 있어요',
-    message: '가입, 결제, 적립금, 고객센터에는 전화 권한이 필요해요.',
+    title: '전화 권한이 필요해요',
+    message:
+      '가입, 결제, 적립금, 고객센터를 이용하려면 전화 권한을 허용해 주세요.',
   },
   nfc: {
     UNSUPPORTED: {
       title: '카드를 읽을 수 없는 휴대폰이에요',
       message: 'NFC 기능이 없어요. 받은 충전 요청은 결제할 수 있어요.',
+      phoneRefused:
+        'NFC 기능이 없어요. 받은 충전 요청을 결제하려면 전화 권한을 허용해 주세요.',
     },
     OFF: {
       title: 'NFC가 꺼져 있어요',

@@ -1,7 +1,7 @@
 export default {
   greeting: {
     morning: '좋은 아침이에요',
-    afternoon: '좋은 오후예요',
+    afternoon: '안녕하세요',
     evening: '오늘도 수고하셨어요',
   },
   appName: '교통카드 잔액',
@@ -17,6 +17,7 @@ export default {
     Requests: '충전 요청',
     Wallet: '지갑',
   },
+  onlyCardCheck: '지금은 카드 조회만 할 수 있어요',
   scanHint: '잔액, 거래 내역, 승하차 내역',
   badge: '{{label}}, {{badge}}건 대기 중',
   rewardCash: '적립금',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { NfcNotice, Notice, StorageNotice } from '../../components';
 import { openSystemSettings } from '../../device/permissions';
-import { selectRefused } from '../../store/device';
+import { selectNfc, selectRefused } from '../../store/device';
 import MoneyBanners from './MoneyBanners';
 
 /** What comes before Check card, most pressing first. Each draws nothing unless it has something to say. */
@@ -19,12 +19,15 @@ export default function Banners() {
 export function PhoneRefusedNotice() {
   const { t } = useTranslation();
   const refused = useSelector(state => selectRefused(state, 'phone'));
+  // With no NFC, NfcNotice tells of both.
+  const canRead = useSelector(selectNfc) !== 'UNSUPPORTED';
   return (
-    refused && (
+    refused &&
+    canRead && (
       <Notice
         tone="pending"
         icon="phone-lock-outline"
-        title={t('common.phoneRefused.title')}
+        title={t('home.onlyCardCheck')}
         message={t('common.phoneRefused.message')}
         action={{
           label: t('common.openSettings'),

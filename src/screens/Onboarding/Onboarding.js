@@ -1,41 +1,55 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, IconWell, Screen, Text } from '../../components';
 import { colors, radius, space } from '../../constants';
 import { logError } from '../../device/log';
 import { openSystemSettings } from '../../device/permissions';
-import { askPermissions, selectPermissions } from '../../store/device';
+import {
+  askPermissions,
+  selectNfc,
+  selectPermissions,
+} from '../../store/device';
 import { onboardingFinished } from '../../store/settings';
 import CardFan from './CardFan';
 import PermissionList from './PermissionList';
 
 const allGranted = permissions =>
-  Object.values(permissions ?? {}).every(status => status === 'granted');
+  Boolean(permissions) &&
+  Object.values(permissions).every(status => status === 'granted');
 
 export default function Onboarding() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
   const permissions = useSelector(selectPermissions);
+  const canRead = useSelector(selectNfc) !== 'UNSUPPORTED';
+  const focused = useIsFocused();
   const [step, setStep] = useState('welcome');
-  const gated = step === 'asked' && !allGranted(permissions);
-  const finish = () => dispatch(onboardingFinished());
+  const granted = step === 'asked' && allGranted(permissions);
+  const gated = step === 'asked' && !granted;
+
+  // They may be granted at the first asking, or later in the system's settings.
+  useEffect(() => {
+    if (granted && focused) {
+      dispatch(onboardingFinished());
+    }
+  }, [granted, focused, dispatch]);
 
   async function ask() {
     setStep('asking');
-    const answers = await dispatch(askPermissions()).catch(error =>
+    await dispatch(askPermissions()).catch(error =>
       logError(error, 'permissions'),
     );
-    if (allGranted(answers)) {
-      finish();
-    } else {
-      setStep('asked');
-    }
+    setStep('asked');
   }
 
+  const restriction = canRead
+    ? 'onboarding.gate.message'
+    : 'onboarding.gate.messageNoNfc';
   const footer = gated ? (
     <>
       <Button
@@ -45,14 +59,14 @@ export default function Onboarding() {
       <Button
         kind="text"
         label={t('onboarding.gate.continue')}
-        onPress={finish}
+        onPress={() => dispatch(onboardingFinished())}
         testID="onboarding-skip"
       />
     </>
   ) : (
     <Button
       label={t('onboarding.continue')}
-      busy={step === 'asking'}
+      busy={step !== 'welcome'}
       onPress={ask}
       testID="onboarding-continue"
     />
@@ -66,6 +80,7 @@ export default function Onboarding() {
       contentStyle={styles.content}
       testID={gated ? 'permission-gate' : 'onboarding'}
     >
+      {focused && <StatusBar barStyle="dark-content" />}
       {gated ? (
         <IconWell
           icon="shield-alert-outline"
@@ -85,7 +100,7 @@ export default function Onboarding() {
           {t(gated ? 'onboarding.gate.title' : 'onboarding.title')}
         </Text>
         <Text color={colors.textSoft}>
-          {t(gated ? 'onboarding.gate.message' : 'onboarding.message')}
+          {t(gated ? restriction : 'onboarding.message')}
         </Text>
       </View>
       <PermissionList answers={gated ? permissions : undefined} />

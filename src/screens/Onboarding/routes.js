@@ -1,7 +1,3 @@
 export default [
-  {
-    name: 'Onboarding',
-    getComponent: () => require('./Onboarding').default,
-    ownsCard: true,
-  },
+  { name: 'Onboarding', getComponent: () => require('./Onboarding').default },
 ];
