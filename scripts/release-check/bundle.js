@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { bundleOf, compileBundle, SETTINGS } from './buildBundle.js';
 import { findMissingApis } from './hermes.js';
 import { assertNone } from './project.js';
-import { measureStarts } from './standIn/starts.js';
+import {
+  isReanimated,
+  measureStarts,
+  MOST_MODULES_BEFORE_COMMAND,
+} from './standIn/starts.js';
 
 const DEVELOPMENT_ONLY =
   /^(core\/simulator|preview|server|simulation|src\/api\/memory)|^(core|src)\/.*(\/testing\/|\.(web|test)\.js$)/;
@@ -10,6 +14,8 @@ const TEST_PAYMENT_DETAILS = /(4242[ -]?){4}|4000[ -]?0000[ -]?0000[ -]?\d{4}/g;
 
 export function bundleChecks(platform) {
   const bundle = () => bundleOf(platform);
+  let measured;
+  const starts = () => (measured ??= measureStarts(bundle(), platform));
 
   return {
     'the bundle builds, and Hermes compiles it'() {
@@ -39,14 +45,28 @@ export function bundleChecks(platform) {
       assertNone(findMissingApis(code, map), 'Not on every phone');
     },
 
-    async 'the bundle starts, and draws before it calls the network or the keychain'() {
-      const starts = await measureStarts(bundle(), platform);
+    async 'the bundle starts, and draws or reads before it calls the network or the keychain'() {
       assertNone(
-        starts.flatMap(start =>
+        (await starts()).flatMap(start =>
           start.slowCalls.map(call => `${start.name}: ${call}`),
         ),
-        'Called before the first screen',
+        'Called before the first screen or card command',
       );
     },
+
+    ...(platform === 'android' && {
+      async 'the bundle starts from a card with little loaded, and no Reanimated'() {
+        const { modules, beforeCommand } = (await starts()).find(
+          start => start.beforeCommand,
+        );
+        assertNone(
+          modules.filter(isReanimated).map(({ path }) => path),
+          'Run before the balance is drawn',
+        );
+        const note = `${beforeCommand.length} modules before the first command`;
+        assert.ok(beforeCommand.length <= MOST_MODULES_BEFORE_COMMAND, note);
+        return note;
+      },
+    }),
   };
 }

@@ -24,14 +24,14 @@ const behindGate = ({ route, children }) => (
 
 export default function Navigator() {
   const onboarded = useSelector(selectOnboarded);
-  const start = useArrivals();
+  const start = useArrivals(onboarded);
   const askToSignIn = useSignInAgain();
   if (start === undefined) {
     return null;
   }
-  const stack = onboarded
-    ? [{ name: 'Home' }, start].filter(Boolean)
-    : [{ name: 'Onboarding' }];
+  const stack = [{ name: onboarded ? 'Home' : 'Onboarding' }, start].filter(
+    Boolean,
+  );
   return (
     <NavigationContainer
       key={onboarded}
@@ -41,7 +41,7 @@ export default function Navigator() {
       onReady={askToSignIn}
       onStateChange={askToSignIn}
     >
-      <StatusBar barStyle={onboarded ? 'light-content' : 'dark-content'} />
+      <StatusBar barStyle="light-content" />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, getComponent, options, needsAccount }) => (
           <Stack.Screen

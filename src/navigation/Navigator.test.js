@@ -24,9 +24,10 @@ jest.mock('../device/nfc', () => ({
 }));
 jest.mock('../device/log', () => ({}));
 jest.mock('../device/permissions', () => ({}));
+jest.mock('../screens/Scan/scanning', () => ({ startLaunchScan: jest.fn() }));
 jest.mock('./routes', () =>
   [
-    { name: 'Onboarding', ownsCard: true },
+    { name: 'Onboarding' },
     { name: 'Home' },
     { name: 'Scan' },
     { name: 'SignIn' },
@@ -89,6 +90,15 @@ test('a card that starts the app opens Scan above Home', async () => {
     { name: 'Home' },
     { name: 'Scan', params: { presentedAt: expect.any(Number) } },
   ]);
+});
+
+test('a card that starts a new install is read at once, and not again after onboarding', async () => {
+  const app = await launch({ byCard: true, onboarded: false });
+  expect(stack()).toMatchObject([{ name: 'Onboarding' }, { name: 'Scan' }]);
+
+  await act(() => app.run(onboardingFinished()));
+
+  expect(stack()).toMatchObject([{ name: 'Home' }]);
 });
 
 test('a held card opens Scan, unless the screen on top owns the card', async () => {

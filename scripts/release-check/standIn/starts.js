@@ -3,6 +3,8 @@ import records from '../../../src/api/memoryRecords.js';
 import { withStartedApp } from './startApp.js';
 
 const SLOW_CALL = /^(Networking\.sendRequest|RNKeychain)/;
+const CARD_COMMAND = 'NfcManager.transceive';
+export const MOST_MODULES_BEFORE_COMMAND = 750;
 
 /** Storage that holds these slices, as redux-persist writes them. */
 const diskWith = slices =>
@@ -37,22 +39,23 @@ const STARTS = [
     // An iPhone cannot be opened by a card.
     only: 'android',
     launch: () => ({ card: createSimulatedCard({ balance: 20000 }) }),
-    first: 'scan',
-    last: 'scanned-balance',
+    drawn: 'scanned-balance',
   },
-  { name: 'Icon to Home', first: 'home' },
+  { name: 'Icon to Home', drawn: 'home' },
   {
     name: 'Shortcut to the wallet',
     launch: () => ({ url: 'transitcard://wallet' }),
-    first: 'wallet-item',
+    drawn: 'wallet-item',
   },
 ];
 
 const valuesOf = (events, kind) => events.flatMap(event => event[kind] ?? []);
 
-async function measure(app, { name, first, last = first }) {
-  const calls = valuesOf(await app.untilDrawn(first), 'called');
-  const modules = valuesOf(await app.untilDrawn(last), 'ran');
+async function measure(app, { name, drawn }) {
+  const events = await app.untilDrawn(drawn);
+  const command = events.findIndex(({ called }) => called === CARD_COMMAND);
+  // A card is spoken to before anything is drawn, so its start ends there.
+  const opening = command < 0 ? events : events.slice(0, command);
   // A screen that throws as it is imported would otherwise show only on a phone.
   for (const [id, { path }] of app.modules) {
     if (path.startsWith('src/')) {
@@ -61,12 +64,19 @@ async function measure(app, { name, first, last = first }) {
   }
   return {
     name,
-    modules,
-    slowCalls: calls.filter(call => SLOW_CALL.test(call)),
+    modules: valuesOf(events, 'ran'),
+    beforeCommand: command < 0 ? null : valuesOf(opening, 'ran'),
+    slowCalls: valuesOf(opening, 'called').filter(call => SLOW_CALL.test(call)),
   };
 }
 
-/** Each way to open the app from cold, with the modules that run until its screen is drawn. */
+export const isReanimated = ({ path }) =>
+  /react-native-(reanimated|worklets)/.test(path);
+
+/**
+ * Each way to open the app from cold, with the `modules` that run until its screen
+ * is drawn and, for a card, those that run `beforeCommand`.
+ */
 export async function measureStarts(bundle, platform) {
   const results = [];
   for (const start of STARTS.filter(

@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { won } from '../../i18n';
 import { Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
+import { selectCard } from '../../store/cards';
 import { cardLabel } from '../../utils/cardWords';
 
 /** The balance, shown while the card's history is still being read. */
 export default function ScannedBalance({ card }) {
   const { t } = useTranslation();
+  const nickname = useSelector(
+    state => selectCard(state, card.number)?.nickname,
+  );
   const hasBalance = card.balance !== null;
   return (
     <Gradient
@@ -18,7 +23,7 @@ export default function ScannedBalance({ card }) {
       style={styles.panel}
     >
       <Text center variant="label" color={colors.gold}>
-        {cardLabel(card)}
+        {cardLabel({ ...card, nickname })}
       </Text>
       <Text
         center

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { logError } from '../../device/log';
 import { selectNfc } from '../../store/device';
-import { scanAndFinish } from '../../store/server/scan';
+import { launchProgress, startScan, takeLaunchScan } from './scanning';
 
 const WAITING = { state: 'waiting' };
 
@@ -14,51 +12,36 @@ const WAITING = { state: 'waiting' };
  * `waiting` for the card; otherwise scanAndFinish's outcome is returned, to be shown.
  */
 export default function useScan({ active, presentedAt, onRead }) {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const nfc = useSelector(selectNfc);
-  const [progress, setProgress] = useState(WAITING);
+  const [progress, setProgress] = useState(null);
   const [attempt, setAttempt] = useState(0);
   const answeredAt = useRef();
   const canScan = active && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
-  const finish = useEffectEvent(onRead);
 
-  const start = useEffectEvent(signal => {
-    const update = changes =>
-      !signal.aborted && setProgress(before => ({ ...before, ...changes }));
+  useEffect(() => {
+    if (!canScan) {
+      return;
+    }
     const presented =
       Boolean(presentedAt) && answeredAt.current !== presentedAt;
     answeredAt.current = presentedAt;
-    setProgress({ ...WAITING, startedAt: Date.now() });
-    dispatch(
-      scanAndFinish({
-        signal,
-        prompt: t('common.hold.TOP.title'),
-        presented,
-        onBalance: card => update({ state: 'reading', card }),
-        onWaiting: waiting => update({ waiting }),
-      }),
-    ).then(
-      outcome => {
-        update({ state: 'done', ...outcome });
-        return !signal.aborted && !outcome.waiting && finish(outcome);
-      },
-      error => {
-        if (!error.code) {
-          logError(error, 'scan');
-        }
-        update({ state: 'failed', errorCode: error.code });
-      },
-    );
-  });
+    const scan = takeLaunchScan() ?? startScan(dispatch, { presented });
+    scan.onProgress = setProgress;
+    setProgress(scan.progress);
+    return scan.cancel;
+  }, [canScan, presentedAt, attempt, dispatch]);
 
+  const finish = useEffectEvent(onRead);
   useEffect(() => {
-    const controller = new AbortController();
-    if (canScan) {
-      start(controller.signal);
+    if (progress?.state === 'done' && !progress.waiting) {
+      finish(progress);
     }
-    return () => controller.abort();
-  }, [canScan, presentedAt, attempt]);
+  }, [progress]);
 
-  return { ...progress, nfc, retry: () => setAttempt(attempt + 1) };
+  return {
+    ...(progress ?? launchProgress() ?? WAITING),
+    nfc,
+    retry: () => setAttempt(attempt + 1),
+  };
 }
