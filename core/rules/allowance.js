@@ -21,3 +21,8 @@ export function parseMonthlyLimit(input) {
 /** The most of `wanted` that can be recharged from what is `left`. It may be ₩0. */
 export const withinAllowance = (wanted, left) =>
   Math.min(wanted, left - (left % RECHARGE.step));
+
+/** Any of the payer's sign-ins may do this much, and without the phone's unlock. */
+export const onlyLowers = (current, { monthlyLimit, savedMethodId }) =>
+  current?.savedMethodId === savedMethodId &&
+  monthlyLimit <= current?.monthlyLimit;

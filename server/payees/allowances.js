@@ -1,8 +1,96 @@
-export const stopAllowancesFor = (trx, payer, user) =>
+import { sql } from 'kysely';
+import {
+  onlyLowers,
+  parseMonthlyLimit,
+  Refusal,
+} from '../../core/rules/index.js';
+import { findById } from '../db/queries.js';
+import { allowanceChoice } from '../payments/choice.js';
+import { spendQuota } from '../quotas.js';
+import { requireOwnSavedMethod } from '../savedMethods/savedMethods.js';
+import { findAllowance, findPayeeOf } from '../transitions/payees.js';
+import { isPayer, lockPayee } from './lock.js';
+import { openPaymentFor } from './payFor.js';
+
+// Each use texts the payer and calls the gateway, and a refund gives the money back.
+const USES = { name: 'ALLOWANCE_USES', limit: 20 };
+
+/** Setting or raising one needs the sign-in that saved its method. */
+export const setAllowance = (ctx, caller, id, body) =>
+  ctx.transaction(async trx => {
+    const wanted = {
+      monthlyLimit: parseMonthlyLimit(body.monthlyLimit),
+      savedMethodId: body.savedMethodId,
+    };
+    await lockPayee(trx, id, caller, isPayer);
+    if (!onlyLowers(await findById(trx, 'allowances', id), wanted)) {
+      await requireOwnSavedMethod(ctx, trx, caller, wanted.savedMethodId);
+    }
+    await trx
+      .insertInto('allowances')
+      .values({ id, ...wanted })
+      .onConflict(conflict => conflict.column('id').doUpdateSet(wanted))
+      .execute();
+  });
+
+export const deleteAllowance = (trx, id) =>
+  trx.deleteFrom('allowances').where('id', '=', id).execute();
+
+export const stopAllowance = (ctx, caller, id) =>
+  ctx.transaction(async trx => {
+    await lockPayee(trx, id, caller, isPayer);
+    await deleteAllowance(trx, id);
+  });
+
+export const stopAllowancesFor = (trx, payer, owner) =>
   trx
     .deleteFrom('allowances')
     .using('payees')
     .whereRef('payees.id', '=', 'allowances.id')
     .where('payerId', '=', payer.id)
-    .where('userId', '=', user.id)
+    .where('userId', '=', owner.id)
     .execute();
+
+/** Runs `work`, or undoes its writes and resolves to nothing if it is refused. */
+async function unlessRefused(trx, work) {
+  await sql`savepoint allowance`.execute(trx);
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof Refusal)) {
+      throw error;
+    }
+    await sql`rollback to savepoint allowance`.execute(trx);
+    return undefined;
+  }
+}
+
+/**
+ * Opens the payment of a request that an allowance covers: pass the result, if any,
+ * to `charge` after the commit. Both people are locked, as they are for each change
+ * to an allowance, and the new recharge counts against it from this transaction on.
+ */
+export async function openAllowancePayment(
+  ctx,
+  trx,
+  request,
+  { owner, payer },
+) {
+  const { id: requestId, cardNumber, amount } = request;
+  const key = { payerId: payer.id, userId: owner.id, cardNumber };
+  const payee = await findPayeeOf(trx, key);
+  const allowance = payee && (await findAllowance(ctx, trx, payee));
+  if (!allowance || amount > allowance.left) {
+    return undefined;
+  }
+  return unlessRefused(trx, async () => {
+    await spendQuota(ctx, trx, USES, payee.id);
+    const choice = await allowanceChoice(ctx, trx, allowance.savedMethodId);
+    return openPaymentFor(
+      ctx,
+      trx,
+      { owner, payer, card: request, requestId, amount, byAllowance: true },
+      { ...choice, paymentId: ctx.random.uuid() },
+    );
+  });
+}

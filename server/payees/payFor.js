@@ -1,7 +1,15 @@
 import { Refusal } from '../../core/rules/index.js';
+import * as s from '../http/schemas.js';
+import { choiceSchema } from '../payments/choice.js';
 import { openPayment } from '../payments/open.js';
 import { cardColumnsOf, checkRoom } from '../recharges/cards.js';
 import { insertRecharge } from '../recharges/create.js';
+
+/** The body of a call that pays for someone: these `fields`, and a method or a saved one. */
+export const payingBody = fields => ({
+  ...s.object(fields, { method: s.method, rewardPart: s.won, ...choiceSchema }),
+  anyOf: [{ required: ['method'] }, { required: ['savedMethodId'] }],
+});
 
 // The usual refusal would tell the payer the card's balance.
 function withoutBalance(error) {

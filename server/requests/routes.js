@@ -1,6 +1,8 @@
 import { listBlocks, removeBlock } from '../blocks/blocks.js';
 import * as s from '../http/schemas.js';
 import { idempotentRoute } from '../idempotency/idempotentRoute.js';
+import { payingBody } from '../payees/payFor.js';
+import payeeRoutes from '../payees/routes.js';
 import { isBeingPaid } from '../payments/view.js';
 import { rechargeSchema } from '../recharges/view.js';
 import {
@@ -39,8 +41,11 @@ export default async function requestRoutes(app, { ctx }) {
     schema: { summary, params: s.byId, response: { 200: requestSchema } },
   });
 
+  app.register(payeeRoutes, { ctx });
+
   idempotentRoute(app, ctx, '/requests', {
-    summary: 'Ask someone to pay for a recharge; they are texted the link',
+    summary:
+      'Ask someone to pay: an allowance does, or they are texted the link',
     body: s.object(
       { payerPhone: s.typed, card: s.card, amount: s.typedAmount },
       {
@@ -49,6 +54,7 @@ export default async function requestRoutes(app, { ctx }) {
       },
     ),
     returns: requestSchema,
+    isPending: request => request.paying,
     act: ({ user, body }, commit) => sendRequest(ctx, user, body, commit),
     present: (request, id) => showRequest(ctx, request, id),
   });
@@ -56,10 +62,7 @@ export default async function requestRoutes(app, { ctx }) {
   idempotentRoute(app, ctx, '/requests/:id/pay', {
     summary: 'Pay a SENT request. If `payment` fails, the request stays SENT',
     params: s.byId,
-    body: s.object(
-      { method: s.method },
-      { rewardPart: s.won, details: s.details },
-    ),
+    body: payingBody({}),
     returns: requestSchema,
     isPending: isBeingPaid,
     act: ({ user, params, body }, commit) =>

@@ -9,7 +9,9 @@ import {
 } from '../../core/rules/index.js';
 import { hasBlocked } from '../blocks/blocks.js';
 import { insertRow, updateById } from '../db/queries.js';
-import { spendQuota } from '../quotas.js';
+import { openAllowancePayment } from '../payees/allowances.js';
+import { charge } from '../payments/progress.js';
+import { spendQuota, spendTextAbroad } from '../quotas.js';
 import { acceptCard, checkRoom } from '../recharges/cards.js';
 import { textAbout } from '../transitions/requests.js';
 import { findUserByPhone, lockUsers, stillSignedUp } from '../users/users.js';
@@ -30,6 +32,7 @@ async function textPayer(ctx, trx, { request, requester }, name) {
   await spendQuota(ctx, trx, SENT, requester.phone);
   await spendQuota(ctx, trx, TO_PAYER, requester.phone + phone);
   await spendQuota(ctx, trx, RECEIVED, phone);
+  await spendTextAbroad(ctx, trx, phone);
   await textAbout(ctx, trx, { request, requester }, payer, name);
 }
 
@@ -41,6 +44,7 @@ async function lockBoth(trx, caller, payerPhone) {
   return { requester: stillSignedUp(requester), payer };
 }
 
+/** Paid at once if an allowance covers it. Otherwise the payer is texted its link. */
 export async function sendRequest(ctx, caller, body, commit) {
   const payerPhone = parsePhone(body.payerPhone);
   if (payerPhone === caller.phone) {
@@ -53,8 +57,8 @@ export async function sendRequest(ctx, caller, body, commit) {
   const card = await acceptCard(ctx, body.card);
   const id = ctx.random.uuid();
 
-  await commit(id, async trx => {
-    const { requester } = await lockBoth(trx, caller, payerPhone);
+  const opened = await commit(id, async trx => {
+    const { requester, payer } = await lockBoth(trx, caller, payerPhone);
     await expireLapsed(ctx, trx, requester);
     if (await hasOpenRequest(ctx, trx, requester, card.cardNumber)) {
       throw new Refusal('REQUEST_ALREADY_OPEN');
@@ -72,8 +76,20 @@ export async function sendRequest(ctx, caller, body, commit) {
       createdAt: ctx.now(),
       expiresAt: after(ctx.now(), REQUEST_LIFETIME),
     });
-    await textPayer(ctx, trx, { request, requester }, 'request');
+    const payment =
+      payer &&
+      (await openAllowancePayment(ctx, trx, request, {
+        owner: requester,
+        payer,
+      }));
+    if (!payment) {
+      await textPayer(ctx, trx, { request, requester }, 'request');
+    }
+    return payment;
   });
+  if (opened) {
+    await charge(ctx, opened);
+  }
 }
 
 export const remindPayer = (ctx, caller, id) =>

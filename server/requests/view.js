@@ -1,17 +1,23 @@
 import { sql } from 'kysely';
 import {
+  holdsCard,
+  rechargeStage,
   REQUEST_STATUSES,
   requestStage,
   SECOND,
   STAGES,
 } from '../../core/rules/index.js';
-import { holdsCard } from '../../core/rules/requests.js';
 import { blocksOf } from '../blocks/blocks.js';
 import { embed, newestFirst, toPage } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
 import * as s from '../http/schemas.js';
 import { TEXT_STATUSES, textStatus } from '../messages/outbox.js';
-import { paymentSchema, presentPayment } from '../payments/view.js';
+import {
+  paymentSchema,
+  presentPayment,
+  presentRefund,
+  refundSchema,
+} from '../payments/view.js';
 import { cardViewSchema, presentCard } from '../recharges/cards.js';
 import { showRecharge } from '../recharges/view.js';
 import { FIRST_TEXTS, linkTo } from '../transitions/requests.js';
@@ -46,6 +52,7 @@ export const requestSchema = s.object({
   byAllowance: s.boolean,
   payment: s.orNull(paymentSchema),
   rechargeId: s.orNull(s.id),
+  refund: s.orNull(refundSchema),
   blocked: s.boolean,
   secondsLeft: s.integer,
   createdAt: s.instant,
@@ -106,8 +113,11 @@ function present(ctx, { user, t }, stored, isBlocked) {
     reminderText: row.reminderText,
     paying: row.paying,
     byAllowance: recharge?.byAllowance ?? false,
-    payment: isOwnPayment ? presentPayment(t, recharge.payment) : null,
+    payment: isOwnPayment
+      ? presentPayment(t, recharge.payment, rechargeStage(recharge, ctx.now()))
+      : null,
     rechargeId: row.paidAt && row.rechargeId,
+    refund: row.paidAt && presentRefund(recharge, user.id),
     blocked: role === 'PAYER' && isBlocked(row.phone),
     secondsLeft: Math.max(0, Math.floor(timeLeft / SECOND)),
     createdAt: row.createdAt,

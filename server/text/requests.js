@@ -2,7 +2,6 @@ export const statusCodes = {
   REQUESTS_SENT: 429,
   REQUESTS_RECEIVED: 429,
   REQUESTS_TO_PAYER: 429,
-  ALLOWANCE_USES: 429,
 };
 
 // A text may go out late, so it names the time and never "24 hours".
@@ -24,7 +23,6 @@ export const en = {
     REQUEST_BEING_PAID: 'This request is being paid right now.',
     REQUEST_EXPIRED: 'This request has expired.',
     REQUEST_CLOSED: 'This request is no longer open.',
-    ALLOWANCE_USES: 'You can use an allowance {{limit}} times a day.',
   },
   texts: {
     request:
@@ -73,7 +71,6 @@ export const ko = {
     REQUEST_BEING_PAID: '지금 결제가 진행 중인 요청이에요.',
     REQUEST_EXPIRED: '만료된 요청이에요.',
     REQUEST_CLOSED: '이미 끝난 요청이에요.',
-    ALLOWANCE_USES: '교통비 용돈은 하루 {{limit}}번까지 쓸 수 있어요.',
   },
   texts: {
     request:
