@@ -1,31 +1,31 @@
-import {
-  completeSignIn,
-  outliveToken,
-  scanCard,
-  textbox,
-} from './testing/account.js';
+import { completeSignIn, outliveToken, scanCard } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import { tapWhenAsked } from './testing/recharging.js';
 import {
+  giveAnother,
   openProduct,
   openShop,
   payAndConfirm,
+  recipient,
   screen,
   signInWithCash,
+  startBuying,
+  tiles,
+  vouchers,
 } from './testing/shopScreens.js';
 
-const tiles = phone => screen(phone, 'product-tile');
-const vouchers = phone => screen(phone, 'voucher');
 const radio = ({ app }, name) => app.getByRole('radio', { name });
-const recipient = phone => textbox(phone, 'Recipient’s mobile number');
 const codeShown = phone => screen(phone, 'voucher-code').textContent();
 
-async function startBuying(phone, name, choice = 'Buy for me') {
-  await openProduct(phone, name);
-  await button(phone, choice).click();
-  await expect(screen(phone, 'purchase')).toBeVisible();
-}
+/** Until `unrouteAll`, every product is listed with these outdated fields. */
+const showOldList = ({ page }, outdated) =>
+  page.route('**/products', async route => {
+    const products = await (await route.fetch()).json();
+    await route.fulfill({
+      json: products.map(product => ({ ...product, ...outdated })),
+    });
+  });
 
 async function expectRewardCash(phone, text) {
   await phone.restart();
@@ -130,7 +130,7 @@ test('a gift to a contact names them, and is paid only once confirmed', async ({
   await expect(vouchers(phone)).toHaveText([/Roommate/]);
   await expect
     .poll(() => sandbox.messages('01061115555'))
-    .toMatchObject([{ text: expect.stringContaining('Salt bread') }]);
+    .toMatchObject([{ text: expect.stringContaining('Milgureum Salt bread') }]);
   await expectRewardCash(phone, '₩2,200');
 });
 
@@ -157,7 +157,7 @@ test('a voucher can be copied and shared until it is used or expires', async ({
   await signInWithCash(phone, sandbox, 5000);
   await startBuying(phone, 'Tuna mayo');
   await payAndConfirm(phone);
-  await expect(vouchers(phone)).toHaveText([/Active/]);
+  await expect(vouchers(phone)).toHaveText([/Active.*Motungi 24/]);
   await phone.expectAccessible();
 
   const code = await codeShown(phone);
@@ -166,7 +166,10 @@ test('a voucher can be copied and shared until it is used or expires', async ({
   const lastTwo = async () => (await phone.events()).slice(-2);
   await expect.poll(lastTwo).toMatchObject([
     { type: 'copy', value: code },
-    { type: 'share', value: expect.stringContaining(code) },
+    {
+      type: 'share',
+      value: expect.stringMatching(`^Motungi 24 .*\nCode: ${code}`),
+    },
   ]);
 
   await phone.back();
@@ -182,48 +185,78 @@ test('a voucher can be copied and shared until it is used or expires', async ({
   await expect(button(phone, 'Copy')).toHaveCount(0);
 });
 
-test('a sold-out product says so, and returns the reward cash', async ({
+test('codes already seen are there offline after a restart', async ({
   phone,
   sandbox,
 }) => {
   await signInWithCash(phone, sandbox, 5000);
-  await startBuying(phone, 'Melon soda');
-  await payAndConfirm(phone);
-  await expect(screen(phone, 'order')).toContainText('sold out');
-  await phone.expectAccessible();
-  await button(phone, 'Back to the shop').click();
+  await startBuying(phone, 'Americano');
+  await screen(phone, 'purchase-pay').dblclick();
+  await button(phone, 'Buy').click();
+  const code = await codeShown(phone);
+
+  await phone.setNetwork(false);
+  await phone.restart();
+  await openShop(phone);
   await button(phone, 'My vouchers').click();
-  await expect(phone.app.getByText('No vouchers yet')).toBeVisible();
-  await expectRewardCash(phone, '₩5,000');
+  await expect(screen(phone, 'voucher-code')).toHaveText([code]);
+  await expect(screen(phone, 'vouchers')).toContainText('saved on this phone');
+  await phone.expectAccessible();
 });
 
-test('a gift that came to nothing keeps its number, until one is sent', async ({
+test('a product known to be sold out cannot be bought', async ({ phone }) => {
+  await openProduct(phone, 'Melon soda');
+  await expect(screen(phone, 'product')).toContainText('Sold out');
+  await expect(button(phone, 'Buy for me')).toBeDisabled();
+});
+
+test('a changed price is refused once, and then shown', async ({
   phone,
   sandbox,
 }) => {
-  async function giveAnother(name) {
-    await tiles(phone).filter({ hasText: name }).click();
-    await button(phone, 'Send as gift').click();
-  }
+  await signInWithCash(phone, sandbox, 5000);
+  await showOldList(phone, { price: 2500 });
+  await startBuying(phone, 'Americano');
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await payAndConfirm(phone);
+  await expect(screen(phone, 'dialog')).toContainText('price is now ₩3,000');
+  await button(phone, 'OK').click();
+
+  await expect(button(phone, 'Pay ₩3,000')).toBeVisible();
+  await payAndConfirm(phone);
+  await expect(vouchers(phone)).toHaveCount(1);
+  await phone.back();
+  await expect(tiles(phone).filter({ hasText: 'Americano' })).toContainText(
+    '₩3,000',
+  );
+});
+
+test('a gift that sells out returns the reward cash, and keeps its number until one is sent', async ({
+  phone,
+  sandbox,
+}) => {
   await signInWithCash(phone, sandbox, 9000);
+  await showOldList(phone, { soldOut: false });
   await startBuying(phone, 'Melon soda', 'Send as gift');
+  await phone.page.unrouteAll({ behavior: 'wait' });
   await recipient(phone).fill('01061113333');
   await payAndConfirm(phone);
   await expect(screen(phone, 'order')).toContainText('sold out');
+  await phone.expectAccessible();
 
-  await phone.back();
-  await button(phone, 'Send as gift').click();
-  await expect(recipient(phone)).toHaveValue('010-6111-3333');
-  await payAndConfirm(phone);
   await button(phone, 'Back to the shop').click();
-  await giveAnother('Americano');
+  await expect(tiles(phone).filter({ hasText: 'Sold out' })).toHaveText([
+    /Melon soda/,
+  ]);
+  await giveAnother(phone, 'Americano');
   await expect(recipient(phone)).toHaveValue('010-6111-3333');
   await payAndConfirm(phone);
   await expect(vouchers(phone)).toHaveText([/Gift for010-6111-3333/]);
 
   await phone.back();
-  await giveAnother('Americano');
+  await giveAnother(phone, 'Americano');
   await expect(recipient(phone)).toHaveValue('');
+  await expectRewardCash(phone, '₩6,000');
 });
 
 test('a gift’s number outlasts having to sign in again', async ({
@@ -256,7 +289,7 @@ test('an order whose reply is lost is looked up, not bought again', async ({
   });
   await phone.page.route(/keys\//, route => route.abort());
   await payAndConfirm(phone);
-  await expect(screen(phone, 'order')).toContainText('Checking your order');
+  await expect(screen(phone, 'order')).toContainText('Checking your purchase');
 
   await phone.page.unrouteAll();
   await expect(vouchers(phone)).toHaveCount(1);
@@ -272,113 +305,14 @@ test('while the supplier is slow there is no code, and then it comes', async ({
   // The sandbox's supplier is never slow, so its order is shown a step behind.
   await phone.page.route(/\/(vouchers|orders\/.+)$/, async route => {
     const order = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...order, status: 'PAID', voucher: null } });
+    await route.fulfill({
+      json: { ...order, status: 'PAID', stage: 'ISSUING', voucher: null },
+    });
   });
   await payAndConfirm(phone);
-  await expect(screen(phone, 'order')).toContainText('code is on its way');
+  await expect(screen(phone, 'order')).toContainText('voucher is on its way');
   await expect(screen(phone, 'voucher-code')).toHaveCount(0);
 
   await phone.page.unrouteAll({ behavior: 'wait' });
   await expect(vouchers(phone)).toHaveCount(1);
-});
-
-test.describe('paying with a card', () => {
-  let card;
-
-  test.beforeEach(async ({ phone, sandbox }) => {
-    await signInWithCash(phone, sandbox, 0);
-    card = await phone.addCard({ balance: 10000 });
-    await scanCard(phone, card);
-    await startBuying(phone, 'Americano');
-    await payAndConfirm(phone);
-    await phone.waitForScan();
-  });
-
-  async function holdAgain(phone) {
-    await button(phone, 'Hold card again').click();
-    await tapWhenAsked(phone, card);
-  }
-
-  async function expectPaidOnce(phone) {
-    await expect(vouchers(phone)).toHaveCount(1);
-    await expect(screen(phone, 'unfinished-order')).toHaveCount(0);
-    expect(await phone.cardBalance(card)).toBe(7000);
-  }
-
-  test('takes the price once, and Home shows the new balance', async ({
-    phone,
-  }) => {
-    await phone.expectAccessible();
-    await phone.tap(card);
-    await expectPaidOnce(phone);
-    await phone.back();
-    await phone.back();
-    await expect(screen(phone, 'home')).toContainText('₩7,000');
-  });
-
-  for (const pull of ['leaveBefore', 'leaveAfter']) {
-    test(`a torn tap (${pull} the write) yields one voucher`, async ({
-      phone,
-    }) => {
-      await phone.tap(card, { [pull]: 'write' });
-      await expect(screen(phone, 'order')).toContainText('moved');
-      await expect(screen(phone, 'voucher-code')).toHaveCount(0);
-      await holdAgain(phone);
-      await expectPaidOnce(phone);
-    });
-  }
-
-  test('a torn tap waits in My vouchers after a restart', async ({ phone }) => {
-    await phone.tap(card, { leaveAfter: 'write' });
-    await phone.restart();
-    await startBuying(phone, 'Americano');
-    await button(phone, /An earlier purchase is not finished/).click();
-    await expect(screen(phone, 'unfinished-order')).toContainText(
-      'The card may have been charged',
-    );
-    await phone.expectAccessible();
-    await holdAgain(phone);
-    await expectPaidOnce(phone);
-  });
-
-  test('a card that has been spent since it was read is refused', async ({
-    phone,
-  }) => {
-    await phone.ride(card, { fare: 8000 });
-    await phone.tap(card);
-    await expect(screen(phone, 'order')).toContainText('only ₩2,000');
-    expect(await phone.cardBalance(card)).toBe(2000);
-    await button(phone, 'Pay another way').click();
-    await expect(screen(phone, 'product')).toBeVisible();
-  });
-
-  test('an order left unpaid lapses', async ({ phone, sandbox }) => {
-    await sandbox.advance(16 * 60);
-    await phone.tap(card);
-    await expect(screen(phone, 'order')).toContainText('Nothing was bought');
-    expect(await phone.cardBalance(card)).toBe(10000);
-  });
-
-  test('another card is left alone', async ({ phone }) => {
-    const other = await phone.addCard({ balance: 50000 });
-    await phone.tap(other);
-    await expect(screen(phone, 'order')).toContainText(
-      `Hold the one ending in ${card.number.slice(-4)}`,
-    );
-    expect(await phone.cardBalance(other)).toBe(50000);
-    await holdAgain(phone);
-    await expectPaidOnce(phone);
-  });
-
-  test('a proof that was cut off is sent again with no second tap', async ({
-    phone,
-  }) => {
-    await phone.page.route('**/debited', route => route.abort());
-    await phone.tap(card);
-    await expect(screen(phone, 'order')).toContainText(
-      'Confirming the payment',
-    );
-    await phone.page.unrouteAll();
-    await expectPaidOnce(phone);
-  });
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { completeSignIn } from './account.js';
+import { completeSignIn, textbox } from './account.js';
 import { button } from './cardScreens.js';
 
 export const screen = ({ app }, testId) => app.getByTestId(testId);
@@ -38,4 +38,20 @@ export async function openProduct(phone, name) {
 export async function payAndConfirm(phone) {
   await screen(phone, 'purchase-pay').click();
   await screen(phone, 'dialog').getByRole('button').last().click();
+}
+
+export async function startBuying(phone, name, choice = 'Buy for me') {
+  await openProduct(phone, name);
+  await button(phone, choice).click();
+  await expect(screen(phone, 'purchase')).toBeVisible();
+}
+
+export const tiles = phone => screen(phone, 'product-tile');
+export const vouchers = phone => screen(phone, 'voucher');
+export const recipient = phone => textbox(phone, 'Recipient’s mobile number');
+
+/** From the Shop to the gift form. */
+export async function giveAnother(phone, name) {
+  await tiles(phone).filter({ hasText: name }).click();
+  await button(phone, 'Send as gift').click();
 }

@@ -6,7 +6,8 @@ export const en = {
     PRICE_CHANGED: 'The price is now {{price, won}}. Nothing was charged.',
     SOLD_OUT: 'This product is sold out, so the order was cancelled.',
     ORDER_LAPSED: 'The card was not charged, so the order was cancelled.',
-    ORDER_NOT_ISSUED: 'The supplier could not issue the voucher.',
+    ORDER_NOT_ISSUED:
+      'The supplier could not issue the voucher. Its price was added to your reward cash.',
     ORDER_REPAID:
       'The supplier could not issue the voucher, so support repaid you directly.',
     TOO_MANY_ORDERS:
@@ -37,7 +38,7 @@ export const ko = {
     PRICE_CHANGED: '가격이 {{price, won}}으로 바뀌어 결제하지 않았어요.',
     SOLD_OUT: '품절되어 주문을 취소했어요.',
     ORDER_LAPSED: '카드에서 결제되지 않아 주문을 취소했어요.',
-    ORDER_NOT_ISSUED: '판매처에서 교환권을 발급하지 못했어요.',
+    ORDER_NOT_ISSUED: '교환권을 발급하지 못해 적립금으로 돌려드렸어요.',
     ORDER_REPAID: '교환권을 발급하지 못해 고객센터에서 직접 환불해 드렸어요.',
     TOO_MANY_ORDERS:
       '결제하지 않은 주문이 {{limit}}건 있어요. 결제를 마치거나 15분 뒤에 다시 시도해 주세요.',

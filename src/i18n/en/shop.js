@@ -16,6 +16,7 @@ export default {
     message: 'Products show as soon as you are back online.',
   },
   failed: 'The products did not load',
+  soldOut: 'Sold out',
   gone: 'This product is no longer on sale',
   buy: 'Buy',
   buyForMe: 'Buy for me',
@@ -60,46 +61,20 @@ export default {
     hold: 'Hold your card to pay',
     holdHint: 'Keep {{card}} on the back of the phone until it is done.',
     bought: 'Your voucher is ready',
-    giftSent: 'Your gift is on its way by text',
+    giftBought: 'Gift bought. We are texting them the code',
     cancelled: 'Nothing was bought',
-    rewardReturned: 'Your reward cash was returned.',
+    failed: 'The order did not load',
     backToShop: 'Back to the shop',
+    support: 'Contact support',
     paying: 'Paying from the card',
-    confirming: 'Confirming the payment',
-    confirmingHint:
-      'You can put the card away. The code comes as soon as the server has its answer.',
-    notFinished: 'The payment is not finished',
+    notCharged: 'The card has not been charged',
+    mayBeCharged: 'The card may have been charged',
     onlyOnce: 'You pay only once, however often you hold it.',
     anotherWay: 'Pay another way',
     holdAgain: 'Hold card again',
-    states: {
-      PENDING: {
-        title: 'Checking your order',
-        message:
-          'The reply did not arrive. Do not buy it again: if it went through, it will be in My vouchers.',
-      },
-      CREATED: {
-        title: 'Checking the stock',
-        message:
-          'The supplier is slow to answer. Your card is not charged yet.',
-      },
-      DEBITING: {
-        badge: 'Hold card',
-        title: 'The card may have been charged',
-        message: 'Hold {{card}} again to finish. You pay only once.',
-      },
-      PAID: {
-        badge: 'Issuing',
-        title: 'Paid. Your code is on its way',
-        message:
-          'The supplier is slow to answer. The code goes to My vouchers as soon as it is issued.',
-      },
-      OPERATOR: {
-        badge: 'Under review',
-        title: 'We are checking this payment',
-        message:
-          'The card no longer shows whether it was charged. Support will settle it.',
-      },
+    reserving: {
+      title: 'Checking the stock',
+      message: 'The supplier is slow to answer. Your card is not charged yet.',
     },
   },
   vouchers: {
@@ -113,7 +88,12 @@ export default {
     copied: 'Code copied',
     share: 'Share',
     shared: '{{name}}\nCode: {{code}}\nValid until {{lastDay}}',
-    support: 'Contact support',
+    kept: 'These are the codes saved on this phone. One may have been used since.',
+    undelivered: {
+      FAILING: 'The text has not gone out yet',
+      NOT_SENT: 'The text was not sent',
+      hint: 'You can send them the code yourself with Share.',
+    },
     empty: {
       title: 'No vouchers yet',
       message: 'What you buy or send as a gift is kept here.',

@@ -19,6 +19,7 @@ export default {
     message: '다시 연결되면 상품이 바로 보여요.',
   },
   failed: '상품을 불러오지 못했어요',
+  soldOut: '품절',
   gone: '판매가 끝난 상품이에요',
   buy: '구매하기',
   buyForMe: '구매하기',
@@ -64,44 +65,20 @@ export default {
     holdHint:
       '{{card}} 카드를 휴대폰 뒷면에 대고, 끝날 때까지 떼지 말아 주세요.',
     bought: '교환권이 발급됐어요',
-    giftSent: '선물을 문자로 보내고 있어요',
+    giftBought: '선물을 구매했어요. 교환권 번호는 문자로 보내 드려요',
     cancelled: '구매하지 못했어요',
-    rewardReturned: '적립금은 돌려드렸어요.',
+    failed: '주문을 불러오지 못했어요',
     backToShop: '쇼핑으로 돌아가기',
+    support: '고객센터 문의',
     paying: '결제하고 있어요',
-    confirming: '결제를 확인하고 있어요',
-    confirmingHint: '카드는 떼도 돼요. 결제가 확인되는 대로 교환권이 발급돼요.',
-    notFinished: '결제가 끝나지 않았어요',
+    notCharged: '아직 결제되지 않았어요',
+    mayBeCharged: '카드에서 결제됐을 수 있어요',
     onlyOnce: '여러 번 대도 한 번만 결제돼요.',
     anotherWay: '다른 방법으로 결제하기',
     holdAgain: '카드 다시 태그',
-    states: {
-      PENDING: {
-        title: '주문을 확인하고 있어요',
-        message:
-          '응답을 받지 못했어요. 결제됐다면 내 교환권에 들어오니 다시 구매하지 마세요.',
-      },
-      CREATED: {
-        title: '재고를 확인하고 있어요',
-        message: '판매처 응답이 늦어지고 있어요. 아직 결제되지 않았어요.',
-      },
-      DEBITING: {
-        badge: '카드 확인 필요',
-        title: '결제됐는지 확인이 필요해요',
-        message: '{{card}} 카드를 다시 대면 마무리돼요. 두 번 결제되지 않아요.',
-      },
-      PAID: {
-        badge: '발급 중',
-        title: '결제 완료, 교환권을 발급하고 있어요',
-        message:
-          '판매처 응답이 늦어지고 있어요. 발급되는 대로 내 교환권에 들어와요.',
-      },
-      OPERATOR: {
-        badge: '검토 중',
-        title: '결제 내역을 확인하고 있어요',
-        message:
-          '카드에 기록이 남아 있지 않아 고객센터에서 확인한 뒤 처리해 드려요.',
-      },
+    reserving: {
+      title: '재고를 확인하고 있어요',
+      message: '판매처 응답이 늦어지고 있어요. 아직 결제되지 않았어요.',
     },
   },
   vouchers: {
@@ -115,7 +92,12 @@ export default {
     copied: '교환권 번호를 복사했어요',
     share: '공유',
     shared: '{{name}}\n교환권 번호: {{code}}\n유효기간: {{lastDay}}까지',
-    support: '고객센터 문의',
+    kept: '휴대폰에 저장해 둔 교환권이에요. 그사이에 사용된 것이 있을 수 있어요.',
+    undelivered: {
+      FAILING: '아직 문자를 보내지 못했어요',
+      NOT_SENT: '문자를 보내지 못했어요',
+      hint: '공유를 눌러 교환권 번호를 직접 보낼 수 있어요.',
+    },
     empty: {
       title: '아직 교환권이 없어요',
       message: '구매하거나 선물한 교환권이 여기에 모여요.',

@@ -1,68 +1,61 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { HoldCard, NfcNotice, StateView } from '../../components';
-import { selectNfc, selectOnline } from '../../store/device';
+import { abandonOrder } from '../../store/server/shop';
 import { cardLabel } from '../../utils/cardWords';
 import { errorText } from '../../utils/errorText';
-import useCardWrite from '../../hooks/useCardWrite';
 import OrderPage from './OrderPage';
 
-/** Asks for the order's card, and takes the price from it. */
-export default function CardStep({ order, card, debit }) {
+/** Asks for the order's card. `hold` is useCardWrite's. */
+export default function CardStep({ order, card, hold, canHold }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const online = useSelector(selectOnline);
-  const nfc = useSelector(selectNfc);
-  const able = online && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
   const say = (key, values) => t(`shop.order.${key}`, values);
-  const { state, error, held, startedAt, retry } = useCardWrite({
-    active: useIsFocused() && able,
-    write: session => debit({ ...session, aid: card.aid, prompt: say('hold') }),
-  });
+  const { error } = hold;
+  // A hold that is over while the order still waits has not done its job.
+  const state = hold.state === 'done' ? 'failed' : hold.state;
 
-  const refused = error?.fromServer || error?.code === 'WRONG_CARD';
-  const unsure = order.status === 'DEBITING' || (held && !refused);
-  const unfinished = say(unsure ? 'states.DEBITING.title' : 'notFinished');
+  const unsure = error?.mayHaveWritten ?? order.stage === 'UNCONFIRMED';
+  const unfinished = say(unsure ? 'mayBeCharged' : 'notCharged');
   const words = {
     waiting: {
       title: say('hold'),
       hint: say('holdHint', { card: cardLabel(card) }),
     },
     reading: { title: say('paying') },
-    // Still here, so the card's proof has yet to reach the server.
-    done: {
-      state: 'reading',
-      title: say('confirming'),
-      hint: say('confirmingHint'),
-    },
     failed: {
       title: unfinished,
-      hint: [errorText(error), unsure && say('onlyOnce')]
+      hint: [error && errorText(error), unsure && say('onlyOnce')]
         .filter(Boolean)
         .join(' '),
     },
   }[state];
 
+  function payAnotherWay() {
+    dispatch(abandonOrder(order.id));
+    navigation.goBack();
+  }
   const next =
     error?.code === 'CARD_BALANCE_TOO_LOW'
-      ? { label: say('anotherWay'), onPress: () => navigation.goBack() }
+      ? { label: say('anotherWay'), onPress: payAnotherWay }
       : {
           icon: 'cellphone-nfc',
           label: say('holdAgain'),
-          disabled: !able,
-          onPress: retry,
+          disabled: !canHold,
+          onPress: hold.retry,
         };
 
   return (
     <OrderPage order={order} action={state === 'failed' && next}>
       <NfcNotice />
-      {state === 'waiting' && !able ? (
+      {state === 'waiting' && !canHold ? (
         <StateView icon="timer-sand" title={unfinished} />
       ) : (
         <HoldCard
           compact
-          key={startedAt}
+          key={hold.startedAt}
           state={state}
           cardType={card.type}
           {...words}

@@ -1,65 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { StateView } from '../../components';
+import { useDispatch, useSelector } from 'react-redux';
+import { StateView, toast } from '../../components';
+import useCardWrite from '../../hooks/useCardWrite';
+import { useOrder } from '../../hooks/useFollowed';
 import { selectCard } from '../../store/cards';
+import { selectNfc, selectOnline } from '../../store/device';
+import { awaitsCard, debitCard } from '../../store/money/index.js';
 import { errorText } from '../../utils/errorText';
 import CardStep from './CardStep';
 import OrderPage from './OrderPage';
-import { needsCard, unfinishedWords } from './orderWords';
-import { showOutcome, showVouchers } from './outcome';
-import useOrder from './useOrder';
+import OrderStage from './OrderStage';
+import { showVouchers } from './steps';
 
-/** Everything between placing an order and its voucher. */
+/** Everything between placing the order `id` and its voucher. */
 export default function Order({ navigation, route }) {
   const { t } = useTranslation();
-  const { order, debit } = useOrder(route.params.order);
-  const card = useSelector(state => selectCard(state, order.card?.number));
-  const { status, refusal, payWith } = order;
+  const dispatch = useDispatch();
+  const { item: order, error, refresh } = useOrder(route.params.id);
+  const card = useSelector(state => selectCard(state, order?.card?.number));
+  const online = useSelector(selectOnline);
+  const nfc = useSelector(selectNfc);
+  const canHold = online && nfc !== 'OFF' && nfc !== 'UNSUPPORTED';
+  // A card is not asked for until the stock has been set aside.
+  const waits =
+    Boolean(card) && awaitsCard(order) && order.status !== 'CREATED';
 
+  const isFocused = useIsFocused();
+  const hold = useCardWrite({
+    active: isFocused && canHold && waits,
+    async write(session) {
+      const tap = { ...session, aid: card.aid, prompt: t('shop.order.hold') };
+      return !awaitsCard(await dispatch(debitCard(order.id, tap)));
+    },
+  });
+  const isHolding = hold.state === 'reading';
+
+  const voucher = isFocused && !isHolding && order?.voucher;
   useEffect(() => {
-    if (order.status === 'ISSUED') {
-      showOutcome(navigation, order);
+    if (voucher) {
+      toast(t(voucher.gift ? 'shop.order.giftBought' : 'shop.order.bought'));
+      showVouchers(navigation);
     }
-  }, [order, navigation]);
+  }, [voucher, navigation, t]);
 
-  if (needsCard(order)) {
-    return <CardStep order={order} card={card} debit={debit} />;
-  }
-  if (status === 'ISSUED') {
-    return <OrderPage order={order} />;
-  }
-  if (status === 'CANCELLED') {
-    const returned = refusal && payWith === 'REWARD_CASH';
-    const why = refusal?.message ?? errorText(order.error);
+  if (!order) {
     return (
-      <OrderPage
-        order={order}
-        action={{
-          label: t('shop.order.backToShop'),
-          onPress: () => navigation.popTo('Shop', undefined, { merge: true }),
-        }}
-      >
+      <OrderPage>
         <StateView
-          state="error"
-          icon="cart-off"
-          title={t('shop.order.cancelled')}
-          message={returned ? `${why} ${t('shop.order.rewardReturned')}` : why}
+          state={error ? 'error' : 'loading'}
+          title={t('shop.order.failed')}
+          message={error && errorText(error)}
+          onRetry={refresh}
         />
       </OrderPage>
     );
   }
-  const toVouchers = {
-    kind: 'outline',
-    label: t('shop.purchase.seeVouchers'),
-    onPress: () => showVouchers(navigation),
-  };
-  return (
-    <OrderPage
-      order={order}
-      action={['PAID', 'DEBITING'].includes(status) && toVouchers}
-    >
-      <StateView icon="timer-sand" {...unfinishedWords(order, card)} />
-    </OrderPage>
+  return waits || isHolding ? (
+    <CardStep order={order} card={card} hold={hold} canHold={canHold} />
+  ) : (
+    <OrderStage order={order} />
   );
 }

@@ -6,7 +6,7 @@ import ProductLine from './ProductLine';
 /** The frame of each step of an order. `action` is the footer Button's props. */
 export default function OrderPage({ order, action, children }) {
   const { t } = useTranslation();
-  const { name, amount, recipientPhone } = order;
+  const { brand, name, amount, recipientPhone } = order ?? {};
   return (
     <Screen
       title={t('shop.order.title')}
@@ -14,15 +14,18 @@ export default function OrderPage({ order, action, children }) {
       testID="order"
       footer={action && <Button {...action} />}
     >
-      <ProductLine
-        name={name}
-        amount={amount}
-        gift={Boolean(recipientPhone)}
-        subtitle={
-          recipientPhone &&
-          `${t('shop.recipient')} ${formatPhone(recipientPhone)}`
-        }
-      />
+      {name && (
+        <ProductLine
+          name={name}
+          amount={amount}
+          gift={Boolean(recipientPhone)}
+          subtitle={
+            recipientPhone
+              ? `${t('shop.recipient')} ${formatPhone(recipientPhone)}`
+              : brand
+          }
+        />
+      )}
       {children}
     </Screen>
   );

@@ -6,14 +6,16 @@ import {
   BandedCard,
   Button,
   DetailRows,
+  Notice,
   Screen,
-  StateView,
   Text,
 } from '../../components';
+import BusinessDetails from '../../components/BusinessDetails';
 import { colors, space } from '../../constants';
 import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { selectProduct } from '../../store/server/shop';
+import ProductGone from './ProductGone';
 import ProductPicture from './ProductPicture';
 
 export default function Product({ route }) {
@@ -24,19 +26,15 @@ export default function Product({ route }) {
   const product = useSelector(state => selectProduct(state, productId));
 
   if (!product) {
-    return (
-      <Screen title={t('shop.title')} testID="product">
-        <StateView icon="tag-off-outline" title={t('shop.gone')} />
-      </Screen>
-    );
+    return <ProductGone />;
   }
 
   const choice = (gift, look) => (
     <Button
       {...look}
       label={t(gift ? 'shop.sendAsGift' : 'shop.buyForMe')}
-      disabled={!online}
-      onPress={() => open('Purchase', { product, gift })}
+      disabled={!online || product.soldOut}
+      onPress={() => open('Purchase', { productId, gift })}
       style={styles.choice}
     />
   );
@@ -65,6 +63,7 @@ export default function Product({ route }) {
           {won(product.price)}
         </Text>
       </View>
+      {product.soldOut && <Notice tone="pending" title={t('shop.soldOut')} />}
       <BandedCard
         title={t('shop.facts.title')}
         icon="information-outline"
@@ -81,6 +80,7 @@ export default function Product({ route }) {
           ]}
         />
       </BandedCard>
+      <BusinessDetails />
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import ProductPicture from './ProductPicture';
 
 export default function ProductTile({ product, onPress, style }) {
   const { t } = useTranslation();
-  const { brand, name, category } = product;
-  const price = won(product.price);
+  const { brand, name, soldOut } = product;
+  const price = soldOut ? t('shop.soldOut') : won(product.price);
   return (
     <Touchable
       aria-label={`${brand}, ${name}, ${price}`}
@@ -19,14 +19,18 @@ export default function ProductTile({ product, onPress, style }) {
       <ProductPicture product={product} />
       <View style={styles.words}>
         <Text variant="caption" color={colors.goldText}>
-          {t(`shop.categories.${category}`)}
+          {brand}
         </Text>
         <Text variant="strong" color={colors.navy}>
           {name}
         </Text>
       </View>
       <View style={styles.foot}>
-        <Text variant="heading" style={styles.price}>
+        <Text
+          variant="heading"
+          color={soldOut ? colors.textSoft : undefined}
+          style={styles.price}
+        >
           {price}
         </Text>
         <View style={styles.bag}>

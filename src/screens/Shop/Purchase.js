@@ -16,29 +16,39 @@ import {
 } from '../../components';
 import { useKeptForm } from '../../hooks/kept';
 import { selectOnline } from '../../store/device';
-import { money } from '../../store/server/account';
-import { selectWaiting } from '../../store/server/session';
+import { buyVoucher, selectOpenOrders } from '../../store/money/index.js';
+import { refreshShop, selectProduct } from '../../store/server/shop';
 import { cardLabel } from '../../utils/cardWords';
 import { useContacts } from '../../utils/contacts';
 import { errorText } from '../../utils/errorText';
 import { validateWith } from '../../utils/forms';
 import SandboxNotice from '../Payment/SandboxNotice';
-import { showOutcome, unsentGiftNumber } from './outcome';
 import PayWith from './PayWith';
+import ProductGone from './ProductGone';
 import ProductLine from './ProductLine';
+import { showOrder, useUnsentGiftNumber } from './steps';
 import useSource from './useSource';
 
 export default function Purchase({ navigation, route }) {
+  const { productId, gift } = route.params;
+  const product = useSelector(state => selectProduct(state, productId));
+  return product ? (
+    <PurchaseForm navigation={navigation} product={product} gift={gift} />
+  ) : (
+    <ProductGone />
+  );
+}
+
+function PurchaseForm({ navigation, product, gift }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { product, gift } = route.params;
   const { name, price } = product;
   const online = useSelector(selectOnline);
-  const unsettled = useSelector(selectWaiting).orders.length > 0;
+  const unsettled = useSelector(selectOpenOrders).length > 0;
   const source = useSource(price);
   const { book } = useContacts();
   const { control, handleSubmit, formState } = useKeptForm({
-    defaultValues: { recipient: unsentGiftNumber(navigation) },
+    defaultValues: { recipient: useUnsentGiftNumber() },
   });
   const [paying, setPaying] = useState(false);
   const say = (key, values) => t(`shop.purchase.${key}`, values);
@@ -71,6 +81,7 @@ export default function Purchase({ navigation, route }) {
     const { payWith, card } = source;
     const fields = {
       productId: product.id,
+      name,
       expectedPrice: product.price,
       payWith,
       recipientPhone,
@@ -82,10 +93,8 @@ export default function Purchase({ navigation, route }) {
     };
     setPaying(true);
     try {
-      const order = await dispatch(money('buyVoucher', fields));
-      // An order whose reply was lost has only its key, so ours fills in the rest.
-      const ours = { ...fields, name, amount: price };
-      showOutcome(navigation, { ...ours, ...order });
+      const { id } = await dispatch(buyVoucher(fields));
+      showOrder(navigation, id, gift && formatPhone(recipientPhone));
     } catch (error) {
       confirm({
         tone: 'pending',
@@ -95,6 +104,8 @@ export default function Purchase({ navigation, route }) {
         cancelLabel: null,
       });
     }
+    // The order may have found another price, or no stock.
+    dispatch(refreshShop());
     setPaying(false);
   }
 
@@ -108,7 +119,12 @@ export default function Purchase({ navigation, route }) {
         <Button
           label={say('pay', { amount })}
           testID="purchase-pay"
-          disabled={!online || !source.canPay || formState.isSubmitting}
+          disabled={
+            !online ||
+            product.soldOut ||
+            !source.canPay ||
+            formState.isSubmitting
+          }
           onPress={handleSubmit(buy)}
         />
       }

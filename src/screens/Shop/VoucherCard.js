@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
   BandedCard,
   Button,
   DetailRows,
+  Notice,
   StatusBadge,
   Text,
   toast,
@@ -12,13 +14,21 @@ import {
 import { colors, radius, space } from '../../constants';
 import { copyText } from '../../device/clipboard';
 import { shareText } from '../../device/share';
+import { selectProduct } from '../../store/server/shop';
 import { useContact } from '../../utils/contacts';
 import { formatDate } from '../../utils/dates';
 
 const TONES = { ACTIVE: 'success', USED: 'neutral', EXPIRED: 'error' };
+const UNDELIVERED = ['FAILING', 'NOT_SENT'];
 
-function VoucherCard({ name, code, status, expiresAt, recipientPhone }) {
+function VoucherCard(voucher) {
   const { t } = useTranslation();
+  const { name, code, status, expiresAt, gift, giftText, recipientPhone } =
+    voucher;
+  // Orders stored before migration 008 have no brand.
+  const brand = useSelector(
+    state => voucher.brand ?? selectProduct(state, voucher.productId)?.brand,
+  );
   const say = (key, values) => t(`shop.vouchers.${key}`, values);
   const active = status === 'ACTIVE';
   const lastDay = formatDate(expiresAt);
@@ -35,20 +45,29 @@ function VoucherCard({ name, code, status, expiresAt, recipientPhone }) {
     toast(say('copied'));
   });
   const share = attempt(() =>
-    shareText(say('shared', { name, code, lastDay })),
+    shareText(
+      say('shared', { name: brand ? `${brand} ${name}` : name, code, lastDay }),
+    ),
   );
 
   return (
     <BandedCard
       testID="voucher"
-      title={say(recipientPhone ? 'gift' : 'mine')}
-      icon={recipientPhone ? 'gift-outline' : 'ticket-confirmation-outline'}
+      title={say(gift ? 'gift' : 'mine')}
+      icon={gift ? 'gift-outline' : 'ticket-confirmation-outline'}
       badge={
         <StatusBadge label={say(`statuses.${status}`)} tone={TONES[status]} />
       }
       bodyStyle={styles.body}
     >
-      <Text variant="heading">{name}</Text>
+      <View>
+        {brand && (
+          <Text variant="strong" color={colors.goldText}>
+            {brand}
+          </Text>
+        )}
+        <Text variant="heading">{name}</Text>
+      </View>
       <Text
         center
         selectable
@@ -68,6 +87,13 @@ function VoucherCard({ name, code, status, expiresAt, recipientPhone }) {
           },
         ]}
       />
+      {active && UNDELIVERED.includes(giftText) && (
+        <Notice
+          tone="pending"
+          title={say(`undelivered.${giftText}`)}
+          message={say('undelivered.hint')}
+        />
+      )}
       {active && (
         <View style={styles.actions}>
           <Action icon="content-copy" label={say('copy')} onPress={copy} />

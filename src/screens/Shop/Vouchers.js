@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { PagedList, Screen } from '../../components';
+import { useSelector } from 'react-redux';
+import { List, Notice, PagedList, Screen } from '../../components';
+import MoneyNotice from '../../components/MoneyNotice';
 import { space } from '../../constants';
-import { refreshServerData } from '../../store/server/account';
-import { selectWaiting } from '../../store/server/session';
+import useMoneyAction from '../../hooks/useMoneyAction';
+import { selectOnline } from '../../store/device';
+import { selectOpenOrders } from '../../store/money/index.js';
 import { useVouchersInfiniteQuery } from '../../store/server/shop';
-import useEvery from '../../utils/useEvery';
-import UnfinishedOrder from './UnfinishedOrder';
+import { selectKeptVouchers } from '../../store/server/vouchers';
 import VoucherCard from './VoucherCard';
 
-const ASK_EVERY_MS = 4000;
 const renderVoucher = ({ item }) => <VoucherCard {...item} />;
 
 export default function Vouchers({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const open = useMoneyAction();
   const query = useVouchersInfiniteQuery();
-  const { orders } = useSelector(selectWaiting);
-  const issuing = orders.some(order => order.status === 'PAID');
-
-  useEvery(issuing && ASK_EVERY_MS, () => dispatch(refreshServerData()));
+  const orders = useSelector(selectOpenOrders);
+  const kept = useSelector(selectKeptVouchers);
+  const online = useSelector(selectOnline);
+  // At a till, a code should not wait for a slow connection.
+  const showsKept = !query.data && kept.length > 0;
+  const isOld = kept.length > 0 && (!online || query.isError);
 
   const empty = {
     icon: 'ticket-confirmation-outline',
@@ -31,6 +33,25 @@ export default function Vouchers({ navigation }) {
       onPress: () => navigation.popTo('Shop'),
     },
   };
+  const list = {
+    renderItem: renderVoucher,
+    initialNumToRender: 4,
+    contentContainerStyle: styles.cards,
+    ListHeaderComponent:
+      isOld || orders.length > 0 ? (
+        <View style={styles.cards}>
+          {isOld && <Notice message={t('shop.vouchers.kept')} />}
+          {orders.map(order => (
+            <MoneyNotice
+              key={order.id}
+              item={order}
+              open={open}
+              testID="unfinished-order"
+            />
+          ))}
+        </View>
+      ) : null,
+  };
 
   return (
     <Screen
@@ -39,23 +60,16 @@ export default function Vouchers({ navigation }) {
       scroll={false}
       testID="vouchers"
     >
-      <PagedList
-        query={query}
-        failedTitle={t('shop.vouchers.failed')}
-        renderItem={renderVoucher}
-        empty={orders.length > 0 ? null : empty}
-        initialNumToRender={4}
-        contentContainerStyle={styles.cards}
-        ListHeaderComponent={
-          orders.length > 0 ? (
-            <View style={styles.cards}>
-              {orders.map(order => (
-                <UnfinishedOrder key={order.id} order={order} />
-              ))}
-            </View>
-          ) : null
-        }
-      />
+      {showsKept ? (
+        <List data={kept} {...list} />
+      ) : (
+        <PagedList
+          query={query}
+          failedTitle={t('shop.vouchers.failed')}
+          empty={orders.length > 0 ? null : empty}
+          {...list}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,16 +1,31 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { updateOrder } from '../money/updates.js';
 import { persisted } from '../persistence';
 import { pagedList, serverApi } from './api';
 
 const shopApi = serverApi.injectEndpoints({
   endpoints: build => ({
     // Takes the language, as the names come in it.
-    products: build.query({ query: () => ['listProducts'] }),
-    vouchers: build.infiniteQuery(pagedList('listVouchers')),
+    products: build.query({
+      query: () => client => client.listProducts(),
+      // An order may find a product sold out.
+      providesTags: ['ORDER'],
+    }),
+    vouchers: build.infiniteQuery({
+      ...pagedList((client, page) => client.listVouchers(page)),
+      providesTags: ['ORDER'],
+    }),
   }),
 });
 
 export const { useProductsQuery, useVouchersInfiniteQuery } = shopApi;
+export const vouchersFetched = shopApi.endpoints.vouchers.matchFulfilled;
+
+export const refreshShop = () => serverApi.util.invalidateTags(['ORDER']);
+
+/** If the call is lost, the order lapses by itself. */
+export const abandonOrder = id => dispatch =>
+  dispatch(updateOrder(client => client.abandonOrder({ id }))).catch(() => {});
 
 // The last catalogue seen, so that the shop opens at once and can be browsed offline.
 const slice = createSlice({
