@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { maskCardNumber } from '../../core/rules/index.js';
 import { selectCard } from '../store/cards';
+import { selectOnline } from '../store/device';
 import { cardLabel, cardTypeName } from './cardWords';
 import { useOtherName } from './contacts';
 import { errorText } from './errorText';
@@ -13,6 +14,7 @@ const LOOKS = {
   CHECKING: { tone: 'pending', icon: 'timer-sand' },
   CANCELLING: { tone: 'pending', icon: 'timer-sand' },
   OUTDATED: { tone: 'pending', icon: 'timer-sand' },
+  LAPSED: { tone: 'pending', icon: 'timer-sand' },
   FAILED: { tone: 'error', icon: 'close-thick' },
   READY: { tone: 'pending', icon: 'cellphone-nfc' },
   UNCONFIRMED: { tone: 'pending', icon: 'help-circle-outline' },
@@ -29,7 +31,8 @@ const LOOKS = {
 const PAID_FOR_ANOTHER = { tone: 'info', icon: 'check-bold' };
 
 /** The key that an Item is worded under: its stage, or the finer thing that is known. */
-function topicOf({ stage, outdated, proofPending, unanswered, payment }) {
+function topicOf(item, online) {
+  const { stage, outdated, proofPending, unanswered, payment, refundAt } = item;
   if (proofPending) {
     return 'ON_CARD';
   }
@@ -39,6 +42,10 @@ function topicOf({ stage, outdated, proofPending, unanswered, payment }) {
   const isCancelling = stage === 'CHECKING' && payment?.cancelling;
   if (isCancelling || unanswered === 'CANCEL' || unanswered === 'REFUND') {
     return 'CANCELLING';
+  }
+  // Online the server says so itself, by a clock that we can trust.
+  if (!online && stage === 'READY' && new Date(refundAt) < new Date()) {
+    return 'LAPSED';
   }
   return stage === 'NEEDS_USER' ? payment.waitingFor : stage;
 }
@@ -90,7 +97,7 @@ export function useMoneyWords(item) {
   const saved = useSelector(state => selectCard(state, item.card?.number));
   const who = useOtherName(item);
   const { kind, role, refund, refusal, method, payment, name } = item;
-  const topic = topicOf(item);
+  const topic = topicOf(item, useSelector(selectOnline));
   const card = item.card && labelOf(item, saved);
   const say = part =>
     t(`recharge.${kind === 'ORDER' ? 'orders' : 'stages'}.${topic}.${part}`, {

@@ -11,7 +11,7 @@ import { useMoneyWords } from '../../utils/moneyWords';
 import Notice from '../Notice';
 
 /** The one thing to do about an Item: its label's key, and the route with its params. */
-function nextStep(item) {
+function nextStep(item, asksForCard) {
   const { id, kind, stage, refund, outdated } = item;
   if (stage === 'FAILED') {
     return ['common.ok'];
@@ -34,7 +34,7 @@ function nextStep(item) {
   if (stage === 'NEEDS_USER' && !outdated) {
     return ['recharge.paying.resume', 'FinishPayment', { id }];
   }
-  return awaitsCard(item)
+  return asksForCard
     ? ['recharge.loadNow', 'Load', { id }]
     : ['recharge.banners.see', 'Recharges', { id }];
 }
@@ -49,9 +49,9 @@ export default function MoneyNotice({ item, open, title, testID }) {
   const words = useMoneyWords(item);
   const { topic, card, method, who } = words;
   const { id, kind, role, amount, refundAt, paidAt, createdAt } = item;
-  const [label, route, params] = nextStep(item);
+  const asksForCard = kind === 'RECHARGE' && awaitsCard(item) && topic !== 'LAPSED';
+  const [label, route, params] = nextStep(item, asksForCard);
 
-  const asksForCard = kind === 'RECHARGE' && awaitsCard(item);
   const say = part =>
     t(`recharge.banners.${topic}.${part}`, {
       amount,

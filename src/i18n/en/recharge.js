@@ -126,6 +126,11 @@ export default {
       title: 'Getting the result',
       note: 'This recharge is no longer waiting.',
     },
+    LAPSED: {
+      badge: 'Time is up',
+      title: 'The time to load has passed',
+      note: 'Unless it was loaded, it is refunded. Go online to see the result.',
+    },
     FAILED: {
       badge: 'Not paid',
       title: 'The payment did not go through',

@@ -68,7 +68,7 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
   const done = { label: t('common.done'), onPress: () => onClose() };
   const actions = [
     topic === 'READY' && role === 'PAYER' && done,
-    awaitsCard(recharge) && {
+    awaitsCard(recharge) && topic !== 'LAPSED' && {
       label: t('recharge.loadNow'),
       icon: 'cellphone-nfc',
       disabled: !online || nfc === 'UNSUPPORTED',

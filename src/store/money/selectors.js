@@ -57,8 +57,13 @@ function withEntry(item, entry) {
       ? item
       : { ...item, stage: 'UNCONFIRMED', proofPending: true, balanceAfter };
   }
-  const stage = item.stage === 'NEEDS_USER' ? 'CHECKING' : item.stage;
-  return { ...item, stage, unanswered: entry.kind };
+  if (entry.kind === 'REFUND') {
+    return { ...item, unanswered: 'REFUND' };
+  }
+  // A code or a cancellation can change nothing once the payment has an outcome.
+  return isBeingPaid(item)
+    ? { ...item, stage: 'CHECKING', unanswered: entry.kind }
+    : item;
 }
 
 /** A request is wherever the recharge that pays for it is. */
