@@ -1,7 +1,9 @@
-import { completeSignIn } from './testing/account.js';
+import { completeSignIn, payByTestCard } from './testing/account.js';
 import { button, cardDetail } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
+  enterAmount,
+  expectLoads,
   moneyBanner,
   paidRecharge,
   receipt,
@@ -39,6 +41,27 @@ test('any later check of the card finishes a waiting load in the same tap', asyn
   await expect(
     cardDetail(phone).getByTestId('transaction').first(),
   ).toContainText('+₩5,000');
+});
+
+test('one hold loads an earlier recharge too, and its receipt can be shared', async ({
+  phone,
+  sandbox,
+}) => {
+  const { card } = await leftWaiting(phone, sandbox);
+  await button(phone, 'Recharge').click();
+  await enterAmount(phone, 4000);
+  await payByTestCard(phone);
+  await expect(text(phone, 'loads the other ₩5,000')).toBeVisible();
+
+  await expectLoads(phone, card, 12000);
+  await expect(receipt(phone)).toContainText('Another ₩5,000 was loaded');
+
+  await button(phone, 'Share').click();
+  const shared = (await phone.events()).find(({ type }) => type === 'share');
+  expect(shared.value).toMatch(/₩4,000.+•••• 4242.+Seller: \S/s);
+  expect(shared.value).not.toContain(card.number);
+  await button(phone, 'Done').click();
+  await expect(moneyBanner(phone)).toHaveCount(0);
 });
 
 test('a load that tears keeps the good read, and the next tap settles it', async ({

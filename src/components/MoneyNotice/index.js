@@ -49,7 +49,8 @@ export default function MoneyNotice({ item, open, title, testID }) {
   const words = useMoneyWords(item);
   const { topic, card, method, who } = words;
   const { id, kind, role, amount, refundAt, paidAt, createdAt } = item;
-  const asksForCard = kind === 'RECHARGE' && awaitsCard(item) && topic !== 'LAPSED';
+  const asksForCard =
+    kind === 'RECHARGE' && awaitsCard(item) && topic !== 'LAPSED';
   const [label, route, params] = nextStep(item, asksForCard);
 
   const say = part =>

@@ -30,5 +30,6 @@ export default {
   NFC_OFF: 'NFC is off. Turn it on and try again.',
   NFC_UNSUPPORTED: 'This phone cannot read cards.',
   NFC_BUSY: 'Another app is using NFC. Close it and try again.',
+  FILE_TOO_LARGE: 'That file is too large to open.',
   CONTACTS_DENIED: 'Contacts are not allowed. Type the number instead.',
 };

@@ -30,5 +30,6 @@ export default {
   NFC_OFF: 'NFC가 꺼져 있어요. 켜고 다시 시도해 주세요.',
   NFC_UNSUPPORTED: '이 휴대폰으로는 카드를 읽을 수 없어요.',
   NFC_BUSY: '다른 앱이 NFC를 쓰고 있어요. 그 앱을 닫고 다시 시도해 주세요.',
+  FILE_TOO_LARGE: '파일이 너무 커서 열 수 없어요.',
   CONTACTS_DENIED: '연락처 권한이 없어요. 번호를 직접 입력해 주세요.',
 };

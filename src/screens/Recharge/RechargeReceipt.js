@@ -68,12 +68,13 @@ function ReceiptOf({ recharge, onClose, onLeave = onClose, children }) {
   const done = { label: t('common.done'), onPress: () => onClose() };
   const actions = [
     topic === 'READY' && role === 'PAYER' && done,
-    awaitsCard(recharge) && topic !== 'LAPSED' && {
-      label: t('recharge.loadNow'),
-      icon: 'cellphone-nfc',
-      disabled: !online || nfc === 'UNSUPPORTED',
-      onPress: goTo('Load', { id }),
-    },
+    awaitsCard(recharge) &&
+      topic !== 'LAPSED' && {
+        label: t('recharge.loadNow'),
+        icon: 'cellphone-nfc',
+        disabled: !online || nfc === 'UNSUPPORTED',
+        onPress: goTo('Load', { id }),
+      },
     needsUser && {
       label: t('recharge.paying.resume'),
       disabled: !online,

@@ -209,7 +209,10 @@ describe('a load', () => {
     assert.deepEqual(phone.notices(), ['IN_REVIEW 10000']);
 
     await phone.load(card);
-    assert.deepEqual([phone.notices(), card.balance], [['LOADED 10000'], 15000]);
+    assert.deepEqual(
+      [phone.notices(), card.balance],
+      [['LOADED 10000'], 15000],
+    );
   });
 
   it('takes all that waits in one hold, and ends at the promised balance', async () => {
@@ -257,7 +260,10 @@ describe('a reply that arrives late', () => {
 
   it('does not fail a second try with the refusal of the first', async () => {
     const { phone, card } = await commuter();
-    const retryOf = await phone.pay(card, payingBy('CREDIT_CARD', 'CREDIT_LIMIT'));
+    const retryOf = await phone.pay(
+      card,
+      payingBy('CREDIT_CARD', 'CREDIT_LIMIT'),
+    );
     const arrive = await phone.delayReply(/recharges/, () =>
       phone.run(refreshItem('RECHARGE', retryOf.id)),
     );
@@ -273,7 +279,8 @@ describe('a request', () => {
     const [child, parent] = [await commuter(), await commuter()];
     const { card } = child;
     const fields = { payerPhone: parent.user.phone, card: described(card) };
-    const ask = () => child.phone.run(sendRequest({ ...fields, amount: 10000 }));
+    const ask = () =>
+      child.phone.run(sendRequest({ ...fields, amount: 10000 }));
     return { child, parent, card, ask };
   }
 
@@ -286,7 +293,9 @@ describe('a request', () => {
       ...people,
       id,
       pay: (choice = byCard) =>
-        parent.phone.run(payRequest({ request: parent.phone.item(id), ...choice })),
+        parent.phone.run(
+          payRequest({ request: parent.phone.item(id), ...choice }),
+        ),
       async stages() {
         await Promise.all([child.phone.poll(), parent.phone.poll()]);
         return [child, parent].map(({ phone }) => phone.item(id).stage);
@@ -304,7 +313,10 @@ describe('a request', () => {
 
       const { id } = await ask();
       const { items } = await child.user.get('/requests');
-      assert.deepEqual(items.map(one => one.id), [id]);
+      assert.deepEqual(
+        items.map(one => one.id),
+        [id],
+      );
     }
   });
 
@@ -323,16 +335,25 @@ describe('a request', () => {
   it('can be paid again after a decline', async () => {
     const { pay, stages } = await asked();
     const declined = await pay(payingBy('CREDIT_CARD', 'CREDIT_LIMIT'));
-    assert.deepEqual([declined.stage, declined.refusal.code], ['FAILED', 'CREDIT_LIMIT']);
+    assert.deepEqual(
+      [declined.stage, declined.refusal.code],
+      ['FAILED', 'CREDIT_LIMIT'],
+    );
     assert.deepEqual(await stages(), ['UNPAID', 'UNPAID']);
     assert.equal((await pay()).stage, 'READY');
   });
 
   it('is already paid when the payer has paid it elsewhere', async () => {
     const { parent, id, pay } = await asked();
-    const { rechargeId } = await parent.user.post(`/requests/${id}/pay`, byCard);
+    const { rechargeId } = await parent.user.post(
+      `/requests/${id}/pay`,
+      byCard,
+    );
 
-    await assert.rejects(pay(), { code: 'ALREADY_PAID', earlierId: rechargeId });
+    await assert.rejects(pay(), {
+      code: 'ALREADY_PAID',
+      earlierId: rechargeId,
+    });
     assert.deepEqual(parent.phone.notices(), ['READY 10000']);
   });
 
@@ -364,7 +385,10 @@ describe('a request', () => {
     assert.deepEqual(await stages(), ['REFUNDING', 'REFUNDING']);
 
     const { stage } = await parent.phone.run(takeRefundAsReward(paid.id));
-    assert.deepEqual([stage, await parent.user.rewardCash()], ['REFUNDED', 10000]);
+    assert.deepEqual(
+      [stage, await parent.user.rewardCash()],
+      ['REFUNDED', 10000],
+    );
   });
 
   async function withPayee() {
@@ -378,7 +402,8 @@ describe('a request', () => {
 
   it('is followed by a recharge sent unasked, once, whose reply is lost', async () => {
     const { child, parent, card, payee } = await withPayee();
-    const send = () => parent.phone.run(sendRecharge({ payee, amount: 3000, ...byCard }));
+    const send = () =>
+      parent.phone.run(sendRecharge({ payee, amount: 3000, ...byCard }));
     parent.phone.loseReplies(/recharges$|keys/);
     assert.equal((await send()).stage, 'CHECKING');
     await parent.phone.restart();
@@ -394,7 +419,10 @@ describe('a request', () => {
     await parent.phone.client.setAllowance(allowance);
 
     const { stage, rechargeId } = await ask();
-    assert.deepEqual([stage, awaitsCard(child.phone.item(rechargeId))], ['READY', true]);
+    assert.deepEqual(
+      [stage, awaitsCard(child.phone.item(rechargeId))],
+      ['READY', true],
+    );
   });
 
   it('is polled only while a screen shows it', async () => {
@@ -417,7 +445,9 @@ describe('polling', () => {
 
     await phone.pay(card, payingBy('CREDIT_CARD', 'SLOW'));
     await server.advance(20 * SECOND);
-    assert.deepEqual(await phone.fireTimers(2 * SECOND), ['GET /recharges/:id']);
+    assert.deepEqual(await phone.fireTimers(2 * SECOND), [
+      'GET /recharges/:id',
+    ]);
     assert.deepEqual(phone.notices(), ['READY 10000']);
     assert.deepEqual(await phone.fireTimers(MINUTE), ['GET /account']);
 

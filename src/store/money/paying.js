@@ -70,7 +70,9 @@ export const cancelPayment = id => async dispatch => {
 const refund = (id, call) => dispatch =>
   dispatch(
     actOnRecharge('REFUND', id, (key, item) =>
-      dispatch(update('RECHARGE', client => call(client, { id: item.id, key }))),
+      dispatch(
+        update('RECHARGE', client => call(client, { id: item.id, key })),
+      ),
     ),
   );
 

@@ -46,7 +46,9 @@ test("the first release's proof is delivered, and its payment's key looked up", 
   const client = createMemoryClient();
   const app = await startApp(releasedStorage(), { createClient: () => client });
   const journalKey = `journal:${app.select(selectProfile).id}`;
-  const [{ attemptId, proof }, { key }] = JSON.parse(stored[journalKey]).entries;
+  const [{ attemptId, proof }, { key }] = JSON.parse(
+    stored[journalKey],
+  ).entries;
 
   await app.run(poll());
 
