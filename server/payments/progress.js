@@ -96,7 +96,7 @@ export async function confirmPayment(ctx, payment, typedCode, commit) {
   const code = parseOneTimeCode(typedCode);
   const isOpen = await commit(
     payment.id,
-    trx => !payment.inWindow && stopWaiting(trx, payment),
+    trx => payment.waitingFor === 'CODE' && stopWaiting(trx, payment),
   );
   if (isOpen) {
     await recordInTime(ctx, payment, confirmOrder(ctx, payment, { code }));

@@ -15,12 +15,15 @@ export const rechargeBody = (card, choice) => ({
 });
 
 /** Creates a recharge and pays it. Resolves to the last reply: the recharge or a refusal. */
-export async function recharge(user, card, { details, ...choice } = {}) {
+export async function recharge(user, card, options = {}) {
+  const { details, save, savedMethodId, ...choice } = options;
   const body = rechargeBody(card, choice);
   const created = await user.post('/recharges', body);
   return created.id
     ? user.post(`/recharges/${created.id}/pay`, {
         details: details ?? testDetails(body.method),
+        save,
+        savedMethodId,
       })
     : created;
 }

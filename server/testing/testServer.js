@@ -8,6 +8,7 @@ import { TEST_DETAILS } from '../providers/gateway/testDetails.js';
 import { readSettings } from '../settings.js';
 import { createCallers } from './callers.js';
 import { openTestDatabase } from './database.js';
+import { switchToWindowGateway } from './windowGateway.js';
 
 // Ten in the morning in Seoul, clear of the banks' downtime and of a month's end.
 const START = new Date('2027-03-02T01:00:00Z');
@@ -82,10 +83,16 @@ export async function openTestServer(env = {}) {
   };
 }
 
-/** One server for a whole test file. Tests keep apart by using their own users and cards. */
-export function serverForThisFile(env) {
+/**
+ * One server for a whole test file. Tests keep apart by using their own users and
+ * cards. With `inWindow` it runs on the window gateway, which is then `server.window`.
+ */
+export function serverForThisFile(env, { inWindow } = {}) {
   const server = {};
-  before(async () => Object.assign(server, await openTestServer(env)));
+  before(async () => {
+    Object.assign(server, await openTestServer(env));
+    server.window = inWindow && (await switchToWindowGateway(server));
+  });
   after(() => server.close());
   return server;
 }

@@ -5,6 +5,21 @@ export const statusCodes = {
 };
 
 export const en = {
+  window: {
+    brand: 'Transit Card Balance',
+    back: 'Back to the app',
+    continue: 'Go back to the app to see what comes next.',
+    problem: 'This payment page could not be opened',
+    stages: {
+      NEEDS_USER: 'This payment is not finished',
+      CHECKING: 'We are checking your payment',
+      FAILED: 'This payment was not made',
+      READY: 'Your payment went through',
+      REFUNDING: 'This payment is being refunded',
+      REFUNDED: 'This payment was refunded',
+      IN_REVIEW: 'Our support team is checking this payment',
+    },
+  },
   refusals: {
     METHOD_DISABLED: 'Not available at the moment.',
     HAPPY_MONEY_SUSPENDED: 'These certificates are unusable since July 2024.',
@@ -71,6 +86,21 @@ export const en = {
 };
 
 export const ko = {
+  window: {
+    brand: '교통카드 잔액',
+    back: '앱으로 돌아가기',
+    continue: '앱으로 돌아가서 이어서 진행해 주세요.',
+    problem: '결제 페이지를 열지 못했어요',
+    stages: {
+      NEEDS_USER: '결제가 아직 끝나지 않았어요',
+      CHECKING: '결제를 확인하고 있어요',
+      FAILED: '결제되지 않았어요',
+      READY: '결제가 완료됐어요',
+      REFUNDING: '환불을 진행하고 있어요',
+      REFUNDED: '환불된 결제예요',
+      IN_REVIEW: '고객센터에서 확인하고 있어요',
+    },
+  },
   refusals: {
     METHOD_DISABLED: '지금은 사용할 수 없어요.',
     HAPPY_MONEY_SUSPENDED: '2024년 7월부터 사용이 중단된 상품권이에요.',

@@ -19,7 +19,7 @@ const refuse = reason => ({ status: 'DECLINED', reason });
 const paid = extra => ({ status: 'PAID', ...extra });
 const spent = past =>
   past
-    .filter(order => ['PAID', 'CODE'].includes(order.status))
+    .filter(order => ['PAID', 'CODE', 'APPROVAL'].includes(order.status))
     .reduce((sum, order) => sum + order.amount, 0);
 
 function passwordFault({ method, details, now }, past, maxTries) {
