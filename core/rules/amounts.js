@@ -76,6 +76,17 @@ export function chargeAfterReward({ amount, rewardPart, rewardCash }) {
   return amount - rewardPart;
 }
 
+/** How `amount` is shared between the reward cash that was `typed` and the method. */
+export function splitByReward({ amount, rewardCash }, typed) {
+  const rewardPart = String(typed).trim() ? parseWon(typed) : 0;
+  const charged = chargeAfterReward({ amount, rewardPart, rewardCash });
+  return { rewardPart, charged };
+}
+
+/** The most reward cash that leaves a method its `minimum`; null if `charged` does. */
+export const rewardWithinMinimum = (amount, charged, minimum) =>
+  charged < minimum && minimum <= amount ? amount - minimum : null;
+
 export function checkCardCanPay({ balance, price }) {
   if (balance < price) {
     throw new Refusal('CARD_BALANCE_TOO_LOW', { balance });

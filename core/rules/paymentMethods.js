@@ -158,6 +158,14 @@ export const METHOD_GROUPS = {
   certificates: ['CULTURELAND', 'BOOKNLIFE', 'SMART_MUNSANG', 'HAPPY_MONEY'],
 };
 
+/** The `fields` and the `nextStep` of a method as the server offers it. */
+export function formOf({ method, entry }) {
+  const { fields, secondStep } = PAYMENT_METHODS[method];
+  return entry === 'WINDOW'
+    ? { fields: [], nextStep: 'WINDOW' }
+    : { fields, nextStep: secondStep };
+}
+
 /** What a form starts with: phone billing is most often on the payer's own line. */
 export const knownDetails = ({ phone }) =>
   isKoreanPhone(phone) ? { phone: formatPhone(phone) } : {};

@@ -45,6 +45,22 @@ export default {
     foreignNumber: 'Outside Korea, start with + and the country code.',
     koreanMethodsOnly: 'Only payment methods issued in Korea work.',
   },
+  nextSteps: {
+    CODE: 'Next, a code is texted to you to confirm the payment.',
+    APPROVAL: 'Next, you approve it on the provider’s page and come back.',
+    WINDOW: 'Next, you pay in the provider’s own window and come back.',
+    UNLOCK: 'You confirm with this phone’s fingerprint, face or passcode.',
+  },
+  minimum: {
+    why: '{{method}} takes {{min, won}} or more.',
+    use: 'Use {{reward, won}} of reward cash',
+    useNone: 'Use no reward cash',
+  },
+  refundTime: {
+    usual: 'Refunded if it is not loaded onto the card within 24 hours.',
+    early:
+      'Refunded if it is not loaded onto the card by {{when}}, since phone billing cannot be refunded once the month ends.',
+  },
   cardTypes: {
     TMONEY: 'T-money',
     CASHBEE: 'Cashbee',

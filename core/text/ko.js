@@ -46,6 +46,22 @@ export default {
     foreignNumber: '해외 번호는 +와 국가 번호부터 입력해 주세요.',
     koreanMethodsOnly: '국내에서 발급한 결제 수단만 쓸 수 있어요.',
   },
+  nextSteps: {
+    CODE: '문자로 받는 인증번호를 입력하면 결제돼요.',
+    APPROVAL: '결제사 화면에서 승인하고 돌아오면 결제돼요.',
+    WINDOW: '결제 정보는 다음에 열리는 결제창에서 입력해요.',
+    UNLOCK: '지문이나 얼굴, 화면 잠금 비밀번호로 확인하고 결제해요.',
+  },
+  minimum: {
+    why: '{{method}} 결제는 {{min, won}}부터 할 수 있어요.',
+    use: '적립금 {{reward, won}}만 쓰기',
+    useNone: '적립금 쓰지 않기',
+  },
+  refundTime: {
+    usual: '24시간 안에 카드에 충전하지 않으면 환불해 드려요.',
+    early:
+      '휴대폰 결제는 달이 바뀌면 환불할 수 없어요. {{when}}까지 카드에 충전하지 않으면 환불해 드려요.',
+  },
   cardTypes: {
     TMONEY: '티머니',
     CASHBEE: '캐시비',

@@ -82,6 +82,22 @@ export function drivePhone(page) {
     lastCommands: () =>
       page.evaluate(() => window.workbench.saved.get().lastTap.commands),
 
+    /** Runs `job`, and resolves to the {taps, keys, slides} that reached the app. */
+    async effortOf(job) {
+      const effort = await app.locator('#root').evaluateHandle(() => {
+        const counts = { taps: 0, keys: 0, slides: 0 };
+        const count = ({ target }) =>
+          counts[
+            target.closest('[data-testid=slide-to-pay]') ? 'slides' : 'taps'
+          ]++;
+        window.addEventListener('pointerdown', count, true);
+        window.addEventListener('keydown', () => counts.keys++, true);
+        return counts;
+      });
+      await job();
+      return effort.jsonValue();
+    },
+
     async screenshot(path) {
       await settle();
       return page.getByTestId('phone-screen').screenshot({ path });

@@ -72,6 +72,20 @@ export async function expectLoads(phone, card, balance) {
   expect(await phone.cardBalance(card)).toBe(balance);
 }
 
+/** Recharges ₩5,000 by a card that it saves, loads it, and goes Home. */
+export async function withSavedCard(phone, sandbox, details) {
+  const started = await atCheckout(phone, sandbox);
+  await phone.app.getByTestId('save-method').click();
+  await payByTestCard(phone, details);
+  await tapWhenAsked(phone, started.card);
+  await button(phone, /^(Done|완료)$/).click();
+  await expect(phone.app.getByTestId('home')).toBeVisible();
+  return started;
+}
+
+export const repeatOffer = ({ app }) =>
+  app.getByTestId('repeat-recharge').filter({ visible: true });
+
 /** The server hears the next such call, and then the phone loses its network. */
 export const loseReply = (phone, url) =>
   phone.page.route(

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { isRechargeable, selectCards } from '../../store/cards';
 import { selectNfc } from '../../store/device';
 import { balanceText, cardLabel } from '../../utils/cardWords';
 import { formatAsOf } from '../../utils/dates';
+import { onCardHeld } from '../../utils/heldCard';
 import useLargeText from '../../utils/useLargeText';
 import Button from '../Button';
 import CardFace from '../CardFace';
@@ -19,7 +20,8 @@ import Text from '../Text';
 
 /**
  * One of the saved cards that can be recharged, by number. Without a usable
- * `value` it chooses the last one read, and it chooses any card scanned from it.
+ * `value` it chooses the last one read, and it chooses any card that is
+ * scanned from it or held to the phone.
  */
 export default function CardChooser({ value, onChange, error }) {
   const { t } = useTranslation();
@@ -46,17 +48,25 @@ export default function CardChooser({ value, onChange, error }) {
     }
   }, [offered]);
 
+  function scan(params) {
+    setOpen(false);
+    setScanOpenedAt(new Date().toISOString());
+    navigation.navigate('Scan', { thenBack: true, ...params });
+  }
+  const readHeld = useEffectEvent(() => scan({ presentedAt: Date.now() }));
+  const focused = useIsFocused();
+  useEffect(
+    () => (focused ? onCardHeld(() => readHeld()) : undefined),
+    [focused],
+  );
+
   const scanButton = (
     <Button
       kind={card ? 'outline' : 'primary'}
       icon="cellphone-nfc"
       label={t(card ? 'payment.card.scanAnother' : 'payment.card.scan')}
       disabled={nfc === 'UNSUPPORTED'}
-      onPress={() => {
-        setOpen(false);
-        setScanOpenedAt(new Date().toISOString());
-        navigation.navigate('Scan', { thenBack: true });
-      }}
+      onPress={() => scan()}
     />
   );
 

@@ -5,28 +5,46 @@ import IconWell from '../IconWell';
 import Panel from '../Panel';
 import RowLabel from '../RowLabel';
 import Sheet from '../Sheet';
+import Text from '../Text';
+
+/** Choices in a sheet, which closes when one is made. */
+export default function ChoiceSheet({ options, value, onChoose, ...sheet }) {
+  return (
+    <Sheet {...sheet}>
+      <Choices
+        title={sheet.title}
+        options={options}
+        value={value}
+        onChoose={chosen => {
+          sheet.onClose();
+          onChoose(chosen);
+        }}
+      />
+    </Sheet>
+  );
+}
 
 /**
  * Pick one of `options`: [{value, label, hint, icon, leading, disabled}].
  * A disabled option's `hint` is its reason, and stays readable.
  */
-export default function ChoiceSheet({ options, value, onChoose, ...sheet }) {
+export function Choices({ title, titled, options, value, onChoose }) {
   return (
-    <Sheet {...sheet}>
-      <View role="radiogroup" aria-label={sheet.title} style={styles.options}>
-        {options.map(option => (
-          <Choice
-            key={option.value}
-            option={option}
-            chosen={option.value === value}
-            onPress={() => {
-              sheet.onClose();
-              onChoose(option.value);
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <View role="radiogroup" aria-label={title} style={styles.options}>
+      {titled && (
+        <Text variant="label" color={colors.textSoft} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {options.map(option => (
+        <Choice
+          key={option.value}
+          option={option}
+          chosen={option.value === value}
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -61,6 +79,7 @@ function Choice({ option, chosen, onPress }) {
 
 const styles = StyleSheet.create({
   options: { gap: space.sm },
+  title: { marginLeft: space.xs },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -1,16 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, space, typography } from '../../constants';
+import {
+  colors,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+} from '../../constants';
 import Icon from '../Icon';
 import Text from '../Text';
 
 /**
  * A labelled input with its error beneath. `onChange` receives the text, so a
  * Controller's `field` can be spread in: `<Field {...field} error={…} />`.
- * Other props, `ref` included, go to the TextInput.
+ * `aside` ends the label's line. Other props, `ref` included, go to the TextInput.
  */
 export default function Field({
   label,
+  aside,
   hint,
   error,
   icon,
@@ -32,9 +39,21 @@ export default function Field({
   };
   return (
     <View style={[styles.field, style]}>
-      <Text aria-hidden variant="label" color={colors.textSoft}>
-        {label}
-      </Text>
+      <View style={styles.labels}>
+        <Text
+          aria-hidden
+          variant="label"
+          color={colors.textSoft}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {aside && (
+          <Text variant="caption" color={colors.textSoft}>
+            {aside}
+          </Text>
+        )}
+      </View>
       <View
         style={[
           styles.box,
@@ -96,7 +115,14 @@ export function FieldNote({ error, hint }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: space.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  label: { flexShrink: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,7 +141,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 50,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: 0,
     paddingVertical: space.sm,
     color: colors.text,

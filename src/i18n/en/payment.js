@@ -6,8 +6,12 @@ export default {
     choose: 'Choose a card',
     scan: 'Scan a card',
     scanAnother: 'Scan another card',
-    none: 'Hold your card to the phone once, so that we know which one it is.',
+    none: 'Hold the card that you want to recharge to the phone.',
     readOnly: 'This card supports balance check only.',
+  },
+  incoming: {
+    ready: 'This includes {{amount, won}} that is paid and loads with it.',
+    unsure: 'This leaves out {{amount, won}} that is not confirmed yet.',
   },
   slideHint: 'Slide to the right, or activate to confirm.',
   receipt: 'Receipt',
@@ -15,7 +19,8 @@ export default {
   total: 'To pay',
   continue: 'Pay {{amount}}',
   method: {
-    title: 'Pay with',
+    change: 'Change',
+    notLoaded: 'The payment methods did not load',
     label: 'Payment method',
     choose: 'Choose',
     sheet: 'Payment methods',
@@ -24,19 +29,39 @@ export default {
       PHONE_BILLING: 'Added to your phone bill',
       OK_CASHBAG: '1 point is ₩1',
       ACCOUNT_TRANSFER: 'Straight from your bank',
-      CULTURELAND: 'Gift certificate',
-      BOOKNLIFE: 'Gift certificate',
-      SMART_MUNSANG: 'Gift certificate',
+      CULTURELAND: 'With its PIN',
+      BOOKNLIFE: 'With its PIN and password',
+      SMART_MUNSANG: 'With its code',
       HAPPY_MONEY: 'Gift certificate',
       MOBILE_PAY: 'Approve on the provider’s page',
       REWARD_CASH: 'Nothing else is charged',
     },
-    next: {
-      CODE: 'Next, a code is texted to you to confirm the payment.',
-      APPROVAL:
-        'The provider’s page opens next. Approve there, then come back.',
+  },
+  repeat: 'Recharge {{amount}} again',
+  save: {
+    CREDIT_CARD: 'Save this card',
+    ACCOUNT_TRANSFER: 'Save this account',
+    why: 'Next time, just unlock your phone to pay',
+    needsLock: 'Set a screen lock on this phone first',
+  },
+  saved: {
+    title: 'Saved payment methods',
+    kinds: { CREDIT_CARD: 'Saved card', ACCOUNT_TRANSFER: 'Saved account' },
+    expired: 'This card has expired.',
+    elsewhere: 'Saved under another sign-in. Here it can only be removed.',
+    safety:
+      'The payment provider keeps the numbers; we do not. A method pays only from the phone that saved it, and signing out there removes it.',
+    none: {
+      title: 'Nothing is saved yet',
+      message: 'You can save a card or a bank account when you pay with it.',
+      action: 'Pay and save one',
     },
-    notKept: 'These details are used once and never saved.',
+    remove: {
+      action: 'Remove',
+      title: 'Remove this method?',
+      message: 'Any allowance that is paid from {{label}} stops too.',
+      done: 'Removed',
+    },
   },
   reward: {
     title: 'Reward cash',
@@ -59,31 +84,4 @@ export default {
   paying: 'Paying',
   refused: 'The payment did not go through',
   otherMethod: 'Try another method',
-  code: {
-    title: 'Enter the code',
-    message:
-      'We texted you a code to confirm {{amount}}. Enter it within 3 minutes.',
-  },
-  approval: {
-    title: 'Approve the payment',
-    message: 'Approve {{amount}} on the provider’s page, then come back here.',
-    open: 'Open the provider’s page',
-  },
-  checking: {
-    title: 'Checking your payment',
-    message:
-      'Do not pay again. You can leave this screen: you will not be charged twice, and Home will show the result.',
-    leave: 'Go to Home',
-  },
-  cancel: {
-    action: 'Cancel payment',
-    title: 'Cancel this payment?',
-    message: 'Nothing will be charged, and you can choose another method.',
-    keep: 'Keep going',
-  },
-  earlier: {
-    EARLIER_PAYMENT_MADE: 'Your earlier payment went through',
-    EARLIER_PAYMENT_OPEN: 'An earlier payment is still open',
-    see: 'See it',
-  },
 };

@@ -6,8 +6,12 @@ export default {
     choose: '카드 선택',
     scan: '카드 읽기',
     scanAnother: '다른 카드 읽기',
-    none: '어떤 카드인지 알 수 있게 먼저 카드를 한 번 대 주세요.',
+    none: '충전할 카드를 휴대폰에 대 주세요.',
     readOnly: '이 카드는 잔액 조회만 할 수 있어요.',
+  },
+  incoming: {
+    ready: '앞서 결제한 {{amount, won}}도 함께 충전돼요.',
+    unsure: '아직 확인되지 않은 {{amount, won}}은 뺀 금액이에요.',
   },
   slideHint: '오른쪽으로 밀거나 두 번 탭하면 결제돼요.',
   receipt: '영수증',
@@ -15,7 +19,8 @@ export default {
   total: '결제 금액',
   continue: '{{amount}} 결제하기',
   method: {
-    title: '결제 수단',
+    change: '변경',
+    notLoaded: '결제 수단을 불러오지 못했어요',
     label: '결제 수단',
     choose: '선택해 주세요',
     sheet: '결제 수단 선택',
@@ -31,11 +36,32 @@ export default {
       MOBILE_PAY: '결제사 화면에서 승인해요',
       REWARD_CASH: '따로 결제할 금액이 없어요',
     },
-    next: {
-      CODE: '다음 단계에서 문자로 받은 인증번호를 입력해요.',
-      APPROVAL: '결제사 화면이 열리면 승인하고 돌아와 주세요.',
+  },
+  repeat: '{{amount}} 다시 충전',
+  save: {
+    CREDIT_CARD: '이 카드 저장하기',
+    ACCOUNT_TRANSFER: '이 계좌 저장하기',
+    why: '다음부터는 잠금만 풀면 결제돼요',
+    needsLock: '먼저 휴대폰에 화면 잠금을 설정해 주세요',
+  },
+  saved: {
+    title: '저장한 결제 수단',
+    kinds: { CREDIT_CARD: '저장한 카드', ACCOUNT_TRANSFER: '저장한 계좌' },
+    expired: '유효기간이 지난 카드예요.',
+    elsewhere: '다른 로그인에서 저장했어요. 여기서는 삭제만 할 수 있어요.',
+    safety:
+      '카드와 계좌 번호는 결제사에만 보관돼요. 저장한 휴대폰에서만 결제할 수 있고, 그 휴대폰에서 로그아웃하면 삭제돼요.',
+    none: {
+      title: '저장한 결제 수단이 없어요',
+      message: '카드나 계좌로 결제할 때 저장할 수 있어요.',
+      action: '결제하면서 저장하기',
     },
-    notKept: '입력한 정보는 이번 결제에만 쓰고 저장하지 않아요.',
+    remove: {
+      action: '삭제',
+      title: '결제 수단을 삭제할까요?',
+      message: '{{label}}에 연결된 자동 결제도 함께 멈춰요.',
+      done: '삭제했어요',
+    },
   },
   reward: {
     title: '적립금',
@@ -58,33 +84,4 @@ export default {
   paying: '결제하고 있어요',
   refused: '결제되지 않았어요',
   otherMethod: '다른 수단으로 결제',
-  code: {
-    title: '인증번호를 입력해 주세요',
-    message:
-      '{{amount}} 결제 인증번호를 문자로 보냈어요.\n3분 안에 입력해 주세요.',
-  },
-  approval: {
-    title: '결제를 승인해 주세요',
-    message:
-      '결제사 화면에서 {{amount}} 결제를 승인한 뒤 앱으로 돌아와 주세요.',
-    open: '결제사 화면 열기',
-  },
-  checking: {
-    title: '결제를 확인하고 있어요',
-    message:
-      '다시 결제하지 않아도 돼요. 이 화면을 나가도 두 번 결제되지 않고, 결과는 홈에서 알려 드려요.',
-    leave: '홈으로',
-  },
-  cancel: {
-    action: '결제 취소',
-    title: '결제를 취소할까요?',
-    message:
-      '취소하면 돈은 나가지 않아요. 다른 수단으로 다시 결제할 수 있어요.',
-    keep: '계속하기',
-  },
-  earlier: {
-    EARLIER_PAYMENT_MADE: '이전 결제가 완료됐어요',
-    EARLIER_PAYMENT_OPEN: '이전 결제를 확인하고 있어요',
-    see: '내역 보기',
-  },
 };

@@ -2,7 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { groupAsTyped } from '../../../core/rules/entry.js';
+import { groupAsTyped, isFullyTyped } from '../../../core/rules/entry.js';
 import { tryRule } from '../../../core/rules/index.js';
 import {
   ChoiceSheet,
@@ -16,13 +16,14 @@ import { colors, radius, space } from '../../constants';
 import { refusalText, validateWith } from '../../utils/forms';
 import { afterTyping, isPastMending } from './entry';
 
-/** One `field` of a method's row in the table of payment methods. */
+/** One `field` of the table of payment methods. `next` names the one after it. */
 export default function DetailField({
   form,
   method,
   field: rule,
-  onNext,
-  isLast,
+  next,
+  onSubmit,
+  style,
 }) {
   const { t } = useTranslation();
   const name = `${method}.${rule.name}`;
@@ -41,9 +42,16 @@ export default function DetailField({
     value: text,
     error: atOnce || fieldState.error?.message,
     testID: `detail-${rule.name}`,
+    style,
     onChange(typed) {
+      const shown = groupAsTyped(rule.layout, text, typed);
       form.clearErrors(name);
-      field.onChange(groupAsTyped(rule.layout, text, typed));
+      field.onChange(shown);
+      const isDone =
+        isFullyTyped(rule.layout, shown) && !tryRule(rule.parse, shown).refusal;
+      if (isDone && next && !form.getValues(next)) {
+        form.setFocus(next);
+      }
     },
   };
 
@@ -59,7 +67,9 @@ export default function DetailField({
       autoComplete={rule.autoComplete ?? 'off'}
       autoCapitalize={rule.secret ? 'none' : 'characters'}
       autoCorrect={false}
-      returnKeyType={isLast ? 'done' : 'next'}
+      placeholder={rule.placeholder}
+      returnKeyType={next ? 'next' : 'done'}
+      submitBehavior="submit"
       suffix={
         !refusal && (
           <Icon
@@ -70,10 +80,12 @@ export default function DetailField({
           />
         )
       }
-      onSubmitEditing={onNext}
+      onSubmitEditing={next ? () => form.setFocus(next) : onSubmit}
       onBlur={() => {
-        if (text) {
-          field.onChange(afterTyping(rule, text));
+        // The focus may move on before the last key has been drawn.
+        const latest = form.getValues(name);
+        if (latest) {
+          field.onChange(afterTyping(rule, latest));
           form.trigger(name);
         }
       }}
@@ -81,14 +93,23 @@ export default function DetailField({
   );
 }
 
-function ChoiceField({ label, value, choices, error, onChange, testID, ref }) {
+function ChoiceField({
+  label,
+  value,
+  choices,
+  error,
+  onChange,
+  testID,
+  style,
+  ref,
+}) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   // Pay with nothing chosen opens the choices: the field may be out of sight.
   useImperativeHandle(ref, () => ({ focus: () => setOpen(true) }), []);
   const shown = t(value ? `rules.choices.${value}` : 'payment.method.choose');
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <Text aria-hidden variant="label" color={colors.textSoft}>
         {label}
       </Text>
@@ -125,9 +146,9 @@ function ChoiceField({ label, value, choices, error, onChange, testID, ref }) {
 
 const styles = StyleSheet.create({
   tick: { marginRight: space.sm },
-  field: { gap: 6 },
+  field: { gap: space.xs },
   box: {
-    minHeight: 53,
+    minHeight: 51,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 14,

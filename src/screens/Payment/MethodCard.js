@@ -1,105 +1,105 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PAYMENT_METHODS } from '../../../core/rules/index.js';
 import {
-  BandedCard,
-  ChoiceSheet,
   FieldNote,
   Icon,
   IconWell,
   Panel,
+  RowLabel,
   Text,
+  Touchable,
 } from '../../components';
-import { colors, space } from '../../constants';
+import { colors, radius, space } from '../../constants';
 import useLargeText from '../../utils/useLargeText';
-import DetailField from './DetailField';
+import DetailFields from './DetailFields';
 import { METHOD_ICONS } from './methodIcons';
 
-/** The chosen method, with its form. */
+/** The chosen method, with its form if it has one. */
 export default function MethodCard({ choice, onChange, onSubmit }) {
   const { t } = useTranslation();
   const roomy = !useLargeText();
-  const { form, method } = choice;
-  const { fields, secondStep } = PAYMENT_METHODS[method];
-  const whyNot = choice.whyNot(method);
-  const name = t(`rules.methods.${method}`);
-  const notes = [
-    secondStep && t(`payment.method.next.${secondStep}`),
-    fields.length > 0 && t('payment.method.notKept'),
-  ];
+  const { method, saved, label, fields, nextStep, obstacle } = choice;
+  const hasBody = obstacle || nextStep || fields.length > 0;
   return (
-    <BandedCard icon="wallet-outline" title={t('payment.method.title')}>
+    <View style={styles.card}>
       <Panel
-        aria-label={`${t('payment.method.label')}, ${name}`}
+        aria-label={`${t('payment.method.label')}, ${label}`}
+        accessibilityHint={t('payment.method.change')}
         testID="method"
         onPress={onChange}
-        style={styles.row}
+        style={[styles.row, styles.method]}
       >
         {roomy && (
           <IconWell
             icon={METHOD_ICONS[method]}
-            tone={whyNot ? 'neutral' : 'gold'}
+            size={38}
+            tone={obstacle ? 'neutral' : 'gold'}
           />
         )}
-        <View style={styles.words}>
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption" color={colors.textSoft}>
-            {t(`payment.method.hints.${method}`)}
-          </Text>
+        <RowLabel
+          label={label}
+          hint={t(
+            saved
+              ? `payment.saved.kinds.${method}`
+              : `payment.method.hints.${method}`,
+          )}
+        />
+        <View aria-hidden style={styles.change}>
+          {roomy && (
+            <Text variant="strong" color={colors.goldText}>
+              {t('payment.method.change')}
+            </Text>
+          )}
+          <Icon name="chevron-down" color={colors.goldText} size={20} />
         </View>
-        <Icon name="chevron-down" color={colors.goldText} />
       </Panel>
-      {!whyNot &&
-        fields.map((field, index) => {
-          const next = fields[index + 1];
-          return (
-            <DetailField
-              key={`${method}.${field.name}`}
-              form={form}
-              method={method}
-              field={field}
-              isLast={!next}
-              onNext={
-                next ? () => form.setFocus(`${method}.${next.name}`) : onSubmit
-              }
-            />
-          );
-        })}
-      <FieldNote error={whyNot} hint={notes.filter(Boolean).join(' ')} />
-    </BandedCard>
+      {hasBody && (
+        <View style={styles.body}>
+          {!obstacle && fields.length > 0 && (
+            <DetailFields choice={choice} onSubmit={onSubmit} />
+          )}
+          <FieldNote
+            error={obstacle}
+            hint={nextStep && t(`rules.nextSteps.${nextStep}`)}
+          />
+          {!obstacle && choice.canSave && <SaveOffer choice={choice} />}
+        </View>
+      )}
+    </View>
   );
 }
 
-/** Every method: those that can be used first, the rest greyed out with the reason. */
-export function MethodSheet({ choice, onChoose, ...sheet }) {
+function SaveOffer({ choice: { method, save, hasLock, setSave } }) {
   const { t } = useTranslation();
-  const options = Object.keys(PAYMENT_METHODS).map(method => ({
-    value: method,
-    icon: METHOD_ICONS[method],
-    label: t(`rules.methods.${method}`),
-    hint: choice.whyNot(method) ?? t(`payment.method.hints.${method}`),
-    disabled: Boolean(choice.whyNot(method)),
-  }));
   return (
-    <ChoiceSheet
-      title={t('payment.method.sheet')}
-      value={choice.method}
-      options={[
-        ...options.filter(one => !one.disabled),
-        ...options.filter(one => one.disabled),
-      ]}
-      onChoose={onChoose}
-      {...sheet}
-    />
+    <Touchable
+      role="checkbox"
+      aria-checked={save}
+      disabled={!hasLock}
+      testID="save-method"
+      onPress={() => setSave(!save)}
+      style={[styles.row, styles.save]}
+    >
+      <Icon
+        name={save ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={hasLock ? colors.navy : colors.placeholder}
+        size={26}
+      />
+      <RowLabel
+        label={t(`payment.save.${method}`)}
+        hint={t(hasLock ? 'payment.save.why' : 'payment.save.needsLock')}
+        color={hasLock ? colors.text : colors.textSoft}
+      />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: 10,
-  },
-  words: { flex: 1 },
+  card: { borderRadius: radius.card, backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  method: { padding: 10, borderRadius: radius.card },
+  change: { flexDirection: 'row', alignItems: 'center' },
+  body: { padding: space.md, gap: space.sm },
+  // Not dimmed when disabled: its hint says why.
+  save: { marginBottom: -space.xs, opacity: 1 },
 });

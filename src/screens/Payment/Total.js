@@ -1,29 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { won } from '../../i18n';
 import { Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
+import useLargeText from '../../utils/useLargeText';
 
 export default function Total({ charged, detail }) {
   const { t } = useTranslation();
+  const roomy = !useLargeText();
   return (
     <Gradient
       accessible
       colors={gradients.balanceCard}
       testID="total"
-      style={styles.panel}
+      style={[styles.panel, roomy && styles.row]}
     >
-      <Text variant="label" color={colors.gold}>
-        {t('payment.total')}
-      </Text>
+      <View style={roomy && styles.words}>
+        <Text variant="label" color={colors.gold}>
+          {t('payment.total')}
+        </Text>
+        {detail ? (
+          <Text variant="small" color={colors.textSoftOnDark}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       <Text variant="money" color={colors.white}>
         {won(charged)}
       </Text>
-      {detail ? (
-        <Text variant="small" color={colors.textSoftOnDark}>
-          {detail}
-        </Text>
-      ) : null}
     </Gradient>
   );
 }
@@ -31,7 +35,9 @@ export default function Total({ charged, detail }) {
 const styles = StyleSheet.create({
   panel: {
     paddingHorizontal: space.lg,
-    paddingVertical: 14,
+    paddingVertical: space.md,
     borderRadius: radius.card,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
 });

@@ -3,11 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  balanceAfterLoad,
-  parseRechargeAmount,
-  tryRule,
-} from '../../../core/rules/index.js';
 import { won } from '../../i18n';
 import {
   AmountPanel,
@@ -21,10 +16,9 @@ import {
   Screen,
 } from '../../components';
 import { space } from '../../constants';
-import { isRechargeable, selectCard } from '../../store/cards';
 import { selectNfc, selectOnline } from '../../store/device';
-import { selectWaitingAmount } from '../../store/server/recharges';
 import { refusalText } from '../../utils/forms';
+import useOrder from '../Payment/useOrder';
 
 // What an amount looks like on its way to being right.
 const HALF_TYPED = [
@@ -33,16 +27,6 @@ const HALF_TYPED = [
   'AMOUNT_STEP',
   'AMOUNT_NOT_WHOLE',
 ];
-
-function orderOf(card, typed, waiting) {
-  const amount = parseRechargeAmount(typed);
-  const { lastBalance: balance, maxBalance } = card;
-  return {
-    card,
-    amount,
-    newBalance: balanceAfterLoad({ balance, maxBalance, waiting, amount }),
-  };
-}
 
 export default function AmountStep({
   number,
@@ -55,13 +39,8 @@ export default function AmountStep({
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
   const nfc = useSelector(selectNfc);
-  const saved = useSelector(state => selectCard(state, number));
-  const waiting = useSelector(state => selectWaitingAmount(state, number));
+  const { card, order, refusal, incoming } = useOrder(number, typed);
   const [typing, setTyping] = useState(false);
-  const card = saved && isRechargeable(saved) ? saved : null;
-  const { value: order, refusal } = card
-    ? tryRule(orderOf, card, typed, waiting)
-    : {};
   const patient = typing && HALF_TYPED.includes(refusal?.code);
 
   const withOrder = act => () => order ? act() : setTyping(false);
@@ -117,10 +96,17 @@ export default function AmountStep({
               ]}
             />
           </Panel>
-          {waiting > 0 && order && (
-            <FieldNote
-              hint={t('recharge.afterWaiting', { amount: won(waiting) })}
-            />
+          {['ready', 'unsure'].map(
+            kind =>
+              order &&
+              incoming[kind] > 0 && (
+                <FieldNote
+                  key={kind}
+                  hint={t(`payment.incoming.${kind}`, {
+                    amount: incoming[kind],
+                  })}
+                />
+              ),
           )}
           <Button
             kind="text"

@@ -3,20 +3,46 @@ import { useDispatch, useSelector } from 'react-redux';
 import { won } from '../../i18n';
 import { amountAsTyped } from '../../components';
 import { useKeptState } from '../../hooks/kept';
-import { money } from '../../store/server/account';
-import { amountUsed, selectLastAmount } from '../../store/settings';
+import { selectCard } from '../../store/cards';
+import { selectNfc } from '../../store/device';
+import { payRecharge } from '../../store/money/index.js';
+import {
+  useListPaymentMethodsQuery,
+  useListSavedMethodsQuery,
+} from '../../store/server/paymentMethods';
+import {
+  amountUsed,
+  selectLastAmount,
+  selectLastAmountOf,
+} from '../../store/settings';
 import { cardLabel } from '../../utils/cardWords';
 import Checkout from '../Payment/Checkout';
+import useOrder from '../Payment/useOrder';
 import AmountStep from './AmountStep';
 
-export default function Recharge({ navigation, route }) {
+/** The amount, then Checkout. With the `repeat` param the card's last amount is taken. */
+export default function Recharge({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const lastAmount = useSelector(selectLastAmount);
-  const [number, setNumber] = useKeptState('number', route.params?.number);
+  const nfc = useSelector(selectNfc);
+  const [number, setNumber] = useKeptState('number', params?.number);
+  const lastAmount = useSelector(
+    state =>
+      selectLastAmountOf(state, selectCard(state, number)) ??
+      selectLastAmount(state),
+  );
   const [typed, setTyped] = useKeptState('typed', amountAsTyped(lastAmount));
+  const { order: offered } = useOrder(number, typed);
   // Fixed on leaving the first step, so that what is confirmed cannot shift.
-  const [order, setOrder] = useKeptState('order', null);
+  const [order, setOrder] = useKeptState(
+    'order',
+    params?.repeat && nfc === 'READY' && offered
+      ? { ...offered, isRepeat: true }
+      : null,
+  );
+  // Fetched while the amount is chosen, so that Checkout opens whole.
+  useListPaymentMethodsQuery();
+  useListSavedMethodsQuery();
 
   if (!order) {
     return (
@@ -30,15 +56,15 @@ export default function Recharge({ navigation, route }) {
     );
   }
 
-  const { card, amount, newBalance } = order;
+  const { card, amount, newBalance, isRepeat } = order;
   const { type, lastBalance: balance, maxBalance } = card;
   const pay = (choice, refused) =>
     dispatch(
-      money('payRecharge', {
+      payRecharge({
         ...choice,
-        rechargeId: refused?.rechargeId,
         card: { number: card.number, type, balance, maxBalance },
         amount,
+        retryOf: refused,
       }),
     );
 
@@ -46,10 +72,7 @@ export default function Recharge({ navigation, route }) {
     <Checkout
       title={t('recharge.title')}
       amount={amount}
-      detail={t('recharge.onto', {
-        amount: won(amount),
-        card: cardLabel(card),
-      })}
+      detail={cardLabel(card)}
       summary={[
         { label: t('recharge.rows.card'), value: cardLabel(card) },
         {
@@ -58,10 +81,11 @@ export default function Recharge({ navigation, route }) {
           strong: true,
         },
       ]}
+      confirmAtOnce={isRepeat}
       pay={pay}
-      onPaid={payment => {
-        dispatch(amountUsed(amount));
-        navigation.replace('Load', { id: payment.rechargeId });
+      onPaid={recharge => {
+        dispatch(amountUsed({ cardId: card.id, amount }));
+        navigation.replace('Load', { id: recharge.id });
       }}
       onBack={() => setOrder(null)}
     />

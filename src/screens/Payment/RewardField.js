@@ -2,32 +2,31 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { won } from '../../i18n';
-import { Field, Panel, Text, Touchable } from '../../components';
+import { Field, Notice, Text, Touchable } from '../../components';
 import { colors, space } from '../../constants';
 
 /** Reward cash for all or part of the amount. */
-export default function RewardCard({ choice }) {
+export default function RewardField({ choice }) {
   const { t } = useTranslation();
   const { field } = useController({
     name: 'reward',
     control: choice.form.control,
   });
-  const usesAll = choice.rewardPart === choice.mostReward;
+  const { rewardPart, mostReward, rewardThatWorks, setReward } = choice;
+  const usesAll = rewardPart === mostReward;
   return (
-    <Panel>
+    <>
       <Field
         {...field}
         label={t('payment.reward.label')}
-        hint={t('payment.reward.have', {
-          amount: won(choice.rewardCash),
-        })}
+        aside={t('payment.reward.have', { amount: won(choice.rewardCash) })}
         error={choice.rewardError}
-        prefix="₩"
+        icon="star-four-points-outline"
         placeholder="0"
         inputMode="numeric"
         suffix={
           <Touchable
-            onPress={() => choice.setReward(usesAll ? 0 : choice.mostReward)}
+            onPress={() => setReward(usesAll ? 0 : mostReward)}
             style={styles.all}
           >
             <Text
@@ -40,7 +39,23 @@ export default function RewardCard({ choice }) {
           </Touchable>
         }
       />
-    </Panel>
+      {rewardThatWorks !== null && (
+        <Notice
+          tone="pending"
+          icon="alert-circle-outline"
+          message={t('rules.minimum.why', {
+            method: t(`rules.methods.${choice.method}`),
+            min: choice.offer.minimum,
+          })}
+          action={{
+            label: t(`rules.minimum.${rewardThatWorks ? 'use' : 'useNone'}`, {
+              reward: rewardThatWorks,
+            }),
+            onPress: () => setReward(rewardThatWorks),
+          }}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { won } from '../../i18n';
+import { DetailRows, OfflineBanner, Panel, SlideToPay } from '../../components';
+import { colors, space } from '../../constants';
+import askToUnlock from './askToUnlock';
+import RefundNote from './RefundNote';
+import Total from './Total';
+
+/** The charge and what it buys. */
+export default function Confirmation({ amount, summary = [], choice }) {
+  const { t } = useTranslation();
+  const { charged, rewardPart, label, offer } = choice;
+  return (
+    <>
+      <OfflineBanner />
+      <Total charged={charged} detail={label} />
+      <Panel style={styles.rows}>
+        <DetailRows
+          rows={[
+            rewardPart > 0 && {
+              label: t('payment.confirm.amount'),
+              value: won(amount),
+            },
+            rewardPart > 0 && {
+              label: t('payment.reward.title'),
+              value: won(-rewardPart),
+              color: colors.success,
+            },
+            ...summary,
+          ]}
+        />
+      </Panel>
+      <RefundNote refundAt={offer?.refundAt} />
+    </>
+  );
+}
+
+/** The slide that commits to the charge. A saved method also takes the phone's unlock. */
+export function ConfirmSlide({ choice, disabled, onConfirm }) {
+  const { t } = useTranslation();
+  const [unlocking, setUnlocking] = useState(false);
+  const amount = won(choice.charged);
+
+  async function confirm() {
+    // Read before the prompt, so that what is sent is what was on show.
+    const confirmed = choice.read();
+    setUnlocking(true);
+    const isAllowed =
+      !choice.saved || (await askToUnlock(t('payment.continue', { amount })));
+    setUnlocking(false);
+    return isAllowed && onConfirm(confirmed);
+  }
+
+  const slide = choice.charged > 0 ? 'slide' : 'slideReward';
+  return (
+    <SlideToPay
+      label={t(`payment.confirm.${slide}`, { amount })}
+      busy={unlocking}
+      disabled={disabled}
+      onConfirm={confirm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rows: { paddingVertical: space.xs } });

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import useLargeText from '../../utils/useLargeText';
+import DetailField from './DetailField';
+
+/** A method's fields, the short ones side by side. */
+export default function DetailFields({ choice, onSubmit }) {
+  const roomy = !useLargeText();
+  const { form, method, fields } = choice;
+  return (
+    <View style={styles.fields}>
+      {fields.map((field, index) => {
+        const next = fields[index + 1];
+        return (
+          <DetailField
+            key={`${method}.${field.name}`}
+            form={form}
+            method={method}
+            field={field}
+            next={next && `${method}.${next.name}`}
+            onSubmit={onSubmit}
+            style={roomy && field.short ? styles.half : styles.whole}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,7 @@
+export default [
+  {
+    name: 'SavedMethods',
+    getComponent: () => require('./SavedMethods').default,
+    needsAccount: true,
+  },
+];
