@@ -1,3 +1,4 @@
+import { formatWon } from '../core/rules/index.js';
 import words from '../server/payerPage/text/index.js';
 import { TEST_CARD } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
@@ -113,6 +114,32 @@ test('goes to the mobile payment provider and back, without scripts', async ({
   await expect(title(page)).toHaveText('Paid');
 });
 
+test('fits the card form on one screen, groups what is typed, and can go Back after a refusal', async ({
+  sandbox,
+  newBrowser,
+  newRequest,
+}) => {
+  const page = await newBrowser();
+  await openAsPayer(page, sandbox, await newRequest());
+  await press(page, 'Credit card');
+  await expect(
+    page.getByRole('button', { name: 'Pay ₩10,000' }),
+  ).toBeInViewport({ ratio: 1 });
+
+  await page.waitForLoadState();
+  await page.getByLabel('Card number').click();
+  await page.keyboard.type('4242424242424242123599900101');
+  await expect(page.getByLabel('Card number')).toHaveValue(TEST_CARD.number);
+  await expect(page.getByLabel('Expiry')).toHaveValue('12/35');
+  await send(page, {});
+  await expect(page.getByRole('alert')).toContainText('PIN');
+  await send(page, { pinPrefix: '12' });
+  await expect(title(page)).toHaveText('Paid');
+
+  await page.goBack();
+  await expect(title(page)).toHaveText('Paid');
+});
+
 test('moves on by itself when a slow gateway answers', async ({
   sandbox,
   newBrowser,
@@ -142,11 +169,11 @@ test('keeps the method and the reward cash through a change of language', async 
   await press(page, '한국어');
   await page.getByLabel('통신사').selectOption('KT');
   await page.getByLabel('주민등록번호 앞 7자리').fill('900101-1');
-  await press(page, '₩8,000 결제하기');
+  await press(page, '8,000원 결제하기');
   await expect(title(page)).toHaveText('결제 인증번호를 입력해 주세요');
   await send(page, { code: await sandbox.lastCode(request.payerPhone) });
   await expect(page.getByRole('main')).toContainText(
-    /휴대폰 결제\s*₩8,000\s*적립금\s*₩2,000/,
+    /휴대폰 결제\s*8,000원\s*적립금\s*2,000원/,
   );
 });
 
@@ -191,7 +218,9 @@ for (const [locale, width] of [
     await send(page, { residentPrefix: '9001011' }).then(() => check('CODE'));
     await press(page, w.paying.cancel).then(() => check('request'));
     await choose(page, 'MOBILE_PAY').then(() => check('pay'));
-    await press(page, w.pay.button('₩7,000')).then(() => check('APPROVAL'));
+    await press(page, w.pay.button(formatWon(7000, locale))).then(() =>
+      check('APPROVAL'),
+    );
     await press(page, w.paying.cancel);
     await choose(page, 'CREDIT_CARD');
     await send(page, { number: '4242' }).then(() => check('pay'));
@@ -199,7 +228,7 @@ for (const [locale, width] of [
       check('pay'),
     );
     await send(page, SLOW_CARD);
-    await check('GATEWAY');
+    await check('CHECKING');
     await sandbox.advance(21);
     await page.reload().then(() => check('receipt'));
 

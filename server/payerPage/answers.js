@@ -14,8 +14,8 @@ import {
 } from '../requests/end.js';
 import { linkTo } from '../transitions/requests.js';
 import { payRequest } from '../requests/pay.js';
-import { lastRefusal } from './checkout.js';
-import { faultsIn, messageOf } from './fields.js';
+import { lastRefusal, offerOf } from './checkout.js';
+import { faultsIn } from './fields.js';
 import { formRoute } from './guards.js';
 import { canBePaid, findRequest, pageFor } from './pages.js';
 import { backToPage, sendPage } from './render.js';
@@ -51,12 +51,6 @@ export default async function answerForms(app, { ctx }) {
 
   const current = ({ visit, params }) => findRequest(ctx, visit, params.id);
 
-  async function showAgain(reply, request, form) {
-    const { visit, body } = reply.request;
-    const page = await pageFor(ctx, visit, request, body, form);
-    return sendPage(ctx, reply.code(422), page);
-  }
-
   /** Runs `act` once for the form's key. Resolves to the refusal as `{ code, message }`, if any. */
   async function submitOnce({ visit, params, body }, act) {
     const { key, ...content } = body;
@@ -73,7 +67,7 @@ export default async function answerForms(app, { ctx }) {
   formRoute(app, 'pay', payBody, async (post, reply) => {
     const { visit, params, body } = post;
     const { method } = body;
-    const faults = faultsIn(visit.t, method, body);
+    const faults = faultsIn(visit.t, offerOf(ctx, visit.user, method), body);
     const isComplete = Object.keys(faults).length === 0;
     const choice = { method, rewardPart: Number(body.reward), details: body };
     const returnUrl = linkTo(ctx, params.id);
@@ -89,7 +83,9 @@ export default async function answerForms(app, { ctx }) {
     }
     // Drawn here and not after a redirect: what was typed is stored nowhere.
     const error = isComplete && (refusal.message ?? lastRefusal(request));
-    return showAgain(reply, request, { typed: body, faults, error });
+    const form = { typed: body, faults, error };
+    const page = await pageFor(ctx, visit, request, body, form);
+    return sendPage(ctx, reply.code(422), page);
   });
 
   /** A form left open from an earlier payment must not act on a later one. */
@@ -100,16 +96,12 @@ export default async function answerForms(app, { ctx }) {
 
   const codeBody = s.object({ key: s.id, payment: s.id, code: s.string });
   formRoute(app, 'confirm', codeBody, async (post, reply) => {
-    const { visit, body } = post;
+    const { body } = post;
     const request = await current(post);
     const payment = await pendingPayment(request, body);
     if (payment?.waitingFor === 'CODE') {
-      const error = messageOf(
-        visit.t,
-        tryRule(parseOneTimeCode, body.code).refusal,
-      );
-      if (error) {
-        return showAgain(reply, request, { error });
+      if (tryRule(parseOneTimeCode, body.code).refusal) {
+        return backToPage(reply, { ask: 'wholeCode' });
       }
       await submitOnce(post, commit =>
         confirmPayment(ctx, payment, body.code, commit),
@@ -121,7 +113,7 @@ export default async function answerForms(app, { ctx }) {
   formRoute(app, 'cancel', s.object({ payment: s.id }), async (post, reply) => {
     const payment = await pendingPayment(await current(post), post.body);
     if (payment) {
-      await cancelPayment(ctx, payment, 'PAYMENT_CANCELLED');
+      await cancelPayment(ctx, payment);
     }
     return backToPage(reply);
   });

@@ -16,6 +16,14 @@ async function tried(method, outcome) {
   return { ...opened, page };
 }
 
+it("puts a stranger's number first, and warns about the name that they chose", async () => {
+  const { browser } = await openedRequest(server, { displayName: '우리 딸' });
+  assert.match(
+    browser.page.text,
+    /From 010-[\d-]+ Gave their name as “ 우리 딸 ” Anyone can choose a name/,
+  );
+});
+
 describe('paying', () => {
   for (const [method, { fields, secondStep }] of Object.entries(
     PAYMENT_METHODS,
@@ -104,12 +112,21 @@ describe('paying', () => {
     assert.deepEqual(await charges(), ['DECLINED 10000', 'PAID 10000']);
   });
 
+  it('says when to try again after too many declines', async () => {
+    const { browser, charges } = await tried('CREDIT_CARD', 'CREDIT_WRONG_PIN');
+    for (let round = 0; round < 5; round++) {
+      await browser.submit('pay', { ...goodCard, pinPrefix: '99' });
+    }
+    assert.match(browser.page.text, /Try again/);
+    assert.equal((await charges()).length, 5);
+  });
+
   it('asks again after a short or a wrong payment code', async () => {
     const { browser, phone } = await tried('ACCOUNT_TRANSFER');
     const code = await server.lastCode(phone);
     const confirm = async typed =>
       (await browser.submit('confirm', { code: typed })).text;
-    assert.match(await confirm('123'), /needs 6 digits/);
+    assert.match(await confirm('123'), /all 6 digits/);
     assert.match(
       await confirm(code === '000000' ? '000001' : '000000'),
       /not right/,
@@ -122,8 +139,8 @@ describe('paying', () => {
       'CREDIT_CARD',
       'SLOW',
     );
-    assert.equal(page.step, 'GATEWAY');
-    assert.equal((await choose('OK_CASHBAG')).step, 'GATEWAY');
+    assert.equal(page.step, 'CHECKING');
+    assert.equal((await choose('OK_CASHBAG')).step, 'CHECKING');
     assert.equal(browser.page.forms.pay, undefined);
     await server.advance(21 * SECOND);
     assert.equal((await reload()).step, 'receipt');
@@ -173,6 +190,21 @@ describe('reward cash', () => {
     const tooSmall = await choose('CREDIT_CARD', '9500');
     assert.match(tooSmall.text, /Credit card: For charges of ₩1,000 or more/);
     assert.match(tooSmall.html, /value="REWARD_CASH" disabled/);
+  });
+
+  it("offers the amount that leaves a method's minimum", async () => {
+    const { browser, path, charges } = await openedRequest(server, {
+      rewardCash: 9500,
+    });
+    const { text, html } = await browser.load(`${path}?useAll=yes`);
+    assert.match(
+      text,
+      /Credit card takes ₩1,000 or more. Use ₩9,000 of reward cash/,
+    );
+    const [offer] = /\?method=CREDIT_CARD[^"]+/.exec(html);
+    await browser.load(path + offer.replace('&amp;', '&'));
+    await browser.submit('pay', goodCard);
+    assert.deepEqual(await charges(), ['PAID 1000']);
   });
 });
 
@@ -262,7 +294,7 @@ describe('the receipt', () => {
     );
     const { rechargeId: id, amount } = await asRequesterSees();
     const loading = await beginLoad(requester, card, { id, amount });
-    assert.match((await reload()).text, /Being loaded/);
+    assert.match((await reload()).text, /Not confirmed yet/);
     await requester.post(`/recharges/${id}/loaded`, {
       proof: await loading.write(),
     });
@@ -274,6 +306,28 @@ describe('the receipt', () => {
     assert.ok(!text.includes(card.number));
   });
 
+  it('does not offer to block the person just paid for', async () => {
+    const { page } = await tried('CREDIT_CARD');
+    assert.deepEqual(Object.keys(page.forms), ['leave']);
+  });
+
+  it('says who cancelled', async () => {
+    const { requester, reload, asRequesterSees } = await tried('CREDIT_CARD');
+    const { rechargeId } = await asRequesterSees();
+    await requester.post(`/recharges/${rechargeId}/cancel`);
+    assert.match((await reload()).text, /Refunded They cancelled the recharge/);
+  });
+
+  it('shows the refund after the requester has deleted their account', async () => {
+    const { requester, reload, charges } = await tried('CREDIT_CARD');
+    await requester.send('DELETE', '/account');
+    await server.advance(SECOND);
+    const { text } = await reload();
+    assert.match(text, /₩10,000 Refunded An account was deleted/);
+    assert.doesNotMatch(text, /From/);
+    assert.deepEqual(await charges(), ['REFUNDED 10000']);
+  });
+
   it('says that staff have it, once the gateway has refused every refund', async () => {
     const { browser, phone, reload } = await tried('CREDIT_CARD', 'NO_REFUND');
     for (let round = 0; round < 15; round++) {
@@ -281,11 +335,11 @@ describe('the receipt', () => {
     }
     await reload();
     const { text } = await browser.signIn(phone);
-    assert.match(text, /looking into it.*₩10,000 Being checked.*Check again/);
+    assert.match(text, /looking into it.*₩10,000 In review.*Check again/);
   });
 
   for (const [outcome, expected] of [
-    ['PAID', /Refunded It was not loaded, so it went back/],
+    ['PAID', /Refunded It was not loaded in time. The money went back/],
     ['NO_REFUND', /Refund on its way/],
   ]) {
     it(`calls it refunded only once the gateway has (${outcome})`, async () => {

@@ -1,8 +1,4 @@
-import {
-  CODE_LENGTH,
-  PAYMENT_METHODS,
-  tryRule,
-} from '../../core/rules/index.js';
+import { CODE_LENGTH, formOf, tryRule } from '../../core/rules/index.js';
 import { explain } from '../text/index.js';
 
 export const messageOf = (t, refusal) => refusal && explain(t, refusal).message;
@@ -18,10 +14,10 @@ export const codeField = (w, error) => ({
 });
 
 /** Every field at fault, by name, where a rule would stop at the first. */
-export const faultsIn = (t, method, typed) =>
+export const faultsIn = (t, offer, typed) =>
   Object.fromEntries(
-    PAYMENT_METHODS[method].fields
-      .map(({ name, parse }) => [
+    formOf(offer)
+      .fields.map(({ name, parse }) => [
         name,
         messageOf(t, tryRule(parse, typed[name]).refusal),
       ])
@@ -29,11 +25,11 @@ export const faultsIn = (t, method, typed) =>
   );
 
 /** A method's form, from the table that the app uses. Secrets are never sent back. */
-export function paymentFields(t, method, typed, faults = {}) {
+export function paymentFields(t, offer, typed, faults = {}) {
   const [firstFault] = Object.keys(faults);
-  return PAYMENT_METHODS[method].fields.map(field => ({
+  return formOf(offer).fields.map(field => ({
     ...field,
-    label: t(`fields.${method}.${field.name}`),
+    label: t(`fields.${offer.method}.${field.name}`),
     options: field.choices?.map(value => [value, t(`choices.${value}`)]),
     value: field.secret ? '' : typed[field.name],
     error: faults[field.name],

@@ -1,11 +1,11 @@
 import { MINUTE } from '../../core/rules/index.js';
 import { findById } from '../db/queries.js';
 import { refreshPayment } from '../payments/progress.js';
-import { isBeingPaid } from '../payments/view.js';
-import { showRequest } from '../requests/view.js';
-import { checkoutPage, lastRefusal } from './checkout.js';
+import { showRecharge } from '../recharges/view.js';
+import { rechargeOfRequest, showRequest } from '../requests/view.js';
+import { checkoutPage, earlierCharge, lastRefusal } from './checkout.js';
 import { codeField } from './fields.js';
-import { receiptPage } from './receipt.js';
+import { hasReceipt, receiptPage } from './receipt.js';
 import { attempt } from './visit.js';
 
 /** Undefined both for an unknown id and for someone else's request. */
@@ -13,14 +13,12 @@ export const findRequest = async (ctx, visit, id) =>
   (await attempt(showRequest(ctx, visit, id))).value;
 
 export const canBePaid = request =>
-  request?.role === 'PAYER' &&
-  request.status === 'SENT' &&
-  !isBeingPaid(request);
+  request?.role === 'PAYER' && request.stage === 'UNPAID';
 
 /** The request, with a pending payment first checked with the gateway. */
 export async function catchUp(ctx, visit, id) {
   const request = await findRequest(ctx, visit, id);
-  if (!request || !isBeingPaid(request)) {
+  if (request?.payment?.status !== 'PENDING') {
     return request;
   }
   const payment = await findById(ctx.db, 'payments', request.payment.id);
@@ -28,27 +26,32 @@ export async function catchUp(ctx, visit, id) {
   return findRequest(ctx, visit, id);
 }
 
-function payingPage(ctx, { w }, request, error) {
+function payingPage(ctx, { w }, request, { ask }) {
   const { waitingFor, expiresAt } = request.payment;
+  const step = request.stage === 'NEEDS_USER' ? waitingFor : request.stage;
+  const error = ask === 'wholeCode' ? w.wholeCode : lastRefusal(request);
   return {
     view: 'paying',
-    step: waitingFor,
-    watch: waitingFor !== 'CODE',
+    step,
+    watch: step !== 'CODE',
     minutesLeft: Math.max(1, Math.round((expiresAt - ctx.now()) / MINUTE)),
-    field: codeField(w, error ?? lastRefusal(request)),
+    field: codeField(w, error),
     key: ctx.random.uuid(),
   };
 }
 
 async function payersPage(ctx, visit, request, choice, form) {
-  if (isBeingPaid(request)) {
-    return payingPage(ctx, visit, request, form?.error);
+  if (request.payment?.status === 'PENDING') {
+    return payingPage(ctx, visit, request, choice);
   }
-  if (request.rechargeId) {
-    return receiptPage(ctx, visit, request);
+  if (hasReceipt(request)) {
+    return receiptPage(
+      visit,
+      await showRecharge(ctx, visit, request.rechargeId),
+    );
   }
-  if (request.status !== 'SENT') {
-    return { view: 'closed' };
+  if (request.stage === 'FAILED') {
+    return { view: 'closed', charge: earlierCharge(visit.w, request) };
   }
   if (choice.ask === 'decline') {
     return { view: 'decline', query: { ask: 'decline' } };
@@ -58,10 +61,20 @@ async function payersPage(ctx, visit, request, choice, form) {
   return checkoutPage(ctx, { ...visit, user }, request, choice, form);
 }
 
-/** What a signed-in visitor sees. It follows from the request's state, not from the last form. */
+/** What a signed-in visitor sees. It follows from the request's stage, not from the last form. */
 export async function pageFor(ctx, visit, request, choice, form) {
-  if (request?.role !== 'PAYER') {
-    return { view: 'notYours', ...visit.w[request ? 'own' : 'notYours'] };
+  if (request.role !== 'PAYER') {
+    return { view: 'notYours', ...visit.w.own };
   }
   return { request, ...(await payersPage(ctx, visit, request, choice, form)) };
+}
+
+/** A request goes with its sender's account, but whoever paid it can still follow the money. */
+export async function pageWithoutRequest(ctx, visit, id) {
+  const { value: recharge } = await attempt(rechargeOfRequest(ctx, visit, id));
+  if (!recharge || !hasReceipt(recharge)) {
+    return { view: 'notYours', ...visit.w.notYours };
+  }
+  const { amount, card } = recharge;
+  return { request: { amount, card }, ...receiptPage(visit, recharge) };
 }

@@ -1,45 +1,48 @@
-import { formatWon } from '../../core/rules/index.js';
-import { showRecharge } from '../recharges/view.js';
+import { formatWon, hasEnded } from '../../core/rules/index.js';
 
 const LOOKS = {
-  paid: { tone: 'success', icon: 'done' },
-  loading: { tone: 'pending', icon: 'clock' },
-  checking: { tone: 'pending', icon: 'clock' },
-  refunding: { tone: 'pending', icon: 'returned' },
-  loaded: { tone: 'success', icon: 'done', final: true },
-  refunded: { tone: 'neutral', icon: 'returned', final: true },
+  READY: { tone: 'success', icon: 'done' },
+  UNCONFIRMED: { tone: 'pending', icon: 'clock' },
+  IN_REVIEW: { tone: 'pending', icon: 'clock' },
+  REFUNDING: { tone: 'pending', icon: 'returned' },
+  LOADED: { tone: 'success', icon: 'done' },
+  REFUNDED: { tone: 'neutral', icon: 'returned' },
 };
 
-function stateOf({ status, refund, withOperator }) {
-  if (status === 'LOADED' || status === 'REFUNDED') {
-    return status.toLowerCase();
-  }
-  if (withOperator) {
-    return 'checking';
-  }
-  return refund ? 'refunding' : status.toLowerCase();
+export const hasReceipt = ({ stage }) => stage in LOOKS;
+
+function whyRefunded(w, { reason, by }) {
+  const { reasons, cancelledBy } = w.refund;
+  return (reason === 'CANCELLED' && cancelledBy[by]) || reasons[reason];
 }
 
-/** Follows the money, which says more than the request's status does. */
-export async function receiptPage(ctx, visit, request) {
-  const { t, w } = visit;
-  const recharge = await showRecharge(ctx, visit, request.rechargeId);
-  const { charged, rewardPart, payment, paidAt, refundAt } = recharge;
+function noteOn(w, { stage, refund, refundAt }) {
+  const { note } = w.receipt[stage];
+  if (!refund) {
+    return stage === 'READY' ? note(w.when(refundAt)) : note;
+  }
+  return `${whyRefunded(w, refund)} ${w.refund.routes[refund.route ?? stage]}`;
+}
+
+/** Where a paid recharge's money is, worded from its stage. */
+export function receiptPage({ t, w, lang }, recharge) {
+  const { stage, charged, rewardPart, payment, paidAt } = recharge;
   const { certificateRemainder: remainder } = payment;
-  const state = stateOf(recharge);
-  const { title, note, status } = w.receipt[state];
+  const won = amount => formatWon(amount, lang);
+  const endedAt = recharge.loadedAt ?? recharge.refund?.doneAt;
   return {
     view: 'receipt',
-    ...LOOKS[state],
-    title,
-    status,
-    note: state === 'paid' ? note(w.when(refundAt)) : note,
-    at: w.when(request.endedAt ?? paidAt),
+    ...LOOKS[stage],
+    ...w.receipt[stage],
+    note: noteOn(w, recharge),
+    final: hasEnded(stage),
+    at: w.when(endedAt ?? paidAt),
     rows: [
-      charged > 0 && [t(`methods.${recharge.method}`), formatWon(charged)],
-      rewardPart > 0 && [t('methods.REWARD_CASH'), formatWon(rewardPart)],
-      remainder !== null && [w.rows.remainder, formatWon(remainder)],
-      request.endedAt && [w.rows.paidAt, w.when(paidAt)],
+      charged > 0 && [t(`methods.${recharge.method}`), won(charged)],
+      rewardPart > 0 && [t('methods.REWARD_CASH'), won(rewardPart)],
+      payment.label && [w.rows.paidWith, payment.label],
+      remainder !== null && [w.rows.remainder, won(remainder)],
+      endedAt && [w.rows.paidAt, w.when(paidAt)],
       recharge.paymentRef && [w.rows.reference, recharge.paymentRef],
     ].filter(Boolean),
   };

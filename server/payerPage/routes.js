@@ -1,10 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import staticFiles from '@fastify/static';
 import * as s from '../http/schemas.js';
 import { LANGUAGES } from '../text/index.js';
 import answerForms from './answers.js';
 import associationRoutes from './associations.js';
 import { guardPages } from './guards.js';
-import { catchUp, pageFor } from './pages.js';
+import { catchUp, pageFor, pageWithoutRequest } from './pages.js';
 import { backToPage, folder, sendPage } from './render.js';
 import signInForms, { signInPage } from './signIn.js';
 
@@ -12,8 +13,7 @@ const querystring = s.object(
   {},
   {
     lang: s.oneOf(LANGUAGES),
-    notice: s.oneOf(['codeOnItsWay', 'codeResent']),
-    ask: s.oneOf(['decline']),
+    ask: s.oneOf(['decline', 'wholeCode']),
     method: s.method,
     reward: s.string,
     useAll: s.string,
@@ -29,11 +29,13 @@ async function pageRoutes(app, { ctx }) {
       reply.setCookie('lang', query.lang);
     }
     if (!visit.user) {
-      const notice = visit.w.notices[query.notice];
-      return sendPage(ctx, reply, { ...signInPage(visit), notice });
+      return sendPage(ctx, reply, signInPage(visit));
     }
     const request = await catchUp(ctx, visit, params.id);
-    return sendPage(ctx, reply, await pageFor(ctx, visit, request, query));
+    const page = request
+      ? await pageFor(ctx, visit, request, query)
+      : await pageWithoutRequest(ctx, visit, params.id);
+    return sendPage(ctx, reply, page);
   });
 
   // A browser that restores a tab asks for the address of the last form.
@@ -53,5 +55,12 @@ export default async function payerPageRoutes(app, { ctx }) {
     wildcard: false,
     decorateReply: false,
   });
+  const entry = await readFile(folder('../../core/rules/entry.js'));
+  app.get('/r/assets/entry.js', { schema: { hide: true } }, (request, reply) =>
+    reply
+      .type('text/javascript')
+      .header('cache-control', 'max-age=600')
+      .send(entry),
+  );
   app.register(pageRoutes, { ctx, prefix: '/r' });
 }

@@ -41,29 +41,46 @@ h2.band,
   font-size: min(2.5rem, 14vw);
   letter-spacing: -0.5px;
 }
-.who {
-  font-size: 1.0625rem;
-}
-.who bdi {
-  font-weight: 700;
+.who strong {
+  font-size: 1.125rem;
 }
 .who p {
+  color: var(--textSoft);
+  font-size: 0.875rem;
+}
+.due,
+.chosen {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 8px;
+  justify-content: space-between;
+  gap: 0 10px;
+  border-radius: 20px;
 }
-.verified {
-  display: flex;
-  align-items: center;
-  gap: 2px;
-  color: var(--goldText);
-  font-size: 0.75rem;
-  font-weight: 700;
+.due {
+  padding: 12px 16px;
+  background: var(--charcoal);
+  color: var(--white);
+  font-size: 0.8125rem;
 }
-.verified svg {
-  width: 16px;
-  height: 16px;
+.due p {
+  flex: 1 1 8rem;
+  display: grid;
+}
+.due b {
+  color: var(--gold);
+}
+.due .money {
+  color: inherit;
+}
+.chosen {
+  padding: 6px 8px 6px 12px;
+  border: 1px solid var(--line);
+  background: var(--white);
+}
+.chosen h1 {
+  flex: 1;
+  font-size: 1rem;
 }
 blockquote {
   overflow: hidden;

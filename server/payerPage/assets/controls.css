@@ -2,6 +2,24 @@
   display: grid;
   gap: 6px;
 }
+.inside.fields {
+  display: flex;
+  flex-flow: row wrap;
+  align-items: flex-start;
+  gap: 10px;
+  padding: 12px;
+}
+.fields > * {
+  flex: 1 1 100%;
+}
+.fields .short {
+  flex-basis: 8.5rem;
+}
+::placeholder {
+  color: var(--textSoft);
+  font-weight: 400;
+  opacity: 0.85;
+}
 label {
   font-size: 0.8125rem;
   font-weight: 700;
@@ -107,13 +125,18 @@ select {
 form > h2 {
   margin-top: 4px;
 }
+form > h3 {
+  margin-bottom: -6px;
+  color: var(--textSoft);
+  font-size: 0.8125rem;
+}
 .methods {
   display: grid;
   gap: 8px;
   padding: 0;
   list-style: none;
 }
-.methods button {
+.methods li > * {
   display: flex;
   align-items: center;
   gap: 12px;
@@ -123,7 +146,9 @@ form > h2 {
   border: 1px solid var(--line);
   border-radius: 16px;
   background: var(--white);
+  color: inherit;
   text-align: left;
+  text-decoration: none;
 }
 .methods .name {
   flex: 1;
@@ -132,7 +157,11 @@ form > h2 {
 .methods small {
   font-weight: 500;
 }
-.methods button > svg {
+.methods b {
+  display: block;
+  color: var(--goldText);
+}
+.methods li > * > svg {
   width: 20px;
   color: var(--textSoft);
 }

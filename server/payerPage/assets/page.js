@@ -2,6 +2,10 @@
 
 // Comforts only: every step works without this file.
 
+// Served from core/rules, so that the page and the app group digits alike.
+// eslint-disable-next-line import/no-unresolved
+import { groupAsTyped, isFullyTyped } from './entry.js';
+
 const POLL_MS = 3000;
 const BUSY_MS = 20000;
 
@@ -24,6 +28,28 @@ addEventListener('pageshow', release);
 
 const toCorrect = document.querySelector('input[autofocus]');
 toCorrect?.setSelectionRange(toCorrect.value.length, toCorrect.value.length);
+
+const fields = [...document.querySelectorAll('.fields :is(input, select)')];
+for (const [place, field] of fields.entries()) {
+  const { layout } = field.dataset;
+  const next = fields[place + 1];
+  let before = field.value;
+  field.addEventListener('input', () => {
+    before = groupAsTyped(layout, before, field.value);
+    if (before !== field.value) {
+      field.value = before;
+    }
+    if (isFullyTyped(layout, before) && next && !next.value) {
+      next.focus();
+    }
+  });
+}
+
+// A refused form is drawn in reply to its POST, to which Back could not return.
+const { address } = document.querySelector('[data-address]')?.dataset ?? {};
+if (address) {
+  history.replaceState(null, '', address);
+}
 
 const { step, watch } = document.body.dataset;
 

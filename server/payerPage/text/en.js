@@ -20,31 +20,13 @@ export default {
   signedInAs: phone => `Signed in as ${phone}`,
   signOut: 'Sign out',
   codeLabel: length => `${length}-digit code`,
+  wholeCode: 'Enter all 6 digits of the code.',
   sentBefore:
     'This form was already sent once. Check the details, then pay again.',
   sandbox: {
     notice: 'Test server. No real money moves.',
     texts: 'Read the test texts',
     details: 'Test details that work here',
-  },
-  notices: {
-    codeOnItsWay: 'A code went to this number a moment ago. Use that one.',
-    codeResent: 'We sent a new code. The earlier one no longer works.',
-  },
-  phone: {
-    title: 'Confirm your number',
-    text: 'Only the person who was asked can see a request. You do not need the app.',
-    band: 'The number that was asked',
-    label: 'Your mobile number',
-    hint: 'Outside Korea, start with + and the country code.',
-    send: 'Text me a code',
-  },
-  code: {
-    title: 'Enter the code',
-    text: 'We texted it to',
-    band: 'Never share this code',
-    verify: 'See the request',
-    resend: 'Send a new code',
   },
   notYours: {
     title: 'Nothing here for this number',
@@ -61,12 +43,13 @@ export default {
     amount: 'Recharge amount',
     charged: 'To pay',
     remainder: 'Left on the certificate',
+    paidWith: 'Paid with',
     paidAt: 'Paid',
     reference: 'Reference',
   },
   request: {
     title: 'Pay for a recharge',
-    verified: 'Verified number',
+    ownName: 'Gave their name as',
     anyName: 'Anyone can choose a name.',
     caution: 'Pay only if you know this number.',
     methods: amount => `Pay ${amount} with`,
@@ -82,10 +65,7 @@ export default {
     summary: 'Summary',
     button: amount => `Pay ${amount}`,
     withReward: amount => `Pay ${amount} in reward cash`,
-    CODE: 'Next, you get a code by text to finish the payment.',
-    APPROVAL: "Next, you approve it on the provider's page and come back.",
-    refund: 'If it is not loaded within 24 hours, you get it back.',
-    another: 'Use another method',
+    another: 'Change',
   },
   paying: {
     CODE: {
@@ -98,7 +78,11 @@ export default {
       text: "Approve it on the provider's page, then come back here.",
       button: "Go to the provider's page",
     },
-    GATEWAY: {
+    IN_REVIEW: {
+      title: 'We are looking into it',
+      text: 'The provider has not said whether you were charged, so our staff are checking. If you were, you get it back.',
+    },
+    CHECKING: {
       title: 'Checking your payment',
       text: 'The provider has not answered yet. Do not pay again. You can leave this page: we text you once it is paid.',
     },
@@ -125,31 +109,55 @@ export default {
     blocked: 'This number is blocked and cannot ask you again.',
   },
   receipt: {
-    paid: {
+    READY: {
       title: 'Paid',
+      status: 'Ready to load',
       note: deadline =>
         `It is loaded when they next hold the card to their phone. If that has not happened by ${deadline}, you get it back.`,
     },
-    loading: {
-      title: 'Being loaded',
-      note: 'Loading has begun. Their next tap of the card confirms it.',
+    UNCONFIRMED: {
+      title: 'Not confirmed yet',
+      status: 'Not confirmed',
+      note: 'It may already be on their card. We will know when they next hold the card to their phone.',
     },
-    checking: {
+    IN_REVIEW: {
       title: 'We are looking into it',
-      status: 'Being checked',
+      status: 'In review',
       note: 'Our staff are checking this payment. It will be either on the card or returned to you.',
     },
-    refunding: {
-      title: 'Refund on its way',
-      status: 'Refunding',
-      note: 'It was not loaded. We text you when the refund is confirmed.',
+    LOADED: {
+      title: 'It arrived',
+      status: 'Loaded',
+      note: 'The money is on their card.',
     },
-    loaded: { title: 'It arrived', note: 'The money is on their card.' },
-    refunded: {
-      title: 'Refunded',
-      status: 'Refunded',
-      note: 'It was not loaded, so it went back the way you paid.',
+    REFUNDING: { title: 'Refund on its way', status: 'Refunding' },
+    REFUNDED: { title: 'Refunded', status: 'Refunded' },
+  },
+  refund: {
+    reasons: {
+      NOT_LOADED: 'It was not loaded in time.',
+      CANCELLED: 'The recharge was cancelled.',
+      NOT_CONFIRMED: 'The payment was confirmed too late.',
+      ACCOUNT_DELETED: 'An account was deleted before it was loaded.',
+      OPERATOR: 'Our staff stopped the recharge.',
     },
+    cancelledBy: {
+      PAYER: 'You cancelled the recharge.',
+      OWNER: 'They cancelled the recharge.',
+    },
+    routes: {
+      REFUNDING: 'We text you when the refund is confirmed.',
+      IN_REVIEW: 'The refund is held up, and our staff are seeing to it.',
+      METHOD: 'The money went back the way you paid.',
+      REWARD_CASH: 'The money came back as reward cash.',
+      OUTSIDE: 'Our staff repaid you directly.',
+    },
+  },
+  earlierCharge: {
+    REFUNDING: 'Your earlier payment was charged, and is being refunded.',
+    REFUNDED: 'Your earlier payment was charged, and has been refunded.',
+    IN_REVIEW:
+      'Your earlier payment was charged. Our staff are seeing to its refund.',
   },
   problems: {
     title: 'That did not work',

@@ -21,30 +21,12 @@ export default {
   signedInAs: phone => `${phone} 인증됨`,
   signOut: '로그아웃',
   codeLabel: length => `인증번호 ${length}자리`,
+  wholeCode: '인증번호 6자리를 모두 입력해 주세요.',
   sentBefore: '이미 처리된 화면이에요. 내용을 확인하고 다시 결제해 주세요.',
   sandbox: {
     notice: '테스트 서버예요. 실제 돈은 나가지 않아요.',
     texts: '테스트 문자 보기',
     details: '테스트 결제 정보',
-  },
-  notices: {
-    codeOnItsWay: '방금 이 번호로 보낸 인증번호를 입력해 주세요.',
-    codeResent: '인증번호를 다시 보냈어요. 새 번호를 입력해 주세요.',
-  },
-  phone: {
-    title: '휴대폰 번호를 확인할게요',
-    text: '요청은 받은 분만 볼 수 있어요. 앱은 설치하지 않아도 돼요.',
-    band: '요청을 받은 번호',
-    label: '내 휴대폰 번호',
-    hint: '해외 번호는 +와 국가 번호부터 입력해 주세요.',
-    send: '인증번호 받기',
-  },
-  code: {
-    title: '인증번호를 입력해 주세요',
-    text: '이 번호로 문자를 보냈어요',
-    band: '인증번호는 아무에게도 알려 주지 마세요',
-    verify: '요청 확인하기',
-    resend: '인증번호 다시 받기',
   },
   notYours: {
     title: '이 번호로는 볼 수 없어요',
@@ -52,21 +34,22 @@ export default {
   },
   own: {
     title: '내가 보낸 요청이에요',
-    text: '요청을 받은 분이 결제하는 페이지예요. 진행 상황은 앱에서 볼 수 있어요.',
+    text: '결제할 분이 여는 페이지예요. 진행 상황은 앱에서 볼 수 있어요.',
   },
   rows: {
-    from: '보낸 분',
+    from: '요청한 분',
     card: '교통카드',
     timeLeft: '남은 시간',
     amount: '충전 금액',
     charged: '결제 금액',
     remainder: '상품권 남은 금액',
+    paidWith: '결제 수단',
     paidAt: '결제 일시',
     reference: '승인 번호',
   },
   request: {
-    title: '교통카드 충전 부탁',
-    verified: '인증된 번호',
+    title: '교통카드 충전 요청',
+    ownName: '직접 입력한 이름',
     anyName: '이름은 누구나 정할 수 있어요.',
     caution: '아는 번호일 때만 결제해 주세요.',
     methods: amount => `${amount} 결제 수단`,
@@ -82,10 +65,7 @@ export default {
     summary: '결제 내용',
     button: amount => `${amount} 결제하기`,
     withReward: amount => `적립금 ${amount} 결제하기`,
-    CODE: '다음 화면에서 문자로 받은 인증번호를 입력하면 결제돼요.',
-    APPROVAL: '결제사 화면에서 승인하고 돌아오면 결제돼요.',
-    refund: '24시간 안에 카드에 충전되지 않으면 환불해 드려요.',
-    another: '다른 결제 수단 선택',
+    another: '변경',
   },
   paying: {
     CODE: {
@@ -98,7 +78,11 @@ export default {
       text: '결제사 화면에서 승인한 뒤 이 페이지로 돌아와 주세요.',
       button: '결제사 화면으로 이동',
     },
-    GATEWAY: {
+    IN_REVIEW: {
+      title: '담당자가 확인하고 있어요',
+      text: '결제사에서 결과를 받지 못해 담당자가 확인하고 있어요. 결제됐다면 환불해 드려요.',
+    },
+    CHECKING: {
       title: '결제를 확인하고 있어요',
       text: '결제사의 응답을 기다리고 있어요. 다시 결제하지 마세요. 이 페이지를 닫아도 결제되면 문자로 알려 드려요.',
     },
@@ -106,7 +90,7 @@ export default {
   },
   decline: {
     title: '요청을 거절할까요?',
-    text: '보낸 분께 문자로 알려 드려요. 거절하면 되돌릴 수 없어요.',
+    text: '요청한 분께 문자로 알려 드려요. 거절하면 되돌릴 수 없어요.',
     confirm: '거절하기',
     andBlock: '거절하고 이 번호 차단하기',
     keep: '돌아가기',
@@ -125,34 +109,54 @@ export default {
     blocked: '차단한 번호예요. 이 번호에서 오는 요청은 받지 않아요.',
   },
   receipt: {
-    paid: {
+    READY: {
       title: '결제했어요',
+      status: '결제 완료',
       note: deadline =>
-        `보낸 분이 휴대폰에 카드를 대면 충전돼요. ${deadline}까지 충전되지 않으면 환불해 드려요.`,
+        `요청한 분이 휴대폰에 카드를 대면 충전돼요. ${deadline}까지 충전하지 않으면 환불해 드려요.`,
     },
-    loading: {
-      title: '충전 중이에요',
-      note: '충전이 시작됐어요. 보낸 분이 카드를 한 번 더 대면 확인돼요.',
+    UNCONFIRMED: {
+      title: '충전됐는지 확인이 필요해요',
+      status: '확인 필요',
+      note: '이미 충전됐을 수도 있어요. 요청한 분이 카드를 한 번 더 대면 알 수 있어요.',
     },
-    checking: {
+    IN_REVIEW: {
       title: '담당자가 확인하고 있어요',
       status: '담당자 확인 중',
       note: '자동으로 처리하지 못했어요. 카드에 충전되지 않았다면 환불해 드려요.',
     },
-    refunding: {
-      title: '환불 중이에요',
-      status: '환불 중',
-      note: '카드에 충전되지 않았어요. 환불이 끝나면 문자로 알려 드려요.',
-    },
-    loaded: {
+    LOADED: {
       title: '충전됐어요',
+      status: '충전 완료',
       note: '결제하신 금액이 카드에 잘 들어갔어요.',
     },
-    refunded: {
-      title: '환불했어요',
-      status: '환불 완료',
-      note: '카드에 충전되지 않아 결제하신 수단으로 돌려드렸어요.',
+    REFUNDING: { title: '환불 중이에요', status: '환불 중' },
+    REFUNDED: { title: '환불했어요', status: '환불 완료' },
+  },
+  refund: {
+    reasons: {
+      NOT_LOADED: '기한 안에 카드에 충전되지 않았어요.',
+      CANCELLED: '충전이 취소됐어요.',
+      NOT_CONFIRMED: '결제 확인이 너무 늦어졌어요.',
+      ACCOUNT_DELETED: '충전하기 전에 회원 탈퇴가 있었어요.',
+      OPERATOR: '담당자가 충전을 취소했어요.',
     },
+    cancelledBy: {
+      PAYER: '충전을 취소하셨어요.',
+      OWNER: '요청한 분이 충전을 취소했어요.',
+    },
+    routes: {
+      REFUNDING: '환불이 끝나면 문자로 알려 드려요.',
+      IN_REVIEW: '환불이 늦어져 담당자가 처리하고 있어요.',
+      METHOD: '결제하신 수단으로 돌려드렸어요.',
+      REWARD_CASH: '적립금으로 돌려드렸어요.',
+      OUTSIDE: '담당자가 직접 환불해 드렸어요.',
+    },
+  },
+  earlierCharge: {
+    REFUNDING: '앞서 결제된 금액은 환불하고 있어요.',
+    REFUNDED: '앞서 결제된 금액은 환불했어요.',
+    IN_REVIEW: '앞서 결제된 금액은 담당자가 환불을 처리하고 있어요.',
   },
   problems: {
     title: '처리하지 못했어요',
