@@ -10,11 +10,13 @@ export default [
     name: 'Order',
     getComponent: () => require('./Order').default,
     needsAccount: true,
+    skipsConsent: true,
     ownsCard: true,
   },
   {
     name: 'Vouchers',
     getComponent: () => require('./Vouchers').default,
     needsAccount: true,
+    skipsConsent: true,
   },
 ];
