@@ -14,8 +14,10 @@ import { limitNesting } from './http/nesting.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
 import keyRoutes from './idempotency/routes.js';
+import payeeRoutes from './payees/routes.js';
 import payerPageRoutes from './payerPage/routes.js';
 import paymentRoutes from './payments/routes.js';
+import windowRoutes from './payments/windowRoutes.js';
 import rechargeRoutes from './recharges/routes.js';
 import requestRoutes from './requests/routes.js';
 import rewardRoutes from './rewards/routes.js';
@@ -48,6 +50,7 @@ async function signedInRoutes(app, { ctx }) {
   for (const routes of [
     accountRoutes,
     keyRoutes,
+    payeeRoutes,
     paymentRoutes,
     rechargeRoutes,
     requestRoutes,
@@ -127,6 +130,7 @@ export async function buildApp(ctx) {
   app.register(stopRoutes, { ctx });
   app.register(payerPageRoutes, { ctx });
   app.register(accountPages, { ctx });
+  app.register(windowRoutes, { ctx });
   app.register(signedInRoutes, { ctx });
   if (ctx.settings.sandbox) {
     app.register(import('./sandbox/routes.js'), { ctx });

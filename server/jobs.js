@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
 import { JOB_BATCH } from './db/queries.js';
 import { sendTexts } from './messages/outbox.js';
+import { endBillingKeys } from './payments/billingKeys.js';
 import { sweepPayments } from './payments/progress.js';
 import { dropUnpaidRecharges } from './recharges/create.js';
 import { payRefunds, refundUnloaded } from './payments/refunds.js';
@@ -20,6 +21,7 @@ const EXPIRING_TABLES = [
   'idempotencyKeys',
   'adTickets',
   'outbox',
+  'paymentTries',
   'guardianRequests',
 ];
 
@@ -40,6 +42,7 @@ export const JOBS = {
   sweepPayments,
   refundUnloaded,
   payRefunds,
+  endBillingKeys,
   expireRequests,
   advanceOrders,
   sendTexts,

@@ -1,4 +1,5 @@
 import { pathToFileURL } from 'node:url';
+import { checkGatewayAdapter } from './gateway/declarations.js';
 
 const REQUIRED_FUNCTIONS = {
   sms: ['send'],
@@ -40,5 +41,6 @@ export async function loadAdapters(settings) {
       },
     );
   }
+  checkGatewayAdapter(providers.gateway);
   return providers;
 }
