@@ -17,6 +17,7 @@ import { watchConnection, watchDevice } from './src/store/device';
 import { watchServer } from './src/store/server/account';
 import { watchWallet } from './src/store/server/wallet';
 import { dependencies } from './src/store/dependencies';
+import { watchStops } from './src/store/stops';
 
 const { store, persistor } = createStore(dependencies);
 keepTextsCurrent(store);
@@ -29,6 +30,7 @@ function Upkeep() {
   useEffect(() => store.dispatch(watchConnection()), []);
   useEffect(() => store.dispatch(watchServer(store.subscribe)), []);
   useEffect(() => store.dispatch(watchWallet(store.subscribe)), []);
+  useEffect(() => store.dispatch(watchStops()), []);
   useEffect(() => {
     installWalletShortcut(shortcutTitle);
   }, [shortcutTitle]);
