@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AdBanner, Gradient } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
+import { selectLastCard } from '../../store/cards';
+import RepeatRecharge from '../Payment/RepeatRecharge';
 import SandboxNotice from '../Payment/SandboxNotice';
 import BalanceCard from './BalanceCard';
 import Banners, { PhoneRefusedNotice } from './Banners';
@@ -26,6 +29,7 @@ export default function Home() {
 }
 
 function HomePage() {
+  const card = useSelector(selectLastCard);
   const [barHeight, setBarHeight] = useState(0);
   const clearOfBar = { paddingBottom: barHeight + space.sm };
   return (
@@ -41,6 +45,7 @@ function HomePage() {
         </Gradient>
         <View style={[styles.body, clearOfBar]}>
           <Banners />
+          <RepeatRecharge card={card} />
           <ScanTile />
           <PhoneRefusedNotice />
           <Tiles />
