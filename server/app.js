@@ -14,7 +14,6 @@ import { limitNesting } from './http/nesting.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
 import keyRoutes from './idempotency/routes.js';
-import payeeRoutes from './payees/routes.js';
 import payerPageRoutes from './payerPage/routes.js';
 import paymentRoutes from './payments/routes.js';
 import windowRoutes from './payments/windowRoutes.js';
@@ -50,7 +49,6 @@ async function signedInRoutes(app, { ctx }) {
   for (const routes of [
     accountRoutes,
     keyRoutes,
-    payeeRoutes,
     paymentRoutes,
     rechargeRoutes,
     requestRoutes,
