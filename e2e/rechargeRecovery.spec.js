@@ -12,7 +12,6 @@ import {
   paidUnanswered,
   receipt,
   tapWhenAsked,
-  text,
 } from './testing/recharging.js';
 
 test('a load whose proof is cut off is on the card, being confirmed', async ({

@@ -9,6 +9,7 @@ const profile = {
   rewardCash: 3000,
   createdAt: at,
 };
+const guardian = { consent: 'GIVEN', guardianPhone: null };
 const card = {
   type: 'TMONEY',
   number: '9999000000000001',
@@ -104,6 +105,18 @@ export default {
     requestsWaiting: 1,
   },
   updateProfile: profile,
+  giveConsent: profile,
+  getGuardian: guardian,
+  askGuardian: guardian,
+  getStakes: {
+    rewardCash: 3000,
+    requestsSent: 1,
+    requestsWaiting: 1,
+    ownVouchers: 0,
+    toRefund: 10000,
+    unconfirmed: 0,
+    issuing: 0,
+  },
   deleteAccount: {},
   lookUpKey: { state: 'UNSEEN' },
   closeKey: { state: 'CLOSED' },

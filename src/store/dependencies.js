@@ -1,6 +1,7 @@
 import { v4 as newKey } from 'uuid';
 import { createHttpClient } from '../api/httpClient.js';
 import { onForegroundChange } from '../device/appState';
+import { clearSharedFiles } from '../device/files';
 import { clearToken, readToken, saveToken } from '../device/keychain';
 import { phoneLanguage } from '../device/locale';
 import { logError, setLogStorage } from '../device/log';
@@ -24,6 +25,7 @@ export const dependencies = {
   readToken,
   saveToken,
   clearToken,
+  clearSharedFiles,
   withCard,
   getNfcStatus,
   onNfcStatusChange,

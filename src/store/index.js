@@ -3,6 +3,7 @@ import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 import cards from './cards';
 import device from './device';
 import { createDisk } from './disk';
+import erasure from './erasure';
 import histories from './histories';
 import money from './money/slice.js';
 import { attachDisk } from './persistence';
@@ -11,6 +12,7 @@ import { connectServer } from './server/connect';
 import { connectFollower } from './server/connectFollower';
 import session from './server/session';
 import catalogue from './server/shop';
+import vouchers from './server/vouchers';
 import settings from './settings';
 import stops from './stops';
 import storageTrouble, { troubleChanged } from './storageTrouble';
@@ -20,6 +22,7 @@ const reducers = {
   cards,
   catalogue,
   device,
+  erasure,
   histories,
   money,
   server: serverApi.reducer,
@@ -27,6 +30,7 @@ const reducers = {
   settings,
   stops,
   storageTrouble,
+  vouchers,
   wallet,
 };
 

@@ -2,8 +2,6 @@ export default {
   title: 'Recharge',
   continue: 'Continue',
   ask: 'Ask someone to pay',
-  onto: '{{amount}} onto {{card}}',
-  afterWaiting: 'Includes {{amount}} already waiting to be loaded.',
   noNfc: {
     OFF: {
       title: 'NFC is off',

@@ -2,8 +2,6 @@ export default {
   title: '충전',
   continue: '다음',
   ask: '대신 결제 요청하기',
-  onto: '{{card}}에 {{amount}} 충전',
-  afterWaiting: '충전 대기 중인 {{amount}}도 더한 금액이에요.',
   noNfc: {
     OFF: {
       title: 'NFC가 꺼져 있어요',

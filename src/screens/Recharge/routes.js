@@ -9,17 +9,20 @@ export default [
     name: 'Load',
     getComponent: () => require('./Load').default,
     needsAccount: true,
+    skipsConsent: true,
     ownsCard: true,
   },
   {
     name: 'FinishPayment',
     getComponent: () => require('./FinishPayment').default,
     needsAccount: true,
+    skipsConsent: true,
     ownsCard: true,
   },
   {
     name: 'Recharges',
     getComponent: () => require('./Recharges').default,
     needsAccount: true,
+    skipsConsent: true,
   },
 ];

@@ -6,7 +6,7 @@ import { createStoredCopy } from './storedCopy.js';
 /**
  * What the money thunks reach outside the state; they get it as `follower`.
  * `dependencies`: { client, storage, withCard, onWritten, newKey, now, setTimeout,
- * clearTimeout }.
+ * clearTimeout }, and optionally `readHeldCard(transceive)`.
  */
 export function createFollower(dependencies, { dispatch, getState }) {
   const { storage } = dependencies;

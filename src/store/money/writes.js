@@ -121,7 +121,7 @@ const trySendingProof = entry => dispatch =>
  * that it could not load, and whatever cut the hold short.
  */
 export const finishHeldCard =
-  (transceive, { number, aid }) =>
+  (transceive, { number, aid }, onRefused) =>
   async (dispatch, getState) => {
     const { debits, loads } = selectCardWork(getState(), number);
     const done = { recharges: [], orders: [], refusal: null, error: null };
@@ -149,6 +149,9 @@ export const finishHeldCard =
           done.refusal = error;
         }
       }
+      if (done.refusal) {
+        await onRefused?.();
+      }
     } catch (error) {
       done.error = error;
     }
@@ -167,6 +170,10 @@ export const finishHeldCard =
       };
     };
   };
+
+// A refusal usually means that the card's balance is not the one that was saved.
+const readAgain = ({ readHeldCard }, transceive) =>
+  readHeldCard?.(transceive).catch(() => {});
 
 // Done before the card is asked for, so that it is held for one round trip only.
 const prepareForTap =
@@ -190,7 +197,12 @@ export const loadCard =
   async (dispatch, _getState, { follower }) => {
     await dispatch(prepareForTap());
     const afterRelease = await follower.withCard(
-      transceive => dispatch(finishHeldCard(transceive, { number, aid })),
+      transceive =>
+        dispatch(
+          finishHeldCard(transceive, { number, aid }, () =>
+            readAgain(follower, transceive),
+          ),
+        ),
       session,
     );
     const done = await afterRelease();
@@ -210,7 +222,15 @@ export const debitCard =
     const { unsettled } = selectCardWork(getState(), placed.card.number);
     try {
       const entry = await follower.withCard(
-        transceive => dispatch(writeHeld(transceive, DEBIT, order(), { aid })),
+        transceive =>
+          dispatch(writeHeld(transceive, DEBIT, order(), { aid })).catch(
+            async error => {
+              if (error.fromServer) {
+                await readAgain(follower, transceive);
+              }
+              throw error;
+            },
+          ),
         session,
       );
       await dispatch(trySendingProof(entry));

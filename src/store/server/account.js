@@ -7,7 +7,7 @@ import { serviceFetched, signedIn } from './session';
 
 const PROBE_EVERY_MS = 5000;
 
-export { fetchAccount, poll as recover };
+export { fetchAccount };
 
 /** Fetches the account and every list on show. Never rejects: the Offline banner tells. */
 export const refreshServerData = () => dispatch => {

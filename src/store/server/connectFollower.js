@@ -1,16 +1,22 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { cardWritten } from '../cards';
+import { cardWritten, scan } from '../cards';
 import { createFollower } from '../money/follower.js';
 import { createPolling } from '../money/polling.js';
 import { accountFetched, heard } from '../money/slice.js';
 import { fetchAccount } from '../money/updates.js';
 import { serverApi } from './api';
-import { selectProfile, selectSessionExpired } from './session';
+import { selectProfile, selectService, selectSessionExpired } from './session';
 
 const userIdOf = state => selectProfile(state)?.id;
 
 const usesRewardCash = ({ rewardPart, payWith, refund }) =>
   rewardPart > 0 || [payWith, refund?.route].includes('REWARD_CASH');
+
+const readHeldCard = transceive => (dispatch, getState, dependencies) => {
+  const { cardTypes } = selectService(getState());
+  const withCard = work => work(transceive);
+  return scan({ cardTypes })(dispatch, getState, { ...dependencies, withCard });
+};
 
 /** Ties the follower to the rest of the store: the session, saved cards and lists. */
 export function connectFollower(dependencies, store) {
@@ -22,6 +28,7 @@ export function connectFollower(dependencies, store) {
       newKey,
       now,
       onWritten: write => store.dispatch(cardWritten(write)),
+      readHeldCard: transceive => store.dispatch(readHeldCard(transceive)),
       // `onHeld` tells a screen that the card has arrived, and the write may begin.
       withCard: (work, { onHeld, ...session } = {}) =>
         dependencies.withCard(transceive => {

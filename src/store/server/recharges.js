@@ -1,18 +1,13 @@
 import { selectIncoming } from '../money/index.js';
-import { followedList, LIVE, serverApi } from './api';
+import { followedList, serverApi } from './api';
 
-export const { useListRechargesInfiniteQuery, useListPaymentMethodsQuery } =
-  serverApi.injectEndpoints({
-    endpoints: build => ({
-      listRecharges: build.infiniteQuery(
-        followedList('RECHARGE', (client, page) => client.listRecharges(page)),
-      ),
-      listPaymentMethods: build.query({
-        query: charge => client => client.listPaymentMethods({ charge }),
-        providesTags: LIVE,
-      }),
-    }),
-  });
+export const { useListRechargesInfiniteQuery } = serverApi.injectEndpoints({
+  endpoints: build => ({
+    listRecharges: build.infiniteQuery(
+      followedList('RECHARGE', (client, page) => client.listRecharges(page)),
+    ),
+  }),
+});
 
 export function selectWaitingAmount(state, number) {
   const { ready, unsure } = selectIncoming(state, number);

@@ -40,8 +40,6 @@ const slice = createSlice({
 
 export const { signedIn, signedOut, serviceFetched } = slice.actions;
 
-export { seen as outcomeTold } from '../money/slice.js';
-
 export default persisted(slice.reducer, {
   version: 2,
   whitelist: ['profile', 'requestsWaiting', 'service'],

@@ -44,6 +44,7 @@ export async function startApp(
     now: () => new Date(),
     newKey: randomUUID,
     logError: () => {},
+    clearSharedFiles: async () => {},
     createClient: () => createMemoryClient(),
     withCard: work => work(field.transceive),
     ...overrides,
