@@ -57,21 +57,27 @@ export const MUTANTS = {
   'new-key-on-retry': {
     client(client, world) {
       const sent = new Set();
-      const rekeyed = name => fields => {
+      const rekeyed = call => fields => {
         const key = sent.has(fields.key) ? world.random.uuid() : fields.key;
         sent.add(key);
-        return client[name]({ ...fields, key });
+        return call({ ...fields, key });
       };
-      const calls = [
-        'createRecharge',
-        'payRecharge',
-        'payRequest',
-        'buyVoucher',
-      ];
       return {
         ...client,
-        ...Object.fromEntries(calls.map(name => [name, rekeyed(name)])),
+        createRecharge: rekeyed(client.createRecharge),
+        payRecharge: rekeyed(client.payRecharge),
+        payRequest: rekeyed(client.payRequest),
+        sendRecharge: rekeyed(client.sendRecharge),
+        buyVoucher: rekeyed(client.buyVoucher),
       };
     },
+  },
+
+  // The books still balance under this one, so only the check of what is said can catch it.
+  'no-reply-means-failed': {
+    showing: items =>
+      items.map(item =>
+        item.unanswered === 'PAYMENT' ? { ...item, stage: 'FAILED' } : item,
+      ),
   },
 };

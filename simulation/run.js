@@ -1,6 +1,12 @@
 import { DAY, MINUTE } from '../core/rules/index.js';
 import { runDueJobs } from '../server/jobs.js';
 import { listCases, resolveCase } from '../server/operator/cases.js';
+import {
+  poll,
+  selectNotices,
+  takeRefundAsReward,
+} from '../src/store/money/index.js';
+import { checkAllowances, checkBillingKeys } from './checks/allowances.js';
 import { judge } from './checks/judge.js';
 import {
   checkCasesAreShown,
@@ -17,33 +23,46 @@ import { createWorld } from './world/world.js';
 // Longer than any call is delayed, and than any payment stays open.
 const LULL = 20 * MINUTE;
 
-/** The recharges and orders that the person's app lists as waiting. */
-async function waitingFor({ phone }) {
-  const look = () => phone.act(({ client }) => client.getAccount());
-  // The first look may only find that the session has ended.
-  const account = (await look()).value ?? (await look()).value;
-  return [...account.recharges, ...account.orders];
+/** Home's banners, once the app has caught up. */
+async function noticesOn(phone) {
+  const look = () =>
+    phone.act(({ run, select }) =>
+      run(poll()).then(() => select(selectNotices)),
+    );
+  const { value } = await look();
+  // That look may only have found that the session has ended.
+  return phone.session ? value : (await look()).value;
 }
 
-async function tapEachCard(world, person) {
-  for (const phone of person.phones) {
-    if (phone.disk.get(`journal:${phone.session?.userId}`)) {
-      await phone.act(({ flows }) => flows.recover());
-    }
+async function tapEachCard(world, { phone, otherPhone }) {
+  if (otherPhone.disk.get(`journal:${otherPhone.session?.userId}`)) {
+    await noticesOn(otherPhone);
   }
-  const waiting = await waitingFor(person);
+  const waiting = (await noticesOn(phone)).filter(({ unseen }) => !unseen);
   for (const card of world.cards) {
     if (waiting.some(subject => subject.card?.number === card.number)) {
-      await scan(person.phone, card);
+      await scan(phone, card);
     }
   }
+}
+
+async function takeSomeRefundsAsReward(world, cases) {
+  for (const { phone } of cases.some(({ kind }) => kind === 'REFUND')
+    ? world.people
+    : []) {
+    for (const { id, refund } of await noticesOn(phone)) {
+      if (refund?.canTakeAsReward && world.random.chance(0.7)) {
+        world.count('refused refund taken as reward cash');
+        await phone.run(takeRefundAsReward(id));
+      }
+    }
+  }
+  return listCases(world.server.ctx);
 }
 
 /** Lets every timer run out, and resolves to the operator's cases. */
 async function letSettle(world) {
   const { ctx, jobs } = world.server;
-  // Listing the cases finds the refunds that went through unheard.
-  await listCases(ctx);
   jobs.lookSoon();
   await world.wait(4 * DAY);
   await runDueJobs(ctx);
@@ -52,11 +71,12 @@ async function letSettle(world) {
 
 /** The operator, who has the issuer's records, decides each case rightly. */
 async function resolveCases(world, { withOperator }) {
-  for (const { id, kind, taken, given } of withOperator) {
+  for (const { id, kind, taken, given, cause } of withOperator) {
     const isWritten = (kind === 'order' ? taken : given) > 0;
     await resolveCase(world.server.ctx, {
       id,
       outcome: isWritten ? 'loaded' : 'refunded',
+      route: cause === 'refund refused' ? 'outside' : undefined,
       operator: 'simulation',
       note: "By the card's own books",
     });
@@ -83,19 +103,22 @@ async function live(world) {
     await tapEachCard(world, person);
   }
 
-  const verdict = await judgeNow(await letSettle(world));
+  const cases = await takeSomeRefundsAsReward(world, await letSettle(world));
+  const verdict = await judgeNow(cases);
   verdict.won.doubled += checkIntents(world, verdict);
   checkEarnings(world, verdict);
   if (verdict.withOperator.length > 0 && world.problems.length === 0) {
     const seen = [];
     for (const person of [...world.people, world.stranger]) {
-      seen.push(...(await waitingFor(person)));
+      seen.push(...(await noticesOn(person.phone)));
     }
     checkCasesAreShown(world, verdict, seen);
     await resolveCases(world, verdict);
     await judgeNow(await letSettle(world));
   }
-  return verdict;
+  world.claims.checkLasting();
+  checkBillingKeys(world);
+  return { ...verdict, byAllowance: checkAllowances(world) };
 }
 
 /** One run. Its result depends on the seed and the mutant alone. */
@@ -112,6 +135,10 @@ export async function simulate(host, seed, { mutant, onTrace } = {}) {
     actions,
     faults,
     problems,
+    statements: world.statements,
+    falseStatements: world.falseStatements.size,
+    inWindow: world.paysInWindow,
+    byAllowance: verdict?.byAllowance ?? 0,
     won: verdict?.won ?? {},
     paid: verdict?.paid ?? 0,
     causes: verdict?.withOperator.map(({ cause }) => cause).sort() ?? [],

@@ -29,8 +29,10 @@ export function summarise(results) {
     row('Faults injected', count(sum(faults, ([, times]) => times))),
     ...faults.map(([name, times]) => row(`  ${name}`, count(times))),
     row('Runs', count(results.length)),
+    row('  on the window gateway', count(total(run => Number(run.inWindow)))),
     row('Actions', count(total(result => result.actions))),
     row('Recharges and orders paid for', count(paid)),
+    row('Payments begun by an allowance', count(total(run => run.byAllowance))),
     row('Left to the operator', `${count(causes.length)} (${share}%)`),
     ...[...new Set(causes)]
       .sort()
@@ -41,6 +43,8 @@ export function summarise(results) {
     row('Won left to the operator', won('withOperator')),
     row('Won lost', won('lost')),
     row('Won doubled', won('doubled')),
+    row('Stages shown and texts sent', count(total(run => run.statements))),
+    row('False statements', count(total(run => run.falseStatements))),
     row('Runs broken', count(total(run => Number(run.problems.length > 0)))),
     row('Trace digest', digest.slice(0, 16)),
   ].join('\n');

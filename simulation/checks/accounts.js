@@ -15,7 +15,7 @@ export function drawUpAccounts(books) {
   const chargesOf = indexBy(books.charges, 'orderId');
   const rewardsOf = indexBy(books.rewards, 'sourceId');
   const writesOf = indexBy(books.writes, 'subjectId');
-  const resolutionsOf = indexBy(books.resolutions, 'caseId');
+  const textsOf = indexBy(books.outbox, 'about');
   const stockOf = indexBy(books.stock, 'orderId');
   const [userOf, attemptOf, refundOf, voucherOf] = [
     books.users,
@@ -56,9 +56,7 @@ export function drawUpAccounts(books) {
     const charged = sum(
       paymentIds.flatMap(chargesOf).filter(row => row.status === 'PAID'),
     );
-    const isRepaidByHand = resolutionsOf(id).some(
-      ({ kind, outcome }) => kind === 'REFUND' && outcome === 'refunded',
-    );
+    const isRepaidByHand = refundOf(id)?.route === 'OUTSIDE';
     const isVoid = ['FAILED', 'REFUNDED'].includes(status) || !paymentId;
     return {
       kind: 'recharge',
@@ -78,10 +76,10 @@ export function drawUpAccounts(books) {
     const [stock] = stockOf(id);
     const voucher = voucherOf(id);
     const isHeld = Boolean(stock) && stock.status !== 'RELEASED';
-    // A deleted account's voucher goes once it has expired.
-    const isHandedOver = voucher
-      ? voucher.code === stock?.code
-      : status === 'ISSUED' && userOf(userId).deletedAt;
+    // Without its account, a code has reached someone only if it was texted.
+    const isHandedOver = userOf(userId).deletedAt
+      ? status === 'ISSUED' && textsOf(id).some(text => text.status === 'SENT')
+      : voucher?.code === stock?.code;
     const isVoid = status === 'CANCELLED' && !isHeld;
     return {
       kind: 'order',

@@ -1,5 +1,5 @@
 // Simulated cards record the sandbox issuer's writes under SAM ids that begin so.
-const OUR_TERMINAL = /^9999/;
+export const OUR_TERMINAL = /^9999/;
 
 const TABLES = {
   users: 'users',
@@ -11,7 +11,7 @@ const TABLES = {
   orders: 'orders',
   vouchers: 'vouchers',
   attempts: 'cardAttempts',
-  resolutions: 'resolutions',
+  outbox: 'outbox',
   charges: 'sandbox.charges',
   stock: 'sandbox.stock',
 };

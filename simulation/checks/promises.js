@@ -57,8 +57,14 @@ export function checkEarnings(world, { books }) {
 export function checkCasesAreShown(world, { withOperator, books }, seen) {
   const userOf = indexBy(books.users, 'id');
   for (const { id, subject } of withOperator) {
-    const isShown = seen.some(row => row.id === id && row.withOperator);
-    if (!isShown && !userOf(subject.userId)[0].deletedAt) {
+    const isShown = seen.some(
+      row => row.id === id && row.stage === 'IN_REVIEW',
+    );
+    if (
+      !isShown &&
+      !userOf(subject.refundReason ? subject.payerId : subject.userId)[0]
+        .deletedAt
+    ) {
       world.broke('an operator case is shown to its owner', id);
     }
   }

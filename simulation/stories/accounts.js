@@ -2,11 +2,11 @@ import { SECOND } from '../../core/rules/index.js';
 import { anyAmount, payRecharge, payRequest } from './paying.js';
 import { oncePaid, recharge } from './recharges.js';
 import { onceAsked } from './requests.js';
-import { checkIn } from './shop.js';
+import { buyByCard, buyWithRewardCash, checkIn } from './shop.js';
 import { scan, tapOnce } from './tapping.js';
 
 export const loseThePhone = oncePaid(async (world, { phone }, card, paid) => {
-  await tapOnce(phone, 'load', paid, card);
+  await tapOnce(phone, paid, card);
   await phone.inHand(async act => {
     if (world.random.chance(0.5)) {
       world.count('signed out');
@@ -26,10 +26,9 @@ async function deleteDuring(world, { otherPhone: phone }, work) {
   async function leave() {
     await world.wait(0, world.random.pick([SECOND, 4 * SECOND]));
     const { error } = await phone.inHand(act =>
-      act(async ({ client, flows }) => {
+      act(async ({ client }) => {
         await client.deleteAccount();
         phone.session = null;
-        await flows.erase();
       }),
     );
     if (!error) {
@@ -48,9 +47,7 @@ export const deleteWhilePaying = (world, person, card) =>
 
 export const deleteWhileLoading = oncePaid(
   async (world, person, card, paid) => {
-    await deleteDuring(world, person, () =>
-      tapOnce(person.phone, 'load', paid, card),
-    );
+    await deleteDuring(world, person, () => tapOnce(person.phone, paid, card));
     await recharge(world, person, card);
   },
 );
@@ -60,3 +57,8 @@ export const deleteWhileAsked = onceAsked((world, { person, payer, request }) =>
     payRequest(world, payer.phone, request),
   ),
 );
+
+export const deleteWhileBuying = (world, person, card) =>
+  deleteDuring(world, person, () =>
+    world.random.pick([buyByCard, buyWithRewardCash])(world, person, card),
+  );

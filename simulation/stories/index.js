@@ -1,11 +1,19 @@
 import { HOUR, MINUTE, SECOND } from '../../core/rules/index.js';
 import * as accounts from './accounts.js';
+import * as family from './family.js';
 import * as lies from './lies.js';
 import * as recharges from './recharges.js';
 import * as requests from './requests.js';
 import * as shop from './shop.js';
 
-const STORIES = { ...accounts, ...lies, ...recharges, ...requests, ...shop };
+const STORIES = {
+  ...accounts,
+  ...family,
+  ...lies,
+  ...recharges,
+  ...requests,
+  ...shop,
+};
 const STORIES_PER_RUN = 8;
 const WEIGHTS = {
   recharge: 16,
@@ -16,6 +24,11 @@ const WEIGHTS = {
   loadFromTwoPhones: 3,
   twoEqualRecharges: 2,
   fillACard: 2,
+  billAtAMonthsEnd: 1,
+  sendUnasked: 2,
+  useUpAnAllowance: 3,
+  stopAnAllowance: 3,
+  takeOverANumber: 1,
   askAndBePaid: 6,
   raceForARequest: 6,
   buyByCard: 6,
@@ -26,6 +39,7 @@ const WEIGHTS = {
   deleteWhilePaying: 1,
   deleteWhileLoading: 1,
   deleteWhileAsked: 2,
+  deleteWhileBuying: 2,
   denyALoad: 2,
   cheatTheShop: 2,
   forwardALink: 2,
@@ -41,9 +55,7 @@ export async function tellStories(world) {
     const person = random.pick(world.people);
     world.trace(`STORY ${name}`);
     const story = STORIES[name](world, person, random.pick(person.cards));
-    told.push(
-      story.catch(error => world.broke('no fault of our own', error.stack)),
-    );
+    told.push(story.catch(world.failed));
     await world.wait(0, random.pick([SECOND, SECOND, MINUTE, 20 * HOUR]));
   }
   await Promise.all(told);

@@ -8,8 +8,10 @@ import { ask, onceAsked, someoneElse } from './requests.js';
 /** A changed app, which makes any call that it likes and goes on after a refusal. */
 const asLiar = (world, phone, work) =>
   phone.act(({ client }) =>
-    work((call, fields) =>
-      client[call]({ key: world.random.uuid(), ...fields }).catch(() => null),
+    work(
+      (call, fields) =>
+        call({ key: world.random.uuid(), ...fields }).catch(() => null),
+      client,
     ),
   );
 
@@ -21,9 +23,9 @@ async function holdAsLiar(card, amount, operation) {
 
 /** Takes the load, then tries to have it again or to have the money back. */
 export const denyALoad = oncePaid((world, person, card, { id, amount }) =>
-  asLiar(world, person.phone, async call => {
+  asLiar(world, person.phone, async (call, client) => {
     const first = await holdAsLiar(card, amount, 'LOAD');
-    const opened = await call('relayLoad', { id, ...first.tap });
+    const opened = await call(client.relayLoad, { id, ...first.tap });
     const notLoaded = await first.send(opened?.subject.attempt?.challenge);
     if (!notLoaded) {
       return;
@@ -33,7 +35,7 @@ export const denyALoad = oncePaid((world, person, card, { id, amount }) =>
 
     const second = await holdAsLiar(card, amount, 'LOAD');
     const tap = { id, answer: notLoaded, ...second.tap };
-    const granted = await call('relayLoad', tap);
+    const granted = await call(client.relayLoad, tap);
     await second.send(granted?.command);
     await second.send(granted?.command);
     const loaded = await second.send(granted?.subject.attempt?.challenge);
@@ -41,15 +43,15 @@ export const denyALoad = oncePaid((world, person, card, { id, amount }) =>
     const third = await holdAsLiar(card, amount, 'LOAD');
     const forged = `00${(loaded ?? notLoaded).slice(2)}`;
     const answer = world.random.pick([notLoaded, forged]);
-    const again = await call('relayLoad', { id, answer, ...third.tap });
+    const again = await call(client.relayLoad, { id, answer, ...third.tap });
     await third.send(again?.command);
-    await call('cancelRecharge', { id });
+    await call(client.cancelRecharge, { id });
   }),
 );
 
 export const cheatTheShop = (world, person, card) =>
-  asLiar(world, person.phone, async call => {
-    const order = await call('buyVoucher', {
+  asLiar(world, person.phone, async (call, client) => {
+    const order = await call(client.buyVoucher, {
       productId: 'americano',
       payWith: 'CARD',
       card: { ...described(card), balance: 100000 },
@@ -62,23 +64,27 @@ export const cheatTheShop = (world, person, card) =>
     const { id, amount } = order;
     world.count('client names its price');
     const cheap = await holdAsLiar(card, 100, 'DEBIT');
-    await cheap.send((await call('relayDebit', { id, ...cheap.tap }))?.command);
+    await cheap.send(
+      (
+        await call(client.relayDebit, { id, ...cheap.tap })
+      )?.command,
+    );
 
     world.count('client claims a debit');
     const { tap, send } = await holdAsLiar(card, amount, 'DEBIT');
-    const opened = await call('relayDebit', { id, ...tap });
-    await call('proveDebit', { id, proof: world.random.hex(8) });
+    const opened = await call(client.relayDebit, { id, ...tap });
+    await call(client.proveDebit, { id, proof: world.random.hex(8) });
     const answer = await send(opened?.subject.attempt?.challenge);
     if (answer) {
-      await call('relayDebit', { id, answer: `01${answer.slice(2)}` });
+      await call(client.relayDebit, { id, answer: `01${answer.slice(2)}` });
     }
   });
 
-function pry(world, id, calls) {
-  return asLiar(world, world.stranger.phone, async call => {
-    for (const name of calls) {
-      if (await call(name, { id, method: 'MOBILE_PAY' })) {
-        world.broke('a stranger gets nothing', `${name} ${id}`);
+function pry(world, id, callsOf) {
+  return asLiar(world, world.stranger.phone, async (call, client) => {
+    for (const attempt of callsOf(client)) {
+      if (await call(attempt, { id, method: 'MOBILE_PAY' })) {
+        world.broke('a stranger gets nothing', id);
       }
     }
   });
@@ -86,7 +92,12 @@ function pry(world, id, calls) {
 
 export const forwardALink = onceAsked((world, { request }) => {
   world.count('link forwarded');
-  return pry(world, request.id, ['getRequest', 'payRequest', 'declineRequest']);
+  return pry(world, request.id, client => [
+    client.getRequest,
+    client.getRequestRecharge,
+    client.payRequest,
+    client.declineRequest,
+  ]);
 });
 
 /** The stranger claims all the room on a card, and its one open request. */
@@ -106,6 +117,9 @@ export async function claimACard(world, person) {
     }
   }
   if (paid.recharge) {
-    await pry(world, paid.recharge.id, ['getRecharge', 'cancelRecharge']);
+    await pry(world, paid.recharge.id, client => [
+      client.getRecharge,
+      client.cancelRecharge,
+    ]);
   }
 }

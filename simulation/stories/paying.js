@@ -1,6 +1,8 @@
 import { SECOND } from '../../core/rules/index.js';
 import { TEST_DETAILS } from '../../server/providers/gateway/testDetails.js';
 import { described } from '../../server/testing/testServer.js';
+import * as money from '../../src/store/money/index.js';
+import { payInWindow } from '../world/browser.js';
 
 const MAX_TRIES = 3;
 const MAX_STEPS = 4;
@@ -15,13 +17,18 @@ const METHODS = {
   SMART_MUNSANG: 1,
   REWARD_CASH: 1,
 };
+const REFUSED_FOR_GOOD =
+  /LIMIT|FULL|^REQUEST_|ALREADY_PAID|NOT_FOUND|CARD_BALANCE|DECLINES|SIGNED_OUT|DELETED/;
 
 export const anyAmount = ({ random }) =>
   random.pick([1000, 3000, 5000, 10000, 10000, 20000, 50000]);
 
 /** A way to pay: mostly with good details, sometimes with any that the sandbox knows. */
-function anyChoice({ random }, person) {
-  const method = random.weighted(METHODS);
+export function anyChoice(
+  { random },
+  person,
+  method = random.weighted(METHODS),
+) {
   const rows = TEST_DETAILS.filter(row => row.method === method);
   const details = (random.chance(0.75) ? rows[0] : random.pick(rows))?.details;
   const isOwnLine = details?.phone && details === rows[0].details;
@@ -29,70 +36,97 @@ function anyChoice({ random }, person) {
     method,
     rewardPart: random.pick([0, 0, 0, 500, 1000]),
     details: isOwnLine ? { ...details, phone: person.number } : details,
+    save: random.chance(0.2),
   };
 }
 
+/** Reads the screen that follows this Item. */
+const lookAt =
+  id =>
+  async ({ run, select }) => {
+    const item = select(money.selectItem, id);
+    await run(money.acknowledge(id));
+    return item;
+  };
+
+async function approve(world, payment, { details }) {
+  const isApproved = world.random.chance(0.85);
+  if (world.paysInWindow) {
+    const answer = isApproved ? 'approve' : 'cancel';
+    await payInWindow(world, payment, { answer, details });
+  } else {
+    const { gateway } = world.server.outside.sandbox;
+    world.wait(0, 1500).then(() => gateway.answer(payment.id, isApproved));
+  }
+  await world.wait(SECOND, 5 * SECOND);
+}
+
 /** What the person does about a pending payment: an action, or null to walk away. */
-async function nextStep(world, person, payment) {
+async function nextStep(world, person, { id, stage, payment }, choice) {
   const { random } = world;
-  const { waitingFor, id } = payment;
-  const isSecondStep = ['CODE', 'APPROVAL'].includes(waitingFor);
-  await world.wait(SECOND, 20 * SECOND);
-  if (random.chance(isSecondStep ? 0.1 : 0.3)) {
+  const waitingFor = stage === 'NEEDS_USER' && payment.waitingFor;
+  await world.wait(SECOND, 10 * SECOND);
+  if (random.chance(waitingFor ? 0.1 : 0.3)) {
     world.count(
-      isSecondStep
-        ? 'second step abandoned'
-        : 'another method while unanswered',
+      waitingFor ? 'second step abandoned' : 'another method while unanswered',
     );
     return null;
   }
   if (waitingFor === 'APPROVAL') {
-    const { gateway } = world.server.outside.sandbox;
-    const isApproved = random.chance(0.85);
-    world.wait(0, 1500).then(() => gateway.answer(id, isApproved));
-    await world.wait(SECOND);
+    await approve(world, payment, choice);
   }
-  if (id && random.chance(0.12)) {
-    return ({ flows }) => flows.cancelPayment(payment);
+  if (payment && random.chance(0.12)) {
+    return onScreen(id, money.cancelPayment(id));
   }
   if (waitingFor === 'CODE') {
     const texted =
       random.chance(0.85) && (await person.textedCode(/Test payment/));
-    return ({ flows }) => flows.confirmPayment(payment, texted || '000000');
+    return onScreen(id, money.confirmPayment(id, texted || '000000'));
   }
-  return ({ flows }) => flows.check(payment);
+  return lookAt(id);
 }
+
+/** Presses a button of a payment's screen, if the app still shows that it is open. */
+const onScreen = (id, thunk) => async app => {
+  const item = app.select(money.selectItem, id);
+  if (item?.payment && money.isBeingPaid(item)) {
+    await app.run(thunk).catch(error => error.code || Promise.reject(error));
+  }
+  return lookAt(id)(app);
+};
 
 /**
  * One wish to pay, pursued as a person would: they try again, by any method,
- * until the app says that it is paid. `start(flows, last)` makes each try.
- * Resolves to the payment or order, if it went through.
+ * until the app says that it is paid. `pay(choice, failed)` gives each try's thunk.
+ * Resolves to the Item, if it went through.
  */
-function pursue(world, phone, start) {
+function pursue(world, phone, pay, firstChoice) {
   const { random } = world;
 
-  function doubleTap({ flows }, last) {
-    world.count('double tap');
-    const first = start(flows, last);
-    start(flows, last).catch(() => {});
+  function press({ run }, thunk) {
+    const first = run(thunk);
+    if (random.chance(0.06)) {
+      world.count('double tap');
+      run(thunk).catch(() => {});
+    }
     return first;
   }
 
-  async function reopen(act) {
-    const { value, error } = await act(({ flows }) => flows.recover());
-    return { error, value: value?.at(-1) };
+  function findOnHome(app) {
+    const isThisWish = ({ key }) =>
+      key && world.intentOfKey.get(key) === phone.intent;
+    const item = app.select(money.selectItems).findLast(isThisWish);
+    return item && lookAt(item.id)(app);
   }
 
-  async function tryOnce(act, last) {
-    let seen = await act(app =>
-      random.chance(0.06) ? doubleTap(app, last) : start(app.flows, last),
-    );
+  async function tryOnce(act, choice, failed) {
+    let seen = await act(app => press(app, pay(choice, failed)));
     for (let step = 0; step < MAX_STEPS; step++) {
       const { value, error } = seen;
       if (error?.code === 'KILLED' && !error.hasLetGo && random.chance(0.5)) {
-        seen = await reopen(act);
-      } else if (value?.status === 'PENDING') {
-        const action = await nextStep(world, phone.person, value);
+        seen = await act(findOnHome);
+      } else if (value && money.isBeingPaid(value)) {
+        const action = await nextStep(world, phone.person, value, choice);
         if (!action) {
           break;
         }
@@ -104,21 +138,20 @@ function pursue(world, phone, start) {
 
   return phone.inHand(async act => {
     phone.intent = random.uuid();
-    let last;
+    let failed;
     for (let tries = 0; tries < MAX_TRIES; tries++) {
-      const { value, error } = await tryOnce(act, last);
+      const choice =
+        (tries === 0 && firstChoice) || anyChoice(world, phone.person);
+      const { value, error } = await tryOnce(act, choice, failed);
       const isEarlier = error?.code === 'EARLIER_PAYMENT_MADE' && tries > 0;
-      if (isEarlier || error?.hasLetGo || error?.code === 'SIGNED_OUT') {
+      if (isEarlier || error?.hasLetGo || REFUSED_FOR_GOOD.test(error?.code)) {
         return { error };
       }
-      if (value && !['PENDING', 'FAILED', 'CANCELLED'].includes(value.status)) {
+      if (value && (money.tookMoney(value) || money.awaitsCard(value))) {
         return { value };
       }
-      if (/LIMIT|FULL|^REQUEST_|NOT_FOUND|CARD_BALANCE/.test(error?.code)) {
-        return { error };
-      }
-      last = value;
-      await world.wait(SECOND, 20 * SECOND);
+      failed = value;
+      await world.wait(SECOND, 10 * SECOND);
     }
     return {};
   });
@@ -126,32 +159,26 @@ function pursue(world, phone, start) {
 
 /** Resolves to `{recharge}` if it was paid, and `{error}` if it was refused for good. */
 export async function payRecharge(world, phone, card, amount, firstChoice) {
-  const { value, error } = await pursue(world, phone, (flows, last) =>
-    flows.payRecharge({
-      card: described(card),
-      amount,
-      rechargeId: last?.status === 'FAILED' ? last.rechargeId : undefined,
-      ...((!last && firstChoice) || anyChoice(world, phone.person)),
-    }),
-  );
-  const { value: recharge } = value?.rechargeId
-    ? await phone.act(({ client }) =>
-        client.getRecharge({ id: value.rechargeId }),
-      )
-    : {};
-  // What a reopened app found may be an earlier payment, for another card.
-  const isThisCard = recharge?.card.number === card.number;
-  return { recharge: isThisCard ? recharge : undefined, error };
+  const pay = (choice, retryOf) =>
+    money.payRecharge({ card: described(card), amount, retryOf, ...choice });
+  const { value, error } = await pursue(world, phone, pay, firstChoice);
+  return { recharge: value, error };
 }
 
-export const payRequest = (world, phone, { id }) =>
-  pursue(world, phone, flows =>
-    flows.payRequest({ id, ...anyChoice(world, phone.person) }),
-  );
+/** The payer opens the request, and pays it. */
+export async function payRequest(world, phone, { id }, firstChoice) {
+  const opening = money.updateRequest(client => client.getRequest({ id }));
+  const { value: request } = await phone.run(opening);
+  const pay = choice => money.payRequest({ request, ...choice });
+  return request ? pursue(world, phone, pay, firstChoice) : {};
+}
+
+export const sendRecharge = (world, phone, payee, firstChoice) => {
+  const amount = anyAmount(world);
+  const pay = choice => money.sendRecharge({ payee, amount, ...choice });
+  return pursue(world, phone, pay, firstChoice);
+};
 
 export async function buyVoucher(world, phone, fields) {
-  const { value } = await pursue(world, phone, flows =>
-    flows.buyVoucher(fields),
-  );
-  return value?.productId === fields.productId ? value : undefined;
+  return (await pursue(world, phone, () => money.buyVoucher(fields))).value;
 }

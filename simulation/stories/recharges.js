@@ -1,6 +1,8 @@
-import { SECOND } from '../../core/rules/index.js';
+import { HOUR, SECOND, seoulMonth } from '../../core/rules/index.js';
+import { cancelRecharge } from '../../src/store/money/index.js';
 import { addCard } from '../world/people.js';
-import { anyAmount, payRecharge } from './paying.js';
+import { MONTH_END } from '../world/world.js';
+import { anyAmount, anyChoice, payRecharge } from './paying.js';
 import { ride, scan, tapOnce, tapUntilDone } from './tapping.js';
 
 /** A story that begins with a paid recharge. */
@@ -13,7 +15,7 @@ export const oncePaid = goOn => async (world, person, card) => {
 };
 
 const load = (world, person, card, paid, phone = person.phone) =>
-  paid && tapUntilDone(world, phone, 'load', paid, card);
+  paid && tapUntilDone(world, phone, paid, card);
 
 export const recharge = oncePaid(load);
 
@@ -27,8 +29,7 @@ export const neverTap = oncePaid(world => world.count('paid and never tapped'));
 
 export const cancelWhileTapping = oncePaid((world, person, card, paid) => {
   world.count('cancel meets the tap');
-  const cancel = () =>
-    person.otherPhone.act(({ flows }) => flows.cancelRecharge({ id: paid.id }));
+  const cancel = () => person.otherPhone.run(cancelRecharge(paid.id));
   return Promise.all([
     world.wait(0, 3 * SECOND).then(cancel),
     load(world, person, card, paid),
@@ -64,7 +65,7 @@ export const twoEqualRecharges = oncePaid(async (world, person, card, paid) => {
   const second = await payRecharge(world, person.phone, card, paid.amount);
   if (second.recharge) {
     world.count('two equal recharges');
-    await tapOnce(person.phone, 'load', second.recharge, card);
+    await tapOnce(person.phone, second.recharge, card);
     await scan(person.phone, card);
   }
 });
@@ -82,5 +83,41 @@ export async function fillACard(world, person) {
   card.topUp(random.pick([1000, 10000, 20000]));
   for (const payment of payments) {
     await load(world, person, card, payment.recharge);
+  }
+}
+
+/** Phone billing cannot be refunded in the next month, so this one must fall due before it. */
+export async function billAtAMonthsEnd(world, person, card) {
+  await world.waitUntil(
+    MONTH_END - world.random.int(SECOND, world.random.pick([HOUR, 23 * HOUR])),
+  );
+  const { value: methods } = await person.phone.act(({ client }) =>
+    client.listPaymentMethods({ charge: 5000 }),
+  );
+  const told = methods?.find(({ method }) => method === 'PHONE_BILLING');
+  const choice = anyChoice(world, person, 'PHONE_BILLING');
+  const { recharge: paid } = await payRecharge(
+    world,
+    person.phone,
+    card,
+    5000,
+    choice,
+  );
+  if (
+    told &&
+    paid?.method === 'PHONE_BILLING' &&
+    paid.refundAt &&
+    new Date(paid.paidAt) < MONTH_END
+  ) {
+    world.count('phone billing at a month’s end');
+    if (
+      paid.refundAt !== told.refundAt ||
+      seoulMonth(paid.refundAt) !== seoulMonth(paid.paidAt)
+    ) {
+      world.broke(
+        'phone billing falls due in its month, as told',
+        `${paid.id} at ${paid.refundAt}, told ${told.refundAt}`,
+      );
+    }
   }
 }

@@ -1,11 +1,12 @@
 import { MINUTE, SECOND } from '../../core/rules/index.js';
 import { described } from '../../server/testing/testServer.js';
+import { sendRequest, updateRequest } from '../../src/store/money/index.js';
 import { anyAmount, payRequest } from './paying.js';
 import { scan } from './tapping.js';
 
 export const ask = (world, phone, payer, card, amount = anyAmount(world)) =>
-  phone.act(({ flows }) =>
-    flows.sendRequest({
+  phone.run(
+    sendRequest({
       payerPhone: payer.number,
       card: described(card),
       amount,
@@ -37,11 +38,11 @@ export const askAndBePaid = onceAsked(async (world, story) => {
 
 export const raceForARequest = onceAsked(async (world, story) => {
   const { person, payer, card, request } = story;
-  const call = (phone, name) => () =>
-    phone.act(({ client }) => client[name]({ id: request.id }));
+  const { id } = request;
+  const call = (phone, send) => () => phone.run(updateRequest(send));
   const rivals = {
-    decline: call(payer.otherPhone, 'declineRequest'),
-    withdraw: call(person.phone, 'withdrawRequest'),
+    decline: call(payer.otherPhone, client => client.declineRequest({ id })),
+    withdraw: call(person.phone, client => client.withdrawRequest({ id })),
     expire: () => {
       // Not awaited: the server may die under it.
       world.server.jobs.run('expireRequests');
@@ -50,7 +51,7 @@ export const raceForARequest = onceAsked(async (world, story) => {
   };
   const rival = world.random.pick(Object.keys(rivals));
   if (rival === 'expire') {
-    await world.waitUntil(new Date(request.expiresAt) - 300);
+    await world.waitUntil(new Date(request.expiresAt) - 1500);
   }
   world.count(
     rival === 'pay'
@@ -59,7 +60,7 @@ export const raceForARequest = onceAsked(async (world, story) => {
   );
   await Promise.all([
     payRequest(world, payer.phone, request),
-    world.wait(0, 600).then(rivals[rival]),
+    world.wait(0, 2 * SECOND).then(rivals[rival]),
   ]);
   await scan(person.phone, card);
 });

@@ -1,5 +1,6 @@
 import { SECOND } from '../../core/rules/index.js';
 import { described } from '../../server/testing/testServer.js';
+import * as money from '../../src/store/money/index.js';
 import { buyVoucher, payRecharge } from './paying.js';
 import { someoneElse } from './requests.js';
 import { tapUntilDone } from './tapping.js';
@@ -17,8 +18,8 @@ export async function buyByCard(world, person, card) {
     payWith: 'CARD',
     card: described(card),
   });
-  if (order?.card?.number === card.number) {
-    await tapUntilDone(world, person.phone, 'debit', order, card);
+  if (order) {
+    await tapUntilDone(world, person.phone, order, card);
   }
 }
 
@@ -47,7 +48,7 @@ export async function spendRewardCashTwice(world, person, card) {
   }
 }
 
-export const checkIn = phone => phone.act(({ flows }) => flows.checkIn());
+export const checkIn = phone => phone.run(money.checkIn());
 
 export async function earn(world, person) {
   const { value } = await person.phone.act(({ client }) =>
@@ -59,7 +60,7 @@ export async function earn(world, person) {
     if (value) {
       const { ticket } = value;
       world.adTickets.add(ticket);
-      await phone.act(({ flows }) => flows.claimAdReward({ ticket }));
+      await phone.run(money.claimAdReward(ticket));
     }
     await checkIn(phone);
   };

@@ -1,33 +1,39 @@
+import { readCard } from '../../core/card/index.js';
 import { HOUR, SECOND } from '../../core/rules/index.js';
-import { scanCard } from '../../src/flows/scan.js';
+import {
+  debitCard,
+  fetchAccount,
+  finishHeldCard,
+  loadCard,
+  selectItem,
+} from '../../src/store/money/index.js';
 
 const MAX_TAPS = 3;
 const UNSETTLED = ['LOADING', 'DEBITING'];
 
+const lastReads = new WeakMap();
+
 /** An ordinary scan, which also finishes whatever is waiting for the card. */
 export const scan = (phone, card) =>
-  phone.act(async ({ client, flows, storage, withCard }) => {
-    const account = await client.getAccount();
-    const place = number => `card:${number}`;
-    return scanCard(
-      {
-        withCard: work => withCard(work, { card }),
-        loadKnown: number =>
-          storage.getItem(place(number)).then(JSON.parse, () => null),
-        save: read =>
-          storage
-            .setItem(place(read.number), JSON.stringify(read))
-            .catch(() => {}),
-      },
-      {
-        whileHeld: (transceive, read) =>
-          flows.finishWaiting(transceive, read, account),
-      },
-    );
+  phone.act(async ({ run, withCard }) => {
+    await run(fetchAccount());
+    async function readAndFinish(transceive) {
+      const read = await readCard(transceive, { known: lastReads.get(card) });
+      lastReads.set(card, [read]);
+      return run(finishHeldCard(transceive, read));
+    }
+    const afterRelease = await withCard(readAndFinish, { card });
+    return afterRelease();
   });
 
-export const tapOnce = (phone, flow, subject, card) =>
-  phone.act(({ flows }) => flows[flow](subject, { aid: card.aid, card }));
+/** Holds the card on the screen of a recharge or an order. */
+export const tapOnce = (phone, { id, kind }, card) =>
+  phone.act(({ run, select }) => {
+    const { number, aid } = card;
+    return kind === 'ORDER' && select(selectItem, id)
+      ? run(debitCard(id, { aid, card }))
+      : run(loadCard({ number, aid, card }));
+  });
 
 export function ride(world, card, count) {
   for (let n = 0; n < count; n++) {
@@ -52,8 +58,8 @@ const MISHAPS = {
   },
 };
 
-function isUnsettled({ server }, flow, { id }) {
-  const table = flow === 'load' ? 'recharges' : 'orders';
+function isUnsettled({ server }, { id, kind }) {
+  const table = kind === 'ORDER' ? 'orders' : 'recharges';
   const { rows } = server.query(`select status from ${table} where id = $1`, [
     id,
   ]);
@@ -61,14 +67,14 @@ function isUnsettled({ server }, flow, { id }) {
 }
 
 /** Taps for a load or a debit, and again after a failure, unless the person gives up. */
-export async function tapUntilDone(world, phone, flow, subject, card) {
+export async function tapUntilDone(world, phone, subject, card) {
   const { random } = world;
   for (let taps = 0; taps < MAX_TAPS; taps++) {
     const { error } = await (taps > 0 && random.chance(0.3)
       ? scan(random.pick(phone.person.phones), card)
-      : tapOnce(phone, flow, subject, card));
-    if (isUnsettled(world, flow, subject)) {
-      if (flow === 'debit') {
+      : tapOnce(phone, subject, card));
+    if (isUnsettled(world, subject)) {
+      if (subject.kind === 'ORDER') {
         world.count('debit left unsettled');
       }
       if (random.chance(0.7)) {

@@ -11,6 +11,7 @@ export const never = () => new Promise(() => {});
 export function createClock(start) {
   let now = start;
   let timers = [];
+  const watchers = [];
 
   function after(span, fire, owner) {
     const timer = { at: now + span, fire, owner };
@@ -28,6 +29,7 @@ export function createClock(start) {
     const result = main().finally(() => (isOver = true));
     result.catch(() => {});
     for (await untilIdle(); !isOver; await untilIdle()) {
+      watchers.forEach(watch => watch());
       const timer = timers.pop();
       if (!timer) {
         throw new Error('Everything is waiting, and nothing is due');
@@ -43,6 +45,7 @@ export function createClock(start) {
     after,
     cancel,
     sleep: (span, owner) => new Promise(wake => after(span, wake, owner)),
+    afterEachStep: watch => watchers.push(watch),
     cancelAllOf: owner => drop(timer => timer.owner === owner),
 
     /** Runs `main` to its end. Meanwhile the global timers are this clock's, and belong to `owner`. */

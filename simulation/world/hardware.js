@@ -3,7 +3,7 @@ import { injected } from './world.js';
 
 // `mayDie(fault)` resolves if the app lives on, and never if it is killed there.
 
-/** The phone's storage. `onShrunk` hears when something that was kept is let go. */
+/** The phone's storage. `onShrunk` hears when the journal lets go of an entry. */
 export function createStorage(world, disk, mayDie, onShrunk) {
   const slowly =
     work =>
@@ -18,7 +18,10 @@ export function createStorage(world, disk, mayDie, onShrunk) {
       return result;
     };
   function store(key, text = '') {
-    if (text.length < (disk.get(key)?.length ?? 0)) {
+    if (
+      key.startsWith('journal:') &&
+      text.length < (disk.get(key)?.length ?? 0)
+    ) {
       onShrunk();
     }
     disk.set(key, text);

@@ -1,15 +1,20 @@
 import { SECOND } from '../../core/rules/index.js';
-import { runJob } from '../../server/jobs.js';
+import { JOBS, runJob } from '../../server/jobs.js';
 
-const NEXT_DUE = `select
-  (select min(due_at) from payments) as "sweepPayments",
+const leased = Object.entries(JOBS)
+  .filter(([, { table }]) => table)
+  .map(
+    ([name, { table }]) =>
+      `(select min(due_at) from ${table.replace(
+        /[A-Z]/g,
+        '_$&',
+      )}) as "${name}"`,
+  );
+const NEXT_DUE = `select ${leased},
   (select min(refund_at) from recharges
     where status = 'PAID' and refund_reason is null) as "refundUnloaded",
-  (select min(due_at) from refunds) as "payRefunds",
   (select min(expires_at) from requests
-    where status = 'SENT' and not paying) as "expireRequests",
-  (select min(due_at) from orders) as "advanceOrders",
-  (select min(due_at) from outbox) as "sendTexts"`;
+    where status = 'SENT' and not paying) as "expireRequests"`;
 
 /**
  * Stands in for the server's scheduler, which asks each job every second. This
@@ -30,7 +35,7 @@ export function createJobRunner(world, server) {
   const lookSoon = () => lookAfter(random.int(SECOND, 60 * SECOND));
 
   const round = name =>
-    runJob(server.ctx, name).catch(err => server.ctx.log.error({ err }));
+    runJob(server.ctx, JOBS[name]).catch(err => server.ctx.log.error({ err }));
 
   async function run(name) {
     if (running.has(name) || !server.currentLife()()) {

@@ -12,13 +12,22 @@ export const SERVER = 'the server';
  * calls, so a death is this: all that it was waiting for never comes, and its
  * open transaction is rolled back.
  */
-export function createServer(world, { database, app, ctx, outside }) {
+export function createServer(world, { database, app, ctx, outside, window }) {
   const inject = injectAdapter(() => app);
   let life = {};
+
+  async function whileUp(handle) {
+    if (!life) {
+      throw injected('Connection refused');
+    }
+    server.jobs.lookSoon();
+    return handle().finally(server.jobs.lookSoon);
+  }
 
   const server = {
     ctx,
     outside,
+    window,
     query: database.query,
 
     /** Returns a test of whether the process that is running now still is. */
@@ -39,13 +48,9 @@ export function createServer(world, { database, app, ctx, outside }) {
       }
     },
 
-    async receive(config) {
-      if (!life) {
-        throw injected('Connection refused');
-      }
-      server.jobs.lookSoon();
-      return inject(config).finally(server.jobs.lookSoon);
-    },
+    receive: config => whileUp(() => inject(config)),
+    /** A request from a browser or a gateway, in the form that Fastify's `inject` takes. */
+    visit: request => whileUp(() => app.inject(request)),
 
     /** The pool's `connect`. Its wait lets other work in between any two transactions. */
     async connect() {
