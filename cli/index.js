@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Argument, Command, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 
 // Each command loads only its own code, so reading a card does not start a database.
 const lazily =
@@ -47,27 +47,71 @@ program
 
 const operator = program
   .command('operator')
-  .description('deal with money that the server could not settle')
-  .option('--sandbox', "open a sandbox server's database");
+  .description("look after customers' money; takes the server's settings")
+  .option('--sandbox', "open a sandbox server's database")
+  .option('--json', 'print JSON in place of a table');
+
+const checked = (pattern, complaint) => text => {
+  if (!pattern.test(text)) {
+    throw new InvalidArgumentError(complaint);
+  }
+  return text;
+};
+const pageNumber = text =>
+  Number(checked(/^[1-9]\d{0,8}$/, 'Pages count from 1.')(text));
+const notBlank = checked(
+  /\S/,
+  'It is kept on the record, so it cannot be blank.',
+);
+
+operator
+  .command('find')
+  .description("print one customer's payments, loads and refunds")
+  .argument(
+    '<text...>',
+    "a phone number, a card number, a receipt's reference or an id",
+  )
+  .action(lazily('./operator.js', 'printCustomers'));
 
 operator
   .command('cases')
-  .description('list the open cases')
+  .description('list the money that the server could not settle, oldest first')
+  .option('--page <number>', 'which page', pageNumber, 1)
   .action(lazily('./operator.js', 'printCases'));
 
 operator
   .command('resolve')
   .description('settle one case, and record who did and why')
   .argument('<id>', "the case's id")
-  .addArgument(new Argument('<outcome>').choices(['loaded', 'refunded']))
-  .requiredOption('--by <name>', 'who decided')
-  .requiredOption('--note <text>', 'the evidence')
+  .addArgument(
+    new Argument('<outcome>').choices(['loaded', 'refunded', 'not-charged']),
+  )
+  .addOption(
+    new Option(
+      '--route <route>',
+      'refund as reward cash, or record that you repaid it',
+    ).choices(['reward-cash', 'outside']),
+  )
+  .requiredOption('--by <name>', 'who decided', notBlank)
+  .requiredOption('--note <text>', 'the evidence', notBlank)
   .action(lazily('./operator.js', 'resolve'));
 
 operator
   .command('record')
-  .description('list the resolutions made so far')
+  .description('list the resolutions made, newest first')
+  .option('--page <number>', 'which page', pageNumber, 1)
   .action(lazily('./operator.js', 'printRecord'));
+
+operator
+  .command('report')
+  .description("a day's totals, and each difference from the gateway's books")
+  .option('--day [date]', 'a day in Seoul, such as 2027-03-02; otherwise today')
+  .action(lazily('./operator.js', 'printReport'));
+
+operator
+  .command('status')
+  .description('exit 1 on stuck money, a failing provider or a backlog')
+  .action(lazily('./operator.js', 'printStatus'));
 
 await program.parseAsync().catch(error => {
   program.error(error.message || String(error.code));

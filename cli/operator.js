@@ -1,40 +1,55 @@
-import { formatWon } from '../core/rules/index.js';
-import { createContext } from '../server/context.js';
+import { pageOfCases, pageOfResolutions } from '../server/operator/cases.js';
+import { findCustomers } from '../server/operator/find.js';
+import { reportDay } from '../server/operator/report.js';
+import { resolveCase } from '../server/operator/resolve.js';
+import { readStatus } from '../server/operator/status.js';
+import { runTask } from './operatorTask.js';
 import {
-  listCases,
-  listResolutions,
-  resolveCase,
-} from '../server/operator/cases.js';
-import { readSettings } from '../server/settings.js';
+  describeCases,
+  describeCustomers,
+  describeRecord,
+  describeReport,
+  describeResolution,
+  describeStatus,
+} from './operatorText.js';
 
-async function withContext(command, work) {
-  const settings = readSettings(process.env, command.optsWithGlobals());
-  const ctx = await createContext(settings);
-  return work(ctx).finally(ctx.close);
-}
-
-const print = (rows, ifNone) =>
-  rows.length > 0 ? console.table(rows) : console.log(ifNone);
-
-export async function printCases(options, command) {
-  const cases = await withContext(command, listCases);
-  const rows = cases.map(({ id, kind, amount, since, evidence }) => ({
-    id,
-    kind,
-    amount: formatWon(amount),
-    since,
-    evidence,
-  }));
-  print(rows, 'No open cases.');
-}
-
-export async function resolve(id, outcome, { by, note }, command) {
-  const { kind } = await withContext(command, ctx =>
-    resolveCase(ctx, { id, outcome, operator: by, note }),
+async function print(command, task, input, describe, isFailure) {
+  const options = command.optsWithGlobals();
+  const result = await runTask(options, task, input);
+  const text = options.json
+    ? JSON.stringify(result, null, 2)
+    : describe(result);
+  // An adapter may hold a connection or a timer that would keep the process alive.
+  process.stdout.write(`${text}\n`, () =>
+    process.exit(isFailure?.(result) ? 1 : 0),
   );
-  console.log(`${kind} case ${id} is resolved as ${outcome}.`);
 }
 
-export async function printRecord(options, command) {
-  print(await withContext(command, listResolutions), 'No resolutions yet.');
-}
+export const printCustomers = (words, options, command) =>
+  print(
+    command,
+    findCustomers,
+    { text: words.join(' ') },
+    describeCustomers,
+    customers => customers.length === 0,
+  );
+
+export const printCases = ({ page }, command) =>
+  print(command, pageOfCases, { page }, describeCases);
+
+export const printRecord = ({ page }, command) =>
+  print(command, pageOfResolutions, { page }, describeRecord);
+
+export const resolve = (id, outcome, { by, note, route }, command) =>
+  print(
+    command,
+    resolveCase,
+    { id, outcome, route, operator: by, note },
+    describeResolution,
+  );
+
+export const printReport = ({ day }, command) =>
+  print(command, reportDay, day === true ? {} : { day }, describeReport);
+
+export const printStatus = (options, command) =>
+  print(command, readStatus, {}, describeStatus, status => !status.ok);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { it } from 'node:test';
@@ -45,10 +45,13 @@ it('locks the embedded database, reopens it whole after SIGKILL, and serves the 
       assert.equal((await user.get(`/recharges/${id}`)).status, 'PAID');
     }
     await callers.call('POST', '/sandbox/clock', { advanceSeconds: 25 * 3600 });
-    await server.stop();
-
     const operator = async (...args) =>
       (await runCommand(env, ['operator', '--sandbox', ...args])).stdout;
+    const whileRunning = await operator('find', user.phone);
+    assert.match(whileRunning, new RegExp(`RECHARGE.*IN_REVIEW +${torn.id}`));
+    await server.stop();
+
+    assert.equal(await operator('find', user.phone), whileRunning);
     assert.match(
       await operator('cases'),
       new RegExp(`${torn.id}.*LOAD.*₩10,000`),

@@ -71,3 +71,7 @@ export const embed = (name, table, column) =>
 /** A status list written into the SQL, which lets the planner use partial indexes. */
 export const statusIn = (...statuses) =>
   sql`status in (${sql.join(statuses.map(sql.lit))})`;
+
+/** A condition that takes a list of any length, even none, as one parameter. */
+export const anyOf = (column, values) => eb =>
+  eb(column, '=', eb.fn.any(eb.val(values)));

@@ -1,165 +1,90 @@
-import { after, DAY } from '../../core/rules/index.js';
-import { findById, insertRow, statusIn, updateById } from '../db/queries.js';
-import { askGateway } from '../payments/gateway.js';
-import { markFailed, whileStill } from '../payments/progress.js';
-import { claimRefund, markRefunded } from '../payments/refunds.js';
-import { lockRecharge, moveRecharge } from '../transitions/recharges.js';
-import { cancelOrder, lockOrder } from '../transitions/orders.js';
-import { closeAttempt } from '../taps/attempts.js';
+import { sql } from 'kysely';
+import { after, REVIEW_AFTER } from '../../core/rules/index.js';
+import { PAGE_SIZE } from '../db/queries.js';
 
-const aDayAgo = ctx => after(ctx.now(), -DAY);
-
-/** Writes that rolled off the card's log, or whose card has not come back in a day. */
-const unsettledWrites = (ctx, table, status) =>
-  ctx.db
-    .selectFrom(
-      ctx.db
-        .selectFrom(table)
-        .selectAll()
-        .where(statusIn(status))
-        .as('subject'),
-    )
-    .innerJoin('cardAttempts as attempt', 'attempt.id', 'subject.attemptId')
-    .select(['subject.id', 'amount', 'attempt.createdAt as since'])
-    .select(['terminal as evidence', 'attemptId'])
-    .where(eb =>
-      eb('attempt.status', '=', 'UNKNOWN').or(
-        'attempt.createdAt',
-        '<',
-        aDayAgo(ctx),
-      ),
-    );
-
-async function decideWrite(ctx, trx, { attemptId }, outcome) {
-  const attempt = await findById(trx, 'cardAttempts', attemptId);
-  return closeAttempt(ctx, trx, attempt, outcome);
-}
-const landed = (ctx, trx, found) => decideWrite(ctx, trx, found, 'LANDED');
-
-// Each resolution returns false if the case settled by itself in the meantime.
-const KINDS = {
-  LOAD: {
-    find: ctx => unsettledWrites(ctx, 'recharges', 'LOADING'),
-    loaded: landed,
-    refunded: async (ctx, trx, found) =>
-      (await decideWrite(ctx, trx, found, 'NOT_LANDED')) &&
-      claimRefund(ctx, trx, await lockRecharge(trx, found.id), 'OPERATOR'),
-  },
-
-  DEBIT: {
-    find: ctx => unsettledWrites(ctx, 'orders', 'DEBITING'),
-    loaded: landed,
-    refunded: async (ctx, trx, found) =>
-      (await decideWrite(ctx, trx, found, 'NOT_LANDED')) &&
-      cancelOrder(ctx, trx, await lockOrder(trx, found.id), 'ORDER_LAPSED'),
-  },
-
-  REFUND: {
-    find: ctx =>
-      ctx.db
-        .selectFrom(
-          ctx.db
-            .selectFrom('refunds')
-            .selectAll()
-            .where(statusIn('STUCK'))
-            .as('refund'),
-        )
-        .innerJoin('recharges', 'recharges.id', 'refund.id')
-        .select(['refund.id', 'amount', 'refund.createdAt as since'])
-        .select('paymentId as evidence'),
-    async loaded(ctx, trx, { id }) {
-      const locked = await lockRecharge(trx, id);
-      if (locked.recharge.status !== 'PAID') {
-        return false;
-      }
-      await trx.deleteFrom('refunds').where('id', '=', id).execute();
-      await moveRecharge(ctx, trx, locked, {
-        status: 'LOADED',
-        loadedAt: ctx.now(),
-        refundReason: null,
-      });
-      return true;
-    },
-    refunded: (ctx, trx, { id }) => markRefunded(ctx, trx, id),
-    // A refund that timed out may have gone through, and must not be paid out twice.
-    async check(ctx, { id, evidence: paymentId }) {
-      const payment = await findById(ctx.db, 'payments', paymentId);
-      const { outcome } = await askGateway(ctx, 'lookup', payment);
-      if (outcome === 'REFUNDED') {
-        await updateById(ctx.db, 'refunds', id, {
-          status: 'PENDING',
-          dueAt: ctx.now(),
-        });
-      }
-      return outcome !== 'REFUNDED';
-    },
-  },
-
-  PAYMENT: {
-    find: ctx =>
-      ctx.db
-        .selectFrom('payments')
-        .select(['id', 'charged as amount', 'createdAt as since'])
-        .select('id as evidence')
-        .where('dueAt', 'is not', null)
-        .where('createdAt', '<', aDayAgo(ctx)),
-    async refunded(ctx, trx, { id }) {
-      const payment = await findById(trx, 'payments', id);
-      return whileStill(trx, 'CANCELLING', payment, locked =>
-        markFailed(ctx, trx, locked, payment, payment.refusal).then(() => true),
-      );
-    },
-  },
-
-  VOUCHER: {
-    find: ctx =>
-      ctx.db
-        .selectFrom('orders')
-        .select(['id', 'amount', 'paidAt as since', 'productId as evidence'])
-        .where(statusIn('PAID'))
-        .where('paidAt', '<', aDayAgo(ctx)),
-    async refunded(ctx, trx, { id }) {
-      const locked = await lockOrder(trx, id);
-      return (
-        locked.order.status === 'PAID' &&
-        cancelOrder(ctx, trx, locked, 'SOLD_OUT')
-      );
-    },
-  },
-};
-
-/** Money that the server could not settle by itself, oldest first. */
-export async function listCases(ctx) {
-  const cases = [];
-  for (const [kind, { find, check }] of Object.entries(KINDS)) {
-    for (const found of await find(ctx).execute()) {
-      if (!check || (await check(ctx, found))) {
-        cases.push({ kind, ...found });
-      }
-    }
-  }
-  return cases.sort((a, b) => a.since - b.since);
+/**
+ * Everything whose stage is IN_REVIEW. `byGateway`, `byRewardCash` and `byCard`
+ * are the won that the customer paid by each route, and is owed if it is refunded.
+ */
+function openCases(ctx) {
+  const overdue = after(ctx.now(), -REVIEW_AFTER);
+  const isUnsettled = sql`(a.status = 'UNKNOWN' or a.created_at < ${overdue})`;
+  const cases = sql`(
+    select 'LOAD' as kind, r.id, r.payer_id, r.method, r.amount,
+           r.amount - r.reward_part as by_gateway, r.reward_part as by_reward_cash, 0 as by_card,
+           a.created_at as since, a.terminal as evidence, r.card_number
+    from recharges r join card_attempts a on a.id = r.attempt_id
+    where r.status = 'LOADING' and ${isUnsettled}
+    union all
+    select 'REFUND', r.id, r.payer_id, r.method, r.amount,
+           r.amount - r.reward_part, r.reward_part, 0,
+           f.created_at, r.payment_id::text, null
+    from refunds f join recharges r on r.id = f.id
+    where f.status = 'STUCK'
+    union all
+    select 'PAYMENT', id, payer_id, method, charged + reward_part,
+           charged, reward_part, 0,
+           created_at, id::text, null
+    from payments
+    where due_at is not null and status in ('PENDING', 'CANCELLING') and created_at < ${overdue}
+    union all
+    select 'DEBIT', o.id, o.user_id, o.pay_with, o.amount,
+           0, 0, o.amount,
+           a.created_at, a.terminal, o.card_number
+    from orders o join card_attempts a on a.id = o.attempt_id
+    where o.status = 'DEBITING' and ${isUnsettled}
+    union all
+    select 'VOUCHER', id, user_id, pay_with, amount,
+           0, amount * (pay_with = 'REWARD_CASH')::int, amount * (pay_with = 'CARD')::int,
+           paid_at, product_id, null
+    from orders
+    where status = 'PAID' and paid_at < ${overdue})`;
+  return ctx.db.selectFrom(cases.as('cases'));
 }
 
-/** `outcome` is 'loaded' or 'refunded'. Who decided, and why, is recorded with it. */
-export async function resolveCase(ctx, { id, outcome, operator, note }) {
-  const found = (await listCases(ctx)).find(open => open.id === id);
-  if (!found) {
-    throw new Error(`No open case has the id ${id}.`);
-  }
-  const { kind } = found;
-  const resolve = KINDS[kind][outcome];
-  if (!resolve) {
-    throw new Error(`A ${kind} case cannot be resolved as ${outcome}.`);
-  }
-  return ctx.transaction(async trx => {
-    if (!(await resolve(ctx, trx, found))) {
-      throw new Error('That case has just settled by itself.');
-    }
-    const record = { caseId: id, kind, outcome, operator, note };
-    return insertRow(trx, 'resolutions', { ...record, at: ctx.now() });
-  });
+const withCustomer = query =>
+  query
+    .innerJoin('users', 'users.id', 'cases.payerId')
+    .selectAll('cases')
+    .select('users.phone');
+
+const onPage = (query, page) =>
+  page ? query.limit(PAGE_SIZE).offset((page - 1) * PAGE_SIZE) : query;
+
+/** Money that the server could not settle by itself, oldest first: all of it, or one `page`. */
+export const listCases = (ctx, page) =>
+  onPage(withCustomer(openCases(ctx)), page)
+    .orderBy('since')
+    .orderBy('cases.id')
+    .execute();
+
+export const findCase = (ctx, id) =>
+  withCustomer(openCases(ctx)).where('cases.id', '=', id).executeTakeFirst();
+
+export const countCases = ctx =>
+  openCases(ctx)
+    .select(({ fn }) => [
+      fn.countAll().as('total'),
+      fn.sum('amount').as('amount'),
+    ])
+    .executeTakeFirst();
+
+export async function pageOfCases(ctx, { page }) {
+  const { total } = await countCases(ctx);
+  return { page, total, items: await listCases(ctx, page) };
 }
 
-export const listResolutions = ctx =>
-  ctx.db.selectFrom('resolutions').selectAll().orderBy('id').execute();
+/** Newest first. */
+export async function pageOfResolutions(ctx, { page }) {
+  const all = ctx.db.selectFrom('resolutions');
+  const { total } = await all
+    .select(({ fn }) => fn.countAll().as('total'))
+    .executeTakeFirst();
+  const items = await onPage(all, page)
+    .selectAll()
+    .orderBy('id', 'desc')
+    .execute();
+  return { page, total, items };
+}
+
+export { resolveCase } from './resolve.js';

@@ -7,24 +7,22 @@ import {
   testDetails,
   serverForThisFile,
 } from '../testing/testServer.js';
-import { listCases, listResolutions, resolveCase } from './cases.js';
+import { listCases, pageOfResolutions } from './cases.js';
+import { resolveCase } from './resolve.js';
 
 const server = serverForThisFile();
 const kindOf = async id =>
   (await listCases(server.ctx)).find(c => c.id === id)?.kind;
-const resolve = (id, outcome) =>
+const resolve = (id, outcome, route) =>
   resolveCase(server.ctx, {
     id,
     outcome,
+    route,
     operator: 'on-call',
     note: "Issuer's file",
   });
 
-async function waitOutRetries() {
-  for (let retry = 0; retry < 9; retry++) {
-    await server.advance(5 * HOUR);
-  }
-}
+const waitOutRetries = () => server.advance(5 * HOUR);
 
 describe('a load whose card never came back', () => {
   for (const [outcome, status, booked] of [
@@ -43,7 +41,7 @@ describe('a load whose card never came back', () => {
       await server.advance(HOUR);
       assert.equal((await user.get(`/recharges/${made.id}`)).status, status);
       assert.equal(await server.booked(made.payment.id), booked);
-      const record = (await listResolutions(server.ctx)).at(-1);
+      const [record] = (await pageOfResolutions(server.ctx, { page: 1 })).items;
       assert.deepEqual(
         [record.caseId, record.outcome, record.operator],
         [made.id, outcome, 'on-call'],
@@ -69,11 +67,12 @@ describe('a refund that the gateway will not make', () => {
       [status, withOperator, await kindOf(id)],
       ['PAID', true, 'REFUND'],
     );
-    await resolve(id, 'refunded');
-    assert.equal((await user.get(`/recharges/${id}`)).status, 'REFUNDED');
+    await assert.rejects(resolve(id, 'refunded'), /refuses.*repay ₩10,000/);
+    await resolve(id, 'refunded', 'outside');
+    assert.equal((await user.get(`/recharges/${id}`)).refund.route, 'OUTSIDE');
   });
 
-  it('is not offered to the operator if it went through unseen', async t => {
+  it('is not paid again in reward cash if it went through unseen', async t => {
     const user = await server.signIn();
     const { id } = await recharge(user, server.newCard());
     const lost = replace(
@@ -86,9 +85,12 @@ describe('a refund that the gateway will not make', () => {
     await waitOutRetries();
     lost.mock.restore();
 
-    assert.equal(await kindOf(id), undefined);
-    await server.advance(HOUR);
-    assert.equal((await user.get(`/recharges/${id}`)).status, 'REFUNDED');
+    await assert.rejects(
+      resolve(id, 'refunded', 'reward-cash'),
+      /settled by itself/,
+    );
+    assert.equal((await user.get(`/recharges/${id}`)).refund.route, 'METHOD');
+    assert.equal(await user.rewardCash(), 0);
   });
 });
 
@@ -135,7 +137,12 @@ it('returns reward cash held up by a gateway or a supplier that stays down', asy
     resolve(payment.id, 'loaded'),
     /cannot be resolved as loaded/,
   );
-  await resolve(payment.id, 'refunded');
+  await assert.rejects(resolve(payment.id, 'refunded'), /does not answer/);
+  await assert.rejects(
+    resolve(payment.id, 'refunded', 'reward-cash'),
+    /--route/,
+  );
+  await resolve(payment.id, 'not-charged');
   await resolve(order.id, 'refunded');
   assert.equal(await user.rewardCash(), 6000);
 });

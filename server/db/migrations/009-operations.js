@@ -1,6 +1,7 @@
 import { script } from './script.js';
 
 // A text that was already queued is known only by its wording and its link.
+// A kept reply lacks today's fields. Without it, a repeat is answered from its subject.
 export default script(`
 alter table outbox
   add column about uuid,
@@ -35,6 +36,8 @@ create index on outbox (due_at) where due_at is not null;
 create index on outbox (phone) where phone is not null;
 create index on outbox (about) where about is not null;
 
+update idempotency_keys set reply = null where status_code < 300 and subject_id is not null;
+
 create table installation (
   only_row boolean primary key default true check (only_row),
   secret_hash text not null,
@@ -48,4 +51,14 @@ create table provider_failures (
   first_at timestamptz not null,
   last_at timestamptz not null
 );
+
+alter table resolutions add column route text;
+create index on resolutions (case_id);
+create index on recharges (card_number) where card_number is not null;
+create index on orders (card_number) where card_number is not null;
+create index on orders (paid_at) where paid_at is not null;
+create index on payments (upper(reference)) where reference is not null;
+create index on payments (created_at);
+create index on refunds (done_at) where done_at is not null;
+create index on card_attempts (subject_id);
 `);
