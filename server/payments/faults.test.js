@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { MINUTE } from '../../core/rules/index.js';
+import { DAY, MINUTE } from '../../core/rules/index.js';
 import {
+  ask,
   byCard,
   recharge,
   rechargeBody,
@@ -72,6 +73,128 @@ describe('a charge whose answer is lost', () => {
     answer();
     await server.advance(MINUTE);
     assert.equal((await user.get(`/recharges/${id}`)).status, 'PAID');
+  });
+});
+
+describe('an answer outside the contract', () => {
+  for (const answer of [
+    {},
+    null,
+    'PAID',
+    { outcome: 'SUCCESS' },
+    { outcome: 'REFUSED' },
+    { outcome: 'ACTION', action: 'APPROVAL' },
+  ]) {
+    it(`is unknown, then settled: ${JSON.stringify(answer)}`, async t => {
+      onCharge(t, (real, order) => real(order).then(() => answer));
+      const { payment, state } = await payWithReward();
+      assert.deepEqual([payment.stage, payment.refusal], ['CHECKING', null]);
+      assert.deepEqual(await state(), ['PAID', 'PAID 7000', 0]);
+    });
+  }
+
+  it('loses only its faulty extras', async t => {
+    const extras = { remainder: 'none', label: '4242 4242 4242 4242' };
+    onCharge(t, async (real, order) => ({ ...(await real(order)), ...extras }));
+    const { payment } = await payWithReward();
+    assert.deepEqual(
+      [payment.stage, payment.certificateRemainder, payment.label],
+      ['READY', null, '•••• 4242'],
+    );
+  });
+});
+
+it('works with an adapter that has only the four required functions', async t => {
+  const { providers } = server.ctx;
+  const { gateway } = providers;
+  const { charge, confirm, lookup, refund } = gateway;
+  providers.gateway = { charge, confirm, lookup, refund };
+  t.after(() => (providers.gateway = gateway));
+
+  const user = await server.signIn();
+  const paid = await recharge(user, server.newCard(), { save: true });
+  assert.deepEqual([paid.stage, paid.payment.savedMethodId], ['READY', null]);
+  const methods = await user.get('/payment-methods');
+  assert.ok(methods.every(row => row.entry === 'TYPED' && !row.canSave));
+});
+
+describe('cancelling a transfer', () => {
+  const transfer = {
+    method: 'ACCOUNT_TRANSFER',
+    details: testDetails('ACCOUNT_TRANSFER'),
+    rewardPart: 3000,
+  };
+  const on = (t, name, standIn) =>
+    replace(t, server.ctx.providers.gateway, name, standIn);
+  const loseConfirm = t =>
+    on(t, 'confirm', (real, order) => real(order).then(() => assert.fail()));
+  const giveCode = async (user, { id }) =>
+    user.post(`/payments/${id}/confirm`, {
+      code: await server.lastCode(user.phone),
+    });
+
+  async function cancelAfter(step) {
+    const user = await server.signIn({ rewardCash: 3000 });
+    const { id, payment } = await recharge(user, server.newCard(), transfer);
+    await step?.(user, payment);
+    const reply = await user.post(`/payments/${payment.id}/cancel`);
+    const held = [await server.booked(payment.id), await user.rewardCash()];
+    return { user, id, reply, state: [reply.stage, ...held] };
+  }
+
+  it('before its code charges nothing', async () => {
+    const { state } = await cancelAfter();
+    assert.deepEqual(state, ['FAILED', 'DECLINED 7000', 3000]);
+  });
+
+  it('is too late once we know that it is paid', async () => {
+    const { state } = await cancelAfter(giveCode);
+    assert.deepEqual(state, ['READY', 'PAID 7000', 0]);
+  });
+
+  it("is a refund when the gateway's answer to the code was lost", async t => {
+    loseConfirm(t);
+    const { user, id, state } = await cancelAfter(giveCode);
+    assert.deepEqual(state, ['REFUNDED', 'REFUNDED 7000', 3000]);
+    const again = await user.post(`/recharges/${id}/pay`, byCard);
+    assert.equal(again.code, 'RECHARGE_CANCELLED');
+  });
+
+  it('is followed as a refund when the gateway will not return it yet', async t => {
+    loseConfirm(t);
+    on(t, 'refund', async () => ({ outcome: 'REFUSED' }));
+    const { state } = await cancelAfter(giveCode);
+    assert.deepEqual(state, ['REFUNDING', 'PAID 7000', 0]);
+  });
+
+  it('does not say "nothing was charged" when the gateway cannot tell', async t => {
+    loseConfirm(t);
+    on(t, 'lookup', async () => ({ outcome: 'UNKNOWN' }));
+    const { reply } = await cancelAfter(giveCode);
+    assert.match(reply.refusal.message, /If anything was charged/);
+  });
+
+  it('leaves a request open, and never tells its sender to load', async t => {
+    loseConfirm(t);
+    const [owner, payer] = await times(2, () => server.signIn());
+    const { id } = await ask(owner, payer, server.newCard());
+    const { payment } = await payer.post(`/requests/${id}/pay`, {
+      ...transfer,
+      rewardPart: 0,
+    });
+    await giveCode(payer, payment);
+    const { stage } = await payer.post(`/payments/${payment.id}/cancel`);
+    const request = await owner.get(`/requests/${id}`);
+    assert.deepEqual([stage, request.stage], ['REFUNDED', 'UNPAID']);
+    assert.doesNotMatch((await server.texts(owner.phone)).join(), /paid/);
+  });
+
+  it('goes to review when the gateway stays silent for a day', async t => {
+    on(t, 'refund', async () => ({}));
+    const { user, id, reply } = await cancelAfter();
+    assert.deepEqual([reply.stage, reply.cancelling], ['CHECKING', true]);
+    await server.advance(DAY + MINUTE);
+    assert.equal((await user.get(`/recharges/${id}`)).stage, 'IN_REVIEW');
   });
 });
 

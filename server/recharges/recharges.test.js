@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { DAY, MINUTE } from '../../core/rules/index.js';
+import { DAY, MINUTE, seoulMonth } from '../../core/rules/index.js';
 import { runDueJobs } from '../jobs.js';
 import {
   ask,
@@ -127,6 +127,54 @@ describe('a lying client', () => {
   });
 });
 
+describe('a torn load', () => {
+  async function torn() {
+    const { user, card, made, url } = await paid();
+    const { write, send, subject } = await beginLoad(user, card, made);
+    const proof = await write();
+    const answer = await send(subject.attempt.challenge);
+    return {
+      stage: async () => (await user.get(url)).stage,
+      verifyProof: () => user.post(`${url}/loaded`, { proof }),
+      verifyAnswer: () => user.post(`${url}/load`, { answer }),
+    };
+  }
+
+  it('is in review after a day, and a tap still settles it', async () => {
+    const { stage, verifyAnswer } = await torn();
+    await server.advance(DAY + MINUTE);
+    assert.equal(await stage(), 'IN_REVIEW');
+    await verifyAnswer();
+    assert.equal(await stage(), 'LOADED');
+  });
+
+  for (const [name, answer] of [
+    ['verifyProof', {}],
+    ['verifyProof', undefined],
+    ['verifyAnswer', {}],
+    ['verifyAnswer', { outcome: 'FAILED' }],
+  ]) {
+    it(`stays unconfirmed when ${name} gives ${JSON.stringify(
+      answer,
+    )}`, async t => {
+      const { stage, [name]: settle } = await torn();
+      const odd = replace(t, server.ctx.providers.issuer, name, () => answer);
+      const { code } = await settle();
+      assert.deepEqual([code, await stage()], ['SERVER_ERROR', 'UNCONFIRMED']);
+      odd.mock.restore();
+      await settle();
+      assert.equal(await stage(), 'LOADED');
+    });
+  }
+});
+
+it("hands out no write for an issuer's grant that is outside the contract", async t => {
+  const { user, card, made, status } = await paid();
+  replace(t, server.ctx.providers.issuer, 'authorise', () => ({}));
+  const { code } = await beginLoad(user, card, made);
+  assert.deepEqual([code, await status()], ['SERVER_ERROR', 'PAID']);
+});
+
 it('a stranger who claims a card number sees nothing and blocks nothing', async () => {
   const { user, card, made, url } = await paid();
   const stranger = await server.signIn();
@@ -220,9 +268,34 @@ it('lists recharges newest first, fifty to a page', async () => {
   }
   const first = await user.get('/recharges');
   const rest = await user.get(`/recharges?before=${first.next}`);
+  assert.equal(first.months[0].paid, 520000);
   assert.deepEqual([first.items.length, rest.next], [50, null]);
   assert.deepEqual(
     [...first.items, ...rest.items].map(({ id }) => id),
     ids,
   );
+});
+
+it('totals each Seoul month without refunds, and shows a payer what is open', async () => {
+  const midnight = new Date('2027-05-01T00:00+09:00');
+  await server.advance(midnight - MINUTE - server.ctx.now());
+  const { user, card, made } = await paid();
+  await load(user, card, made);
+
+  await server.advance(MINUTE);
+  const payer = await server.signIn();
+  const { id } = await ask(user, payer, card, { amount: 3000 });
+  await payer.post(`/requests/${id}/pay`, byCard);
+  await user.post(`/recharges/${(await recharge(user, card)).id}/cancel`);
+
+  const month = seoulMonth(midnight);
+  assert.deepEqual((await user.get('/recharges')).months, [
+    { month, paid: 0, received: 3000 },
+    { month: '2027-04', paid: 10000, received: 0 },
+  ]);
+  assert.deepEqual((await payer.get('/recharges')).months, [
+    { month, paid: 3000, received: 0 },
+  ]);
+  const [open] = (await payer.get('/account')).recharges;
+  assert.deepEqual([open.role, open.stage], ['PAYER', 'READY']);
 });

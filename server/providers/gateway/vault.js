@@ -55,7 +55,7 @@ export function createVault(ctx, books) {
     async charge({ orderId, amount, billingKey }) {
       const saved = await findByKey(billingKey);
       const { method, label } = saved ?? {};
-      const verdict = judgeSaved(saved, ctx.now());
+      const verdict = judgeSaved(saved, orderId, ctx.now());
       return books.enter({ orderId, amount, method, label, ...verdict });
     },
 

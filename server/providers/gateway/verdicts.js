@@ -72,11 +72,13 @@ export function savedAs(order) {
   };
 }
 
-export function judgeSaved(saved, now) {
+export function judgeSaved(saved, orderId, now) {
   const fault =
     (saved?.status !== 'ACTIVE' && 'SAVED_METHOD_GONE') ||
     (saved.expiry && hasExpired(saved.expiry, now) && 'CREDIT_EXPIRED') ||
-    (saved.quirk === 'DECLINES_ONCE_SAVED' && 'CREDIT_LIMIT');
+    (saved.quirk === 'DECLINES_ONCE_SAVED' &&
+      saved.id !== orderId &&
+      'CREDIT_LIMIT');
   return fault ? refuse(fault) : paid({ quirk: saved.quirk });
 }
 
