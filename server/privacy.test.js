@@ -19,10 +19,12 @@ it('keeps details, codes and tokens out of the database, and numbers out of the 
   const codes = [await server.lastCode(user.phone)];
 
   for (const { method, details } of TEST_DETAILS) {
-    const { payment } = await recharge(user, card, { method, details });
+    // One person would meet the limit on declines.
+    const buyer = await server.signIn();
+    const { payment } = await recharge(buyer, card, { method, details });
     if (payment.waitingFor === 'CODE') {
-      codes.push(await server.lastCode(details.phone ?? user.phone));
-      await user.post(`/payments/${payment.id}/confirm`, {
+      codes.push(await server.lastCode(details.phone ?? buyer.phone));
+      await buyer.post(`/payments/${payment.id}/confirm`, {
         code: codes.at(-1),
       });
     }

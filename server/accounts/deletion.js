@@ -1,10 +1,11 @@
 import { endSessionsOfDeleted } from '../auth/sessions.js';
 import { statusIn, updateById } from '../db/queries.js';
 import { cancelTextsTo } from '../messages/outbox.js';
+import { erasePaymentLabels, involves } from '../payments/labels.js';
 import { endPayOnBehalf } from '../requests/erase.js';
 import { forgetOrdersOf } from '../shop/forget.js';
+import { encryptAttemptsOf } from '../taps/references.js';
 import { forgetGuardian } from './guardians.js';
-import { involving } from './stakes.js';
 
 const OWN_TABLES = ['adTickets', 'consents', 'idempotencyKeys', 'walletItems'];
 
@@ -14,7 +15,7 @@ const bringRefundsForward = (ctx, trx, user) =>
     .updateTable('recharges')
     .set({ refundAt: ctx.now() })
     .where(statusIn('PAID', 'LOADING'))
-    .where(involving(user))
+    .where(involves(user.id))
     .execute();
 
 /** Money rows stay so that they can settle, with nothing in them that names the person. */
@@ -36,6 +37,9 @@ export const deleteAccount = (ctx, caller) =>
       .set({ cardNumber: null })
       .where('userId', '=', user.id)
       .execute();
+    await erasePaymentLabels(trx, user.id);
+    await encryptAttemptsOf(ctx, trx, user.id);
+    // Saved methods go with their sessions.
     await endSessionsOfDeleted(trx, user.id);
     for (const table of OWN_TABLES) {
       await trx.deleteFrom(table).where('userId', '=', user.id).execute();

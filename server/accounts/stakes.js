@@ -1,5 +1,6 @@
 import { statusIn } from '../db/queries.js';
 import { integer, object } from '../http/schemas.js';
+import { involves } from '../payments/labels.js';
 import { countWaiting } from '../requests/view.js';
 
 export const stakesSchema = object({
@@ -20,12 +21,6 @@ async function aggregate(query, expression) {
 }
 const count = query => aggregate(query, fn => fn.countAll());
 const total = query => aggregate(query, fn => fn.sum('amount'));
-
-/** Recharges for this user's cards, and those that they paid for someone else. */
-export const involving = user => eb =>
-  eb('userId', '=', user.id).or(
-    eb('payerId', '=', user.id).and('payerId', '<>', eb.ref('userId')),
-  );
 
 /** What deleting the account would cost. `toRefund`, `unconfirmed` and `issuing` are won. */
 export async function countStakes(ctx, user) {
@@ -49,7 +44,7 @@ export async function countStakes(ctx, user) {
         .where('vouchers.expiresAt', '>', ctx.now()),
     ),
     toRefund: await total(
-      recharges.where(involving(user)).where(statusIn('PAID')),
+      recharges.where(involves(user.id)).where(statusIn('PAID')),
     ),
     unconfirmed:
       (await total(loading)) +

@@ -2,13 +2,25 @@ import { Refusal } from '../../core/rules/index.js';
 import { requireSession } from './sessions.js';
 
 // Until a guardian agrees, a child may read, leave, and settle money that has already moved.
-const OPEN_TO_A_CHILD =
-  /\/(consent|guardian|sign-out|load|loaded|debit|debited|cancel|withdraw|decline)$/;
+const OPEN_TO_A_CHILD = [
+  'consent',
+  'guardian',
+  'sign-out',
+  'load',
+  'loaded',
+  'debit',
+  'debited',
+  'cancel',
+  'abandon',
+  'refund-as-reward',
+  'withdraw',
+  'decline',
+];
 
 const needsGuardian = ({ user, method, routeOptions }) =>
   user.consent === 'GUARDIAN_NEEDED' &&
   !['GET', 'HEAD', 'DELETE'].includes(method) &&
-  !OPEN_TO_A_CHILD.test(routeOptions.url);
+  !OPEN_TO_A_CHILD.includes(routeOptions.url.split('/').at(-1));
 
 /** The hook in front of every call that needs a bearer token. Sets `request.user`. */
 export const authenticate = ctx => async (request, reply) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '../../core/rules/index.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../../core/rules/index.js';
 import { times } from '../testing/steps.js';
 import { serverForThisFile } from '../testing/testServer.js';
 
@@ -29,6 +29,13 @@ it('pays an ad ticket once, to its holder, after the ad', async () => {
   assert.equal(await user.rewardCash(), 20);
 });
 
+it('pays an ad that is claimed hours later, by a phone that was offline', async () => {
+  const user = await server.signIn();
+  const { claim } = await watchAd(user);
+  await server.advance(DAY - MINUTE);
+  assert.equal((await claim()).rewardCash, 20);
+});
+
 it('caps ads at ten and check-in at one a day, even for an account made anew', async () => {
   const user = await server.signIn();
   await times(5, () => user.post('/rewards/checkin'));
@@ -51,8 +58,10 @@ it('caps ads at ten and check-in at one a day, even for an account made anew', a
 it('starts a new day at midnight in Seoul', async () => {
   const user = await server.signIn();
   await user.post('/rewards/checkin');
-  await server.advance(13 * HOUR);
+  const { resetsInSeconds } = await user.get('/rewards');
+  assert.equal(Math.round((resetsInSeconds * SECOND) / HOUR), 14);
+  await server.advance((resetsInSeconds - 1) * SECOND);
   assert.equal((await user.post('/rewards/checkin')).code, 'CHECKED_IN');
-  await server.advance(HOUR);
+  await server.advance(SECOND);
   assert.equal((await user.post('/rewards/checkin')).rewardCash, 100);
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { fetch, getSetCookies } from 'undici';
 import { ask } from '../../testing/steps.js';
 
 const HIDDEN = /<input type="hidden" name="(\w+)" value="([^"]*)">/g;
@@ -27,9 +28,30 @@ function readPage({ statusCode, headers, body: html }) {
   };
 }
 
+/** Stands in for `app.inject`, for a server that listens at `origin`. */
+const listeningAt = origin => ({
+  async inject({ url, cookies, headers, ...request }) {
+    const cookie = Object.entries(cookies)
+      .map(pair => pair.join('='))
+      .join('; ');
+    const response = await fetch(origin + url, {
+      ...request,
+      headers: { ...headers, cookie },
+      redirect: 'manual',
+    });
+    return {
+      statusCode: response.status,
+      headers: Object.fromEntries(response.headers),
+      cookies: getSetCookies(response.headers),
+      body: await response.text(),
+    };
+  },
+});
+
 /** A browser with cookies and no scripts. `page` is the last one it loaded. */
-export function newBrowser(server, { language = 'en' } = {}) {
-  const browser = { app: server.app, cookies: {}, given: [], addresses: [] };
+export function newBrowser(server, { language = 'en', origin } = {}) {
+  const app = origin ? listeningAt(origin) : server.app;
+  const browser = { app, cookies: {}, given: [], addresses: [] };
 
   async function load(url, fields) {
     const response = await browser.app.inject({
