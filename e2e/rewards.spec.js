@@ -54,6 +54,39 @@ test('an ad pays only when it is watched to its end', async ({
   await expect(screen(phone, 'offer-ads')).toContainText('9 of 10 left');
 });
 
+test('an ad that ends offline is paid on reconnecting, after a restart too', async ({
+  phone,
+  sandbox,
+}) => {
+  await signInToRewards(phone, sandbox);
+  await button(phone, 'Watch ad').click();
+  await expect(screen(phone, 'ad-rewarded')).toBeVisible();
+  await phone.setNetwork(false);
+  await expect(screen(phone, 'toast')).toContainText(
+    'when you are back online',
+  );
+
+  await phone.restart();
+  await sandbox.advance(3600);
+  await phone.setNetwork(true);
+  await expect(screen(phone, 'reward-cash')).toContainText('₩20');
+});
+
+test('the offers return at midnight on a screen that was left open', async ({
+  phone,
+  sandbox,
+}) => {
+  await phone.page.clock.install();
+  await phone.restart();
+  await signInToRewards(phone, sandbox);
+  await button(phone, 'Check in').click();
+  await expect(button(phone, 'Checked in')).toBeDisabled();
+
+  await sandbox.advance(24 * 3600);
+  await phone.page.clock.fastForward(61000);
+  await expect(button(phone, 'Check in')).toBeEnabled();
+});
+
 test('an earning that ends after the screen is left still counts', async ({
   phone,
   sandbox,

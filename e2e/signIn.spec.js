@@ -1,4 +1,9 @@
-import { codeField, completeSignIn, textbox } from './testing/account.js';
+import {
+  askForCode,
+  codeField,
+  completeSignIn,
+  textbox,
+} from './testing/account.js';
 import { button, cardDetail, checkCard } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import { text } from './testing/recharging.js';
@@ -26,13 +31,14 @@ test('a bad number or code names its cause, and a pasted text signs in', async (
   phone,
   sandbox,
 }) => {
-  await button(phone, 'History').click();
+  await button(phone, 'Wallet').click();
+  await expect(text(phone, 'start with + and the country code')).toBeVisible();
+  await expect(text(phone, 'methods issued in Korea')).toBeVisible();
   await phoneField(phone).fill('02-123-4567');
   await button(phone, 'Get code').click();
   await expect(text(phone, 'This is not a mobile number')).toBeVisible();
 
-  await phoneField(phone).fill('+82 010 2345 6789');
-  await button(phone, 'Get code').click();
+  await askForCode(phone, '+82 010 2345 6789');
   await expect(text(phone, '010-2345-6789')).toBeVisible();
   await expect(button(phone, /^New code in \d:\d\d$/)).toBeDisabled();
   const code = await sandbox.lastCode('01023456789');
@@ -44,10 +50,10 @@ test('a bad number or code names its cause, and a pasted text signs in', async (
 
   await phone.back();
   await expect(phoneField(phone)).toHaveValue('+82 010 2345 6789');
-  await button(phone, 'Get code').click();
+  await askForCode(phone, '010 2345 6789');
   await codeField(phone).fill(`[Card 24] Your sign-in code is ${code}.`);
 
-  await expect(text(phone, 'No recharges yet')).toBeVisible();
+  await expect(text(phone, 'Your wallet is empty')).toBeVisible();
 });
 
 test('a new code can be asked for after a minute', async ({
@@ -57,9 +63,8 @@ test('a new code can be asked for after a minute', async ({
   const number = sandbox.newPhoneNumber();
   await phone.page.clock.install();
   await phone.restart();
-  await button(phone, 'History').click();
-  await phoneField(phone).fill(number);
-  await button(phone, 'Get code').click();
+  await button(phone, 'Wallet').click();
+  await askForCode(phone, number);
   await expect(codeField(phone)).toBeVisible();
 
   await sandbox.advance(61);
@@ -67,4 +72,32 @@ test('a new code can be asked for after a minute', async ({
   await button(phone, 'Send a new code').click();
 
   await expect.poll(() => sandbox.messages(number)).toHaveLength(2);
+});
+
+test('no text is claimed when it failed, or when the last code is used up', async ({
+  phone,
+  sandbox,
+}) => {
+  const { phone: number } = await sandbox.newUser();
+  await button(phone, 'Wallet').click();
+  await askForCode(phone, number);
+  await expect(
+    text(phone, 'The last code can no longer be used'),
+  ).toBeVisible();
+
+  // The sandbox's texts never fail; the server's own tests make them.
+  const json = {
+    code: 'TEXT_NOT_SENT',
+    message: 'We could not send the text.',
+  };
+  await phone.page.route('**/auth/otp', route =>
+    route.fulfill({ status: 503, json }),
+  );
+  await askForCode(phone, number);
+  await expect(text(phone, json.message)).toBeVisible();
+  await expect(codeField(phone)).toHaveCount(0);
+
+  json.code = 'CODE_DELAYED';
+  await askForCode(phone, number);
+  await expect(text(phone, 'We are still trying to text')).toBeVisible();
 });

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { createCallers, overHttp } from '../../server/testing/callers.js';
+import { recharge } from '../../server/testing/steps.js';
 import { button, checkCard } from './cardScreens.js';
 
 export const textbox = ({ app }, name) =>
@@ -7,14 +9,20 @@ export const textbox = ({ app }, name) =>
 export const codeField = phone =>
   textbox(phone, /^(6-digit code|인증번호 6자리)$/);
 
+/** `age` is 'adult' or 'child'. */
+export async function askForCode(phone, number, age = 'adult') {
+  await textbox(phone, /^(Mobile number|휴대폰 번호)$/).fill(number);
+  await button(phone, /^(Get code|인증번호 받기)$/).click();
+  await phone.app.getByTestId(`agree-${age}`).click();
+}
+
 /** With the sign-in screen showing. Resolves to the number, once it has gone. */
 export async function completeSignIn(
   phone,
   sandbox,
   number = sandbox.newPhoneNumber(),
 ) {
-  await textbox(phone, /^(Mobile number|휴대폰 번호)$/).fill(number);
-  await button(phone, /^(Get code|인증번호 받기)$/).click();
+  await askForCode(phone, number);
   await expect(codeField(phone)).toBeVisible();
   await codeField(phone).fill(await sandbox.lastCode(number));
   await expect(phone.app.getByTestId('sign-in')).toHaveCount(0);
@@ -79,3 +87,22 @@ export async function payByTestCard(phone, changes) {
 
 // The server ends a token that has gone unused for 90 days.
 export const outliveToken = sandbox => sandbox.advance(91 * 24 * 3600);
+
+/** All that the app keeps on the phone, as text. */
+export const stored = ({ page }) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => /^preview\/(storage|keychain)-A/.test(key))
+      .join('\n'),
+  );
+
+/** Calls the API with the phone's token, behind the app's back. */
+export async function asThisAccount({ page }, sandbox) {
+  const token = await page.evaluate(() =>
+    window.workbench.phones.A.keychain.getItem('token'),
+  );
+  return createCallers(overHttp(sandbox.url)).holderOf(token);
+}
+
+export const payWithoutLoading = async (phone, sandbox, card, amount) =>
+  recharge(await asThisAccount(phone, sandbox), card, { amount });

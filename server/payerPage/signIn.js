@@ -1,4 +1,5 @@
 import { parsePhone, TEXT_LIMITS } from '../../core/rules/index.js';
+import { codeMayArrive } from '../../core/rules/signIn.js';
 import { sendCode } from '../auth/codes.js';
 import { signIn, signOut } from '../auth/sessions.js';
 import * as s from '../http/schemas.js';
@@ -12,7 +13,6 @@ import { attempt, forget, remember, VISIT_LIFETIME } from './visit.js';
 
 // The number's form says that going on agrees to the policies, at 14 or older.
 const SIGN_UP = { consent: { under14: false, channel: 'WEB' } };
-const CODE_MAY_ARRIVE = ['CODE_TOO_SOON', 'CODE_DELAYED'];
 
 const phonePage = ({ t, w, flash }) => ({
   view: 'phone',
@@ -30,7 +30,7 @@ const phonePage = ({ t, w, flash }) => ({
 
 function codePage({ t, w, phone, isDelayed, flash: { refusal, isResent } }) {
   const message = messageOf(t, refusal);
-  const isNews = CODE_MAY_ARRIVE.includes(refusal?.code);
+  const isNews = codeMayArrive(refusal);
   return {
     view: 'code',
     lead: isDelayed ? w.signIn.sendingTo : w.signIn.sentTo,
@@ -54,7 +54,7 @@ export default async function signInForms(app, { ctx, existingOnly }) {
     const { refusal } = await attempt(
       sendCode(ctx, { phone: typed, address: ip, language: visit.lang }),
     );
-    if (refusal && !CODE_MAY_ARRIVE.includes(refusal.code)) {
+    if (refusal && !codeMayArrive(refusal)) {
       const kept = typed.slice(0, TEXT_LIMITS.field);
       await remember(ctx, reply, {}, { refusal, typed: kept });
     } else {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
-import { createTestPhone } from '../../src/flows/testing/testPhone.js';
+import { openTestPhone } from '../../src/store/money/testing/testPhone.js';
 import wallet, {
   editWallet,
   exchangeEdits,
@@ -15,8 +15,8 @@ import { serverForThisFile } from '../testing/testServer.js';
 const server = serverForThisFile();
 
 /** The app's own wallet slice and client. A call lasts until `hangUp`. */
-function walletPhone(user) {
-  const network = createTestPhone(server, user);
+async function walletPhone(user) {
+  const network = await openTestPhone(server, user);
   const extraArgument = { newKey: randomUUID, server: network };
   const store = configureStore({
     reducer: { wallet },
@@ -69,7 +69,7 @@ const step = fc.record({
 
 async function play(steps) {
   const user = await server.signIn();
-  const phones = [walletPhone(user), walletPhone(user)];
+  const phones = [await walletPhone(user), await walletPhone(user)];
   // Every version typed, less those that someone saw and replaced or deleted.
   const standing = new Set();
   let typed = 0;

@@ -5,27 +5,32 @@ import { Screen, StateView } from '../components';
 import { openSystemSettings } from '../device/permissions';
 import { selectRefused } from '../store/device';
 import { selectProfile } from '../store/server/session';
+import { selectAwaitsConsent } from '../store/server/signIn';
 import { KeptFor } from '../hooks/kept';
 
 /**
  * Stands around a screen that `needsAccount`. Sign-in takes the screen's place,
- * so however the user came to be there, they go on from the same spot.
+ * so however the user came to be there, they go on from the same spot. Its
+ * `route` may be let through by `skipsConsent` or `skipsPhonePermission`.
  */
-export default function AccountGate({ children }) {
+export default function AccountGate({ route, children }) {
   const userId = useSelector(state => selectProfile(state)?.id);
   return (
     <KeptFor userId={userId}>
-      <Gate signedIn={Boolean(userId)}>{children}</Gate>
+      <Gate route={route} signedIn={Boolean(userId)}>
+        {children}
+      </Gate>
     </KeptFor>
   );
 }
 
-function Gate({ signedIn, children }) {
+function Gate({ route, signedIn, children }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
+  const awaitsConsent = useSelector(selectAwaitsConsent);
 
-  if (phoneRefused) {
+  if (phoneRefused && !route.skipsPhonePermission) {
     return (
       <Screen title={t('home.appName')}>
         <StateView
@@ -40,7 +45,7 @@ function Gate({ signedIn, children }) {
       </Screen>
     );
   }
-  if (signedIn) {
+  if (signedIn && (route.skipsConsent || !awaitsConsent)) {
     return children;
   }
   const { SignInSteps } = require('../screens/SignIn/SignIn');

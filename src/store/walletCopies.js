@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { applyWalletEdits, WALLET_LIMITS } from '../../core/rules/index.js';
+import { accountErased } from './erasure.js';
 
 // `items` is the server's last word, null before the first. `edits` came since.
 const NO_COPY = { items: null, edits: [] };
@@ -28,14 +29,18 @@ const slice = createSlice({
     syncFailed(state, { payload }) {
       state.syncError = payload;
     },
-    walletErased({ copies }, { payload: userId }) {
-      delete copies[userId];
+    syncedItemsDropped({ copies }, { payload: userId }) {
+      copies[userId] = { ...(copies[userId] ?? NO_COPY), items: null };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(accountErased, ({ copies }, { payload: userId }) => {
+      delete copies[userId];
+    }),
 });
 
 const { editMade, syncBegun, synced } = slice.actions;
-export const { syncFailed, walletErased } = slice.actions;
+export const { syncFailed, syncedItemsDropped } = slice.actions;
 export default slice.reducer;
 
 export const selectCopy = (state, userId) =>

@@ -11,23 +11,36 @@ import Text from '../Text';
 import { toast } from '../Toast';
 import Touchable from '../Touchable';
 
+/** Gives `openPolicy('terms' | 'privacy')`, which opens the operator's page in the browser. */
+export function useOpenPolicy() {
+  const { t } = useTranslation();
+  const { policies } = useSelector(selectService);
+  return async policy => {
+    try {
+      await openUrl(policies[policy]);
+    } catch {
+      toast(t('settings.cannotOpen'), 'error');
+    }
+  };
+}
+
 /** One row of links: the operator's terms, privacy policy and business details. */
 export default function BusinessDetails() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
-  const { business, policies } = useSelector(selectService);
+  const { business } = useSelector(selectService);
+  const openPolicy = useOpenPolicy();
   const [isOpen, setOpen] = useState(false);
   // The server has not been reached yet.
   if (!business) {
     return null;
   }
 
-  const read = url => openUrl(url).catch(() => toast(t('cannotOpen'), 'error'));
   return (
     <View style={styles.row}>
-      <Link label={t('business.terms')} onPress={() => read(policies.terms)} />
+      <Link label={t('business.terms')} onPress={() => openPolicy('terms')} />
       <Link
         label={t('business.privacy')}
-        onPress={() => read(policies.privacy)}
+        onPress={() => openPolicy('privacy')}
       />
       <Link
         role="button"

@@ -20,15 +20,43 @@ export default {
     cleared: 'Logs cleared',
     failed: 'The logs could not be cleared. Try again.',
   },
+  name: {
+    title: 'Change your name',
+    label: 'Your name',
+    none: 'Not set',
+    hint: 'Shown on Home, and filled in when you ask someone to pay.',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message:
-      'Your saved cards stay on this phone. Everything else will be there when you sign in again.',
+    methodsEnd:
+      'Any payment method saved on this phone is removed, and its allowances stop.',
+    offline:
+      'You are offline, so only this phone is signed out. Any allowance goes on until you sign in and stop it.',
+    cardsStay:
+      'Cards and their rides stay on this phone, for anyone who opens the app. Erase them if you are handing it on.',
+    waiting: {
+      ready:
+        '{{amount, won}} is paid and not on the card yet. Load it first, or sign in again before it is refunded.',
+      unconfirmed:
+        '{{amount, won}} is not confirmed on the card yet. That can be settled only while you are signed in.',
+      checking:
+        'A payment of {{amount, won}} is not finished. Sign in again to see how it ended.',
+      issuing:
+        'Vouchers worth {{amount, won}} are being issued. Sign in again to see their codes.',
+    },
     unsent:
       'Some wallet changes have not synced yet. They stay on this phone, and sync when you sign in here again.',
-    busy: 'Signing out',
+    andErase: 'Sign out and erase cards',
+    erase: {
+      title: 'Erase cards and rides?',
+      message:
+        'Your saved cards ({{cards}}) and their rides are only on this phone, so signing in will not bring them back. The money on them is not affected.',
+      confirmLabel: 'Erase',
+    },
+    notErased: 'The cards could not be erased, so you are still signed in.',
     done: 'Signed out',
+    doneHereOnly: 'Signed out on this phone. The server did not confirm it.',
   },
   deletion: {
     title: 'Delete account',
@@ -38,31 +66,40 @@ export default {
     walletItems: 'Wallet items',
     cards: 'Cards and their history',
     requestsSent: 'Requests you sent',
-    ownVouchers: 'Your unused vouchers',
-    copyCodes:
-      'Copy your voucher codes from My vouchers first. They stay valid, but you will not see them here again.',
+    codesTexted:
+      'The codes of your unused vouchers ({{vouchers}}) are texted to you. They stay valid.',
+    issuing:
+      'You paid {{amount, won}} for vouchers that have no code yet. Each code is texted when it is ready.',
+    recordsStay:
+      'Saved payment methods and allowances end. Payment records stay, without your name or numbers.',
     others: 'What else happens',
     balancesStay: 'Money already on a card stays there.',
     refunds:
       'Any recharge that is paid and not loaded is refunded to whoever paid.',
     refundOf:
-      '{{amount}} is waiting to be loaded. It is refunded to whoever paid, except any part that came from your reward cash.',
+      '{{amount, won}} is waiting to be loaded. It is refunded to whoever paid, except any part that came from your reward cash.',
     declined: 'Requests waiting for you to pay ({{requests}}) are declined.',
     giftsStay: 'Gifts you sent stay valid until they expire.',
     unsettled: {
       title: 'Check your card first',
+      action: 'Check the card now',
       message:
-        'We do not know yet whether {{amount}} went through on your card. Hold the card to the phone to settle it, or it cannot be refunded.',
+        'We do not know yet whether {{amount, won}} went through on your card. Hold the card to the phone to settle it, or it may not be refunded.',
     },
     question: 'Delete your account?',
     final: 'This cannot be undone.',
+    finalUnsettled:
+      '{{amount, won}} is still unconfirmed, and may not be refunded. This cannot be undone.',
     confirm: 'Delete',
     busy: 'Deleting your account',
     done: 'Your account is deleted',
-    leftovers:
-      'Your account is deleted, but some data could not be erased from this phone. Reinstall the app to erase it.',
+    erased: {
+      CLEAN: 'Its cards, rides and wallet were erased from this phone.',
+      LEFTOVERS:
+        'Some data could not be erased from this phone. Reinstall the app to erase it.',
+    },
     failed: 'Deletion was not confirmed',
     unconfirmed:
-      'The server did not answer, so nothing was erased from this phone. Check your connection and try again.',
+      'The server did not answer, so nothing was erased from this phone. If the deletion went through, that happens when you are back online.',
   },
 };

@@ -4,15 +4,39 @@ export default {
   lead: 'We text you a code, so there is no password.',
   expired: {
     title: 'You were signed out',
-    message:
-      'Your session has ended. Nothing was lost: sign in to go on where you were.',
+    message: 'Sign in to go on where you were.',
   },
   phone: 'Mobile number',
   send: 'Get code',
-  guest: 'Checking a card needs no account. Signing in keeps your saved cards.',
+  guest: 'Checking a card needs no account.',
+  consent: {
+    title: 'Terms and age',
+    headline: 'Agree to go on',
+    lead: 'Your account needs your agreement, once.',
+    age: 'Both are needed for an account. Under 14, a parent or guardian must agree too.',
+    adult: 'I agree, and am 14 or older',
+    child: 'I agree, and am under 14',
+  },
+  guardian: {
+    title: 'Guardian’s consent',
+    headline: 'Ask a parent or guardian',
+    lead: 'We text them a link. Once they agree, you can recharge, ask and shop.',
+    phone: 'Guardian’s mobile number',
+    ask: 'Send the link',
+    wrongAge:
+      'Chose the wrong age? Sign out and in again. If this account is new, delete it in Settings first.',
+    refused: 'They did not agree. You can ask again.',
+    waiting: 'Waiting for their answer',
+    linkTo: 'Their link goes by text to',
+    meanwhile:
+      'You can check a card while you wait. This page moves on when they agree.',
+    askAgain: 'Send again or change number',
+    home: 'Back to Home',
+  },
   code: {
     headline: 'Enter the code',
     sentTo: 'We texted 6 digits to',
+    sendingTo: 'We are still trying to text 6 digits to',
     label: '6-digit code',
     checking: 'One moment',
     resend: 'Send a new code',

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { won } from '../../i18n';
 import {
   AdRewarded,
   BandedCard,
@@ -14,7 +13,7 @@ import {
 } from '../../components';
 import { colors, space } from '../../constants';
 import { selectOnline } from '../../store/device';
-import { money } from '../../store/server/account';
+import { checkIn, claimAdReward } from '../../store/money/index.js';
 import { refetchRewards, takeAdTicket } from '../../store/server/rewards';
 import { errorText } from '../../utils/errorText';
 import useLargeText from '../../utils/useLargeText';
@@ -27,24 +26,28 @@ export default function Earn({ offers }) {
   const [busyWith, setBusyWith] = useState(null);
   const [ad, setAd] = useState(null);
 
+  const announce = name =>
+    toast(t('rewards.earned', { amount: offers[name].reward }));
+
   async function watchAd() {
     const { ticket, seconds } = await dispatch(takeAdTicket());
     const watched = await new Promise(onEnd => setAd({ seconds, onEnd }));
     setAd(null);
-    return watched && dispatch(money('claimAdReward', { ticket }));
+    if (!watched) {
+      return toast(t('rewards.ad.leftEarly'), 'error');
+    }
+    return dispatch(claimAdReward(ticket)).then(
+      () => announce('ads'),
+      error =>
+        error.unanswered
+          ? toast(t('rewards.ad.paidLater'))
+          : Promise.reject(error),
+    );
   }
 
   async function earn(name, work) {
     setBusyWith(name);
-    try {
-      if (await work()) {
-        toast(t('rewards.earned', { amount: won(offers[name].reward) }));
-      } else {
-        toast(t('rewards.ad.leftEarly'), 'error');
-      }
-    } catch (error) {
-      toast(errorText(error), 'error');
-    }
+    await work().catch(error => toast(errorText(error), 'error'));
     // The button waits for the new count, so that a spent offer is never live.
     await dispatch(refetchRewards());
     setBusyWith(null);
@@ -62,7 +65,9 @@ export default function Earn({ offers }) {
 
   return (
     <BandedCard title={t('rewards.earn')} icon="star-four-points-outline">
-      {offer('checkIn', REASON_ICONS.CHECKIN, () => dispatch(money('checkIn')))}
+      {offer('checkIn', REASON_ICONS.CHECKIN, () =>
+        dispatch(checkIn()).then(() => announce('checkIn')),
+      )}
       {offer('ads', REASON_ICONS.AD, watchAd)}
       <Text variant="caption" color={colors.textSoft}>
         {t('rewards.resets')}
@@ -84,7 +89,7 @@ function Offer({ name, icon, reward, limit, left, busyWith, onPress }) {
         <IconWell icon={icon} style={styles.well} />
         <RowLabel
           label={say('title')}
-          hint={say('terms', { amount: won(reward), limit, left })}
+          hint={say('terms', { amount: reward, limit, left })}
         />
       </View>
       <Button

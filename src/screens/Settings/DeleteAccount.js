@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  confirm,
-  Loader,
-  Screen,
-  StateView,
-  toast,
-} from '../../components';
+import { Button, confirm, Loader, Screen, StateView } from '../../components';
 import { selectOnline } from '../../store/device';
 import {
   deleteAccount,
@@ -23,12 +16,15 @@ export default function DeleteAccount({ navigation }) {
   const online = useSelector(selectOnline);
   const { data, error, refetch } = useDeletionStakesQuery();
   const [isDeleting, setDeleting] = useState(false);
+  const isUnsettled = data?.unconfirmed > 0;
 
   async function remove() {
     const confirmed = await confirm({
       tone: 'error',
       title: t('question'),
-      message: t('final'),
+      message: t(isUnsettled ? 'finalUnsettled' : 'final', {
+        amount: data.unconfirmed,
+      }),
       confirmLabel: t('confirm'),
     });
     if (!confirmed) {
@@ -36,8 +32,7 @@ export default function DeleteAccount({ navigation }) {
     }
     setDeleting(true);
     try {
-      const isClean = await dispatch(deleteAccount(navigation.popToTop));
-      toast(t(isClean ? 'done' : 'leftovers'), isClean ? 'success' : 'error');
+      await dispatch(deleteAccount());
     } catch (failure) {
       setDeleting(false);
       await confirm({
@@ -56,12 +51,22 @@ export default function DeleteAccount({ navigation }) {
       testID="delete-account"
       overlay={<Loader visible={isDeleting} caption={t('busy')} />}
       footer={
-        <Button
-          kind="danger"
-          label={t('title')}
-          disabled={!online || !data}
-          onPress={remove}
-        />
+        <>
+          {isUnsettled && (
+            <Button
+              icon="cellphone-nfc"
+              label={t('unsettled.action')}
+              disabled={!online}
+              onPress={() => navigation.navigate('Scan', { thenBack: true })}
+            />
+          )}
+          <Button
+            kind={isUnsettled ? 'outline' : 'danger'}
+            label={t('title')}
+            disabled={!online || !data}
+            onPress={remove}
+          />
+        </>
       }
     >
       {data ? (

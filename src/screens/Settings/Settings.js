@@ -1,54 +1,30 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { won } from '../../i18n';
-import { confirm, Loader, Screen, toast } from '../../components';
+import { Screen } from '../../components';
+import BusinessDetails from '../../components/BusinessDetails';
 import { appVersion } from '../../device/version';
 import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectRefused } from '../../store/device';
-import { signOut } from '../../store/server/account';
 import { selectProfile } from '../../store/server/session';
-import { selectUnsentEdits } from '../../store/wallet';
 import Group, { Row } from './Group';
 import LanguageRow from './LanguageRow';
 import LogsRow from './LogsRow';
+import NameRow from './NameRow';
 import Profile from './Profile';
+import SignOutRow from './SignOutRow';
 
 export default function Settings({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const open = useMoneyAction();
   const profile = useSelector(selectProfile);
-  const hasUnsent = useSelector(state => selectUnsentEdits(state).length > 0);
   const phoneRefused = useSelector(state => selectRefused(state, 'phone'));
-  const [isSigningOut, setSigningOut] = useState(false);
 
   // `open` explains a refusal; otherwise sign-in comes straight back here.
   const signIn = () => (phoneRefused ? open : navigation.navigate)('SignIn');
 
-  async function leave() {
-    const confirmed = await confirm({
-      icon: 'logout',
-      title: t('settings.signOut.title'),
-      message: t(`settings.signOut.${hasUnsent ? 'unsent' : 'message'}`),
-      confirmLabel: t('settings.signOut.action'),
-    });
-    if (confirmed) {
-      setSigningOut(true);
-      await dispatch(signOut());
-      setSigningOut(false);
-      toast(t('settings.signOut.done'));
-    }
-  }
-
   return (
-    <Screen
-      title={t('settings.title')}
-      testID="settings"
-      overlay={
-        <Loader visible={isSigningOut} caption={t('settings.signOut.busy')} />
-      }
-    >
+    <Screen title={t('settings.title')} testID="settings">
       <Profile profile={profile} onSignIn={signIn} />
       <Group title={t('settings.groups.services')}>
         <Row
@@ -75,6 +51,12 @@ export default function Settings({ navigation }) {
         <LanguageRow />
         <LogsRow />
         <Row
+          opens
+          icon="scale-balance"
+          label={t('notices.title')}
+          onPress={() => navigation.navigate('Notices')}
+        />
+        <Row
           icon="information-outline"
           label={t('settings.version')}
           hint={appVersion()}
@@ -82,11 +64,14 @@ export default function Settings({ navigation }) {
       </Group>
       {profile && (
         <Group title={t('settings.groups.account')}>
+          <NameRow name={profile.displayName} />
           <Row
-            icon="logout"
-            label={t('settings.signOut.action')}
-            onPress={leave}
+            opens
+            icon="credit-card-check-outline"
+            label={t('payment.saved.title')}
+            onPress={() => open('SavedMethods')}
           />
+          <SignOutRow />
           <Row
             opens
             icon="account-remove-outline"
@@ -96,6 +81,7 @@ export default function Settings({ navigation }) {
           />
         </Group>
       )}
+      <BusinessDetails />
     </Screen>
   );
 }

@@ -12,18 +12,27 @@ export default function Stakes({ stakes }) {
     walletItems: useSelector(selectWalletItems).length,
     cards: useSelector(selectCards).length,
     requestsSent: stakes.requestsSent,
-    ownVouchers: stakes.ownVouchers,
   };
-  const { rewardCash, toRefund, unsettled, requestsWaiting } = stakes;
+  const {
+    rewardCash,
+    toRefund,
+    unconfirmed,
+    issuing,
+    ownVouchers,
+    requestsWaiting,
+  } = stakes;
   return (
     <>
-      {unsettled > 0 && (
+      {unconfirmed > 0 && (
         <Notice
           tone="pending"
           icon="cellphone-nfc"
           title={t('unsettled.title')}
-          message={t('unsettled.message', { amount: won(unsettled) })}
+          message={t('unsettled.message', { amount: unconfirmed })}
         />
+      )}
+      {issuing > 0 && (
+        <Notice tone="pending" message={t('issuing', { amount: issuing })} />
       )}
       <BandedCard title={t('lost')} icon="trash-can-outline">
         <DetailRows
@@ -35,19 +44,20 @@ export default function Stakes({ stakes }) {
             })),
           ]}
         />
-        {stakes.ownVouchers > 0 && <Text>{t('copyCodes')}</Text>}
       </BandedCard>
       <BandedCard title={t('others')} icon="information-outline">
         <Text>{t('balancesStay')}</Text>
         <Text>
-          {toRefund > 0
-            ? t('refundOf', { amount: won(toRefund) })
-            : t('refunds')}
+          {toRefund > 0 ? t('refundOf', { amount: toRefund }) : t('refunds')}
         </Text>
         {requestsWaiting > 0 && (
           <Text>{t('declined', { requests: requestsWaiting })}</Text>
         )}
+        {ownVouchers > 0 && (
+          <Text>{t('codesTexted', { vouchers: ownVouchers })}</Text>
+        )}
         <Text>{t('giftsStay')}</Text>
+        <Text>{t('recordsStay')}</Text>
       </BandedCard>
     </>
   );

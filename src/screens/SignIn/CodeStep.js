@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatPhone, SECOND } from '../../../core/rules/index.js';
-import { Button, CodeInput, Text, toast } from '../../components';
-import { colors } from '../../constants';
+import { Button, CodeInput, toast } from '../../components';
 import useBackStep from '../../utils/useBackStep';
-import { signIn } from '../../store/server/account';
+import { signIn } from '../../store/server/signIn';
 import { errorText } from '../../utils/errorText';
 import Page from './Page';
 
@@ -23,7 +22,14 @@ function useSecondsUntil(instant) {
 const asClock = seconds =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-export default function CodeStep({ phone, resendAt, onResend, onBack }) {
+export default function CodeStep({
+  phone,
+  consent,
+  isDelayed,
+  resendAt,
+  onResend,
+  onBack,
+}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [error, setError] = useState();
@@ -38,7 +44,7 @@ export default function CodeStep({ phone, resendAt, onResend, onBack }) {
     setBusy(false);
   }
   const resend = () =>
-    attempt(onResend().then(() => toast(t('signIn.code.resent'))));
+    attempt(onResend().then(isNew => isNew && toast(t('signIn.code.resent'))));
   const resendLabel =
     wait > 0
       ? t('signIn.code.resendIn', { time: asClock(wait) })
@@ -48,21 +54,15 @@ export default function CodeStep({ phone, resendAt, onResend, onBack }) {
     <Page
       icon="shield-lock-outline"
       headline={t('signIn.code.headline')}
-      lead={
-        <>
-          {`${t('signIn.code.sentTo')}\n`}
-          <Text variant="heading" color={colors.navy}>
-            {formatPhone(phone)}
-          </Text>
-        </>
-      }
+      lead={t(isDelayed ? 'signIn.code.sendingTo' : 'signIn.code.sentTo')}
+      strong={formatPhone(phone)}
       below={t('signIn.code.safety')}
       onBack={onBack}
     >
       <CodeInput
         label={t('signIn.code.label')}
         error={error && errorText(error)}
-        onComplete={code => attempt(dispatch(signIn(phone, code)))}
+        onComplete={code => attempt(dispatch(signIn(phone, code, consent)))}
       />
       <Button
         compact

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Screen, Text } from '../../components';
+import BusinessDetails from '../../components/BusinessDetails';
 import { colors, radius, space } from '../../constants';
 import useLargeText from '../../utils/useLargeText';
 
-/** What both steps share: the sand backdrop, a tile, a headline and a card. */
+/** What the steps share: the sand backdrop, a tile, a headline and a card. */
 export default function Page({
   icon,
   headline,
   lead,
+  strong,
   notice,
   below,
+  showsBusiness,
   children,
   ...screen
 }) {
@@ -41,12 +44,16 @@ export default function Page({
         </Text>
         <Text center color={colors.textSoft}>
           {lead}
+          {strong && (
+            <Text variant="heading" color={colors.navy}>{`\n${strong}`}</Text>
+          )}
         </Text>
       </View>
       <View style={styles.card}>{children}</View>
       <Text center variant="caption" color={colors.textSoft}>
         {below}
       </Text>
+      {showsBusiness && <BusinessDetails />}
     </Screen>
   );
 }

@@ -1,36 +1,40 @@
-import { useController, useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
-import { parsePhone } from '../../../core/rules/index.js';
-import { Button, Field, Notice } from '../../components';
+import { Button, Field, Notice, Sheet } from '../../components';
 import { selectOnline } from '../../store/device';
 import { selectSessionExpired } from '../../store/server/session';
-import { errorText } from '../../utils/errorText';
-import { validateWith } from '../../utils/forms';
+import Agreement from './Agreement';
 import Page from './Page';
+import usePhoneForm from './usePhoneForm';
 
-export default function PhoneStep({ typed, onSend }) {
+/** The number leaves the phone, by `onSend(typed, consent)`, only after the user has agreed. */
+export default function PhoneStep({ typed, failure, onSend }) {
   const { t } = useTranslation();
   const online = useSelector(selectOnline);
   const expired = useSelector(selectSessionExpired);
-  const form = useForm({ defaultValues: { phone: typed } });
-  const { field, fieldState } = useController({
-    name: 'phone',
-    control: form.control,
-    rules: { validate: validateWith(parsePhone) },
-  });
-  const submit = form.handleSubmit(({ phone }) =>
-    onSend(phone).catch(error =>
-      form.setError('phone', { message: errorText(error) }),
-    ),
-  );
+  const { field, error, busy, submit } = usePhoneForm(typed);
+  const [isAgreeing, setAgreeing] = useState(false);
+
+  const askToAgree = () =>
+    submit(() => {
+      Keyboard.dismiss();
+      setAgreeing(true);
+    });
+
+  function send(consent) {
+    setAgreeing(false);
+    submit(phone => onSend(phone, consent));
+  }
 
   return (
     <Page
+      showsBusiness
       icon="cellphone-message"
       headline={t('signIn.headline')}
       lead={t('signIn.lead')}
-      below={t('signIn.guest')}
+      below={`${t('rules.hints.koreanMethodsOnly')}\n${t('signIn.guest')}`}
       notice={
         expired && (
           <Notice
@@ -44,10 +48,19 @@ export default function PhoneStep({ typed, onSend }) {
       footer={
         <Button
           label={t('signIn.send')}
-          busy={form.formState.isSubmitting}
+          busy={busy}
           disabled={!online}
-          onPress={submit}
+          onPress={askToAgree}
         />
+      }
+      overlay={
+        <Sheet
+          visible={isAgreeing}
+          title={t('signIn.consent.headline')}
+          onClose={() => setAgreeing(false)}
+        >
+          <Agreement disabled={!online} onAgree={send} />
+        </Sheet>
       }
     >
       <Field
@@ -58,8 +71,9 @@ export default function PhoneStep({ typed, onSend }) {
         placeholder="010-1234-5678"
         inputMode="tel"
         autoComplete="tel"
-        error={fieldState.error?.message}
-        onSubmitEditing={submit}
+        hint={t('rules.hints.foreignNumber')}
+        error={error ?? failure}
+        onSubmitEditing={askToAgree}
       />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { connectionChanged, selectOnline } from '../device';
-import { eraseMoney } from '../money/index.js';
 import { selectLanguage } from '../settings';
 import { serverApi } from './api';
+import { eraseAccount } from './deletion';
 import { selectProfile, signedOut } from './session';
 
 /** Ties the client and the token to the store. Thunks get it as `server`. */
@@ -29,10 +29,12 @@ export function connectServer(dependencies, { dispatch, getState }) {
         dispatch(connectionChanged(reachable));
       }
     },
-    async onSignedOut(refusedToken) {
+    async onSignedOut(refusedToken, code) {
       const isCurrent = refusedToken === (await getToken());
       if (isCurrent && selectProfile(getState())) {
-        await endSession({ expired: true });
+        await (code === 'ACCOUNT_DELETED'
+          ? dispatch(eraseAccount())
+          : endSession({ expired: true }));
       }
     },
   });
@@ -47,11 +49,6 @@ export function connectServer(dependencies, { dispatch, getState }) {
       await dependencies
         .saveToken(accessToken)
         .catch(error => dependencies.logError(error, 'keychain'));
-    },
-
-    money() {
-      const { id } = selectProfile(getState());
-      return { erase: () => dispatch(eraseMoney(id)) };
     },
   };
 }

@@ -1,93 +1,64 @@
-import { awaitsTap } from '../../../core/rules/index.js';
-import { forgetCard, selectCards } from '../cards';
-import { walletErased } from '../walletCopies';
-import { LIVE, plainError, serverApi } from './api';
+import { Mutex } from 'async-mutex';
+import { eraseCards } from '../eraseCards';
+import { accountErased, erasureEnded } from '../erasure';
+import { eraseMoney } from '../money/index.js';
+import { LIVE, serverApi } from './api';
 import { selectProfile } from './session';
 import { syncWallet } from './wallet';
 
-async function everyItem(list, before) {
-  const { items, next } = await list({ before });
-  return next ? [...items, ...(await everyItem(list, next))] : items;
-}
-
-const total = rows => rows.reduce((sum, row) => sum + row.amount, 0);
-
-async function countStakes(client) {
-  const [account, requests, vouchers] = await Promise.all([
-    client.getAccount(),
-    everyItem(client.listRequests),
-    everyItem(client.listVouchers),
-  ]);
-  const waiting = account.recharges.filter(awaitsTap);
-  return {
-    rewardCash: account.profile.rewardCash,
-    requestsSent: requests.length,
-    requestsWaiting: account.requestsWaiting,
-    ownVouchers: vouchers.filter(
-      voucher => voucher.status === 'ACTIVE' && !voucher.recipientPhone,
-    ).length,
-    toRefund: total(waiting.filter(({ status }) => status === 'PAID')),
-    unsettled: total([
-      ...waiting.filter(({ status }) => status === 'LOADING'),
-      ...account.orders.filter(({ status }) => status === 'DEBITING'),
-    ]),
-  };
-}
-
-export const deletionApi = serverApi.injectEndpoints({
+export const { useDeletionStakesQuery } = serverApi.injectEndpoints({
   endpoints: build => ({
-    /** What deleting the account would cost, counted afresh by the server. */
+    /** What deleting the account would cost. The wallet is counted on the phone, once synced. */
     deletionStakes: build.query({
-      queryFn: (_, { dispatch, extra }) =>
-        dispatch(syncWallet())
-          .then(() => countStakes(extra.server.client))
-          .then(
-            data => ({ data }),
-            error => ({ error: plainError(error) }),
-          ),
+      query: () => (client, dispatch) =>
+        dispatch(syncWallet()).then(() => client.getStakes()),
       providesTags: LIVE,
       keepUnusedDataFor: 0,
     }),
   }),
 });
 
-export const { useDeletionStakesQuery } = deletionApi;
+// Every call in flight hears of the deletion at once.
+const erasing = new Mutex();
 
-// With the reply lost, a token that has just stopped working is the confirmation.
-async function deleteOnServer(client) {
-  try {
-    await client.deleteAccount();
-  } catch (error) {
-    const isGone =
-      error.unanswered &&
-      (await client.getAccount().then(
-        () => false,
-        ({ code }) => code === 'SIGNED_OUT',
-      ));
-    if (!isGone) {
-      throw error;
-    }
-  }
-}
+/** Erases a deleted account from this phone. Never rejects. */
+export const eraseAccount =
+  () =>
+  (dispatch, getState, { server, logError }) =>
+    erasing.runExclusive(async () => {
+      const profile = selectProfile(getState());
+      if (!profile) {
+        return;
+      }
+      // Cards go first: an app that is killed here still has its token, and starts over.
+      const results = await Promise.allSettled([dispatch(eraseCards())]);
+      dispatch(accountErased(profile.id));
+      results.push(
+        ...(await Promise.allSettled([
+          server.endSession({ expired: false }),
+          dispatch(eraseMoney(profile.id)),
+        ])),
+      );
+      const failures = results.filter(({ status }) => status === 'rejected');
+      failures.forEach(({ reason }) => logError(reason, 'account deletion'));
+      dispatch(erasureEnded(failures.length === 0));
+    });
 
-/**
- * Rejects, erasing nothing, unless the server confirms; `onConfirmed` is then
- * called before the session ends. Resolves to whether the phone was left clean.
- */
+const isGone = error => error.code === 'ACCOUNT_DELETED';
+
+/** Rejects, erasing nothing, unless the server confirms. */
 export const deleteAccount =
-  onConfirmed =>
-  async (dispatch, getState, { server, logError }) => {
-    const { id } = selectProfile(getState());
-    const flows = server.money();
-    await deleteOnServer(server.client);
-    onConfirmed();
-    dispatch(walletErased(id));
-    const results = await Promise.allSettled([
-      server.endSession({ expired: false }),
-      flows.erase(),
-      ...selectCards(getState()).map(card => dispatch(forgetCard(card.number))),
-    ]);
-    const failures = results.filter(({ status }) => status === 'rejected');
-    failures.forEach(({ reason }) => logError(reason, 'account deletion'));
-    return failures.length === 0;
+  () =>
+  async (dispatch, _getState, { server: { client } }) => {
+    try {
+      await client.deleteAccount();
+    } catch (error) {
+      const wentThrough = error.unanswered
+        ? await client.getAccount().then(() => false, isGone)
+        : isGone(error);
+      if (!wentThrough) {
+        throw error;
+      }
+    }
+    await dispatch(eraseAccount());
   };

@@ -6,11 +6,11 @@ import { exchangeEdits, syncFailed } from '../walletCopies';
 import { plainError } from './api';
 import { selectProfile } from './session';
 
-const turn = new Mutex();
+const mutex = new Mutex();
 
 /** Sends this phone's edits and takes the others'. Never rejects. */
 export const syncWallet = () => (dispatch, getState) =>
-  turn.runExclusive(async () => {
+  mutex.runExclusive(async () => {
     const userId = selectProfile(getState())?.id;
     if (userId) {
       await dispatch(exchangeEdits(userId)).catch(error =>
@@ -30,6 +30,8 @@ export const watchWallet = subscribe => (dispatch, getState) => {
     const edits = selectUnsentEdits(state);
     const occasion = {
       userId: selectProfile(state)?.id,
+      // A child's wallet stays on the phone until a guardian agrees.
+      consent: selectProfile(state)?.consent,
       online: selectOnline(state),
       frontSince: state.device.frontSince,
     };

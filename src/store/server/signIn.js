@@ -1,0 +1,92 @@
+import pTimeout from 'p-timeout';
+import { eraseCards } from '../eraseCards';
+import { fetchAccount } from '../money/index.js';
+import { syncedItemsDropped } from '../walletCopies';
+import { catchUp } from './account';
+import { serverApi } from './api';
+import { selectProfile, signedIn } from './session';
+
+const SIGN_OUT_WAIT_MS = 1500;
+
+export const sendCode =
+  phone =>
+  (_dispatch, _getState, { server }) =>
+    server.client.sendCode({ phone });
+
+/** `consent`, { under14 }, is recorded with the sign-in. */
+export const signIn =
+  (phone, code, consent) =>
+  async (dispatch, _getState, { server }) => {
+    const reply = await server.client.verifyCode({ phone, code, consent });
+    await server.keepToken(reply.accessToken);
+    dispatch(signedIn(reply.profile));
+    dispatch(catchUp());
+  };
+
+/**
+ * Ends the session on this phone at once. Resolves to whether the server soon
+ * confirmed; if it never hears, the token lapses there.
+ */
+export const signOut =
+  () =>
+  async (_dispatch, _getState, { server }) => {
+    const telling = server.client.signOut();
+    const confirmed = pTimeout(telling, {
+      milliseconds: SIGN_OUT_WAIT_MS,
+    }).then(
+      () => true,
+      error => error.code === 'SIGNED_OUT',
+    );
+    await server.endSession({ expired: false });
+    return confirmed;
+  };
+
+/** For a phone that is handed on. What the server has yet to hear of stays. */
+export const eraseCardsAndWallet = () => async (dispatch, getState) => {
+  const { id } = selectProfile(getState());
+  await dispatch(eraseCards());
+  dispatch(syncedItemsDropped(id));
+};
+
+/** A profile that was stored before consent was asked for has none, until it is fetched. */
+export const selectAwaitsConsent = state =>
+  ['NOT_GIVEN', 'GUARDIAN_NEEDED'].includes(selectProfile(state)?.consent);
+
+export const giveConsent =
+  consent =>
+  async (dispatch, _getState, { server }) => {
+    await server.client.giveConsent(consent);
+    await dispatch(fetchAccount());
+  };
+
+export const setDisplayName =
+  displayName =>
+  async (dispatch, _getState, { server }) => {
+    await server.client.updateProfile({ displayName });
+    await dispatch(fetchAccount());
+  };
+
+const guardianApi = serverApi.injectEndpoints({
+  endpoints: build => ({
+    guardian: build.query({
+      query: () => async (client, dispatch) => {
+        const reply = await client.getGuardian();
+        if (reply.consent === 'GIVEN') {
+          await dispatch(fetchAccount());
+        }
+        return reply;
+      },
+    }),
+  }),
+});
+
+export const { useGuardianQuery } = guardianApi;
+
+export const askGuardian =
+  phone =>
+  async (dispatch, _getState, { server }) => {
+    const reply = await server.client.askGuardian({ phone });
+    await dispatch(
+      guardianApi.util.upsertQueryData('guardian', undefined, reply),
+    );
+  };
