@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '../core/rules/index.js';
 import { runDueJobs } from '../server/jobs.js';
-import { listCases, resolveCase } from '../server/operator/cases.js';
+import { listCases } from '../server/operator/cases.js';
+import { resolveCase } from '../server/operator/resolve.js';
 import {
   poll,
   selectNotices,
