@@ -7,6 +7,7 @@ import { selectOnboarded } from '../store/settings';
 import AccountGate from './AccountGate';
 import { navigationRef } from './navigationRef';
 import routes from './routes';
+import useAccountDeleted from './useAccountDeleted';
 import useArrivals from './useArrivals';
 import useSignInAgain from './useSignInAgain';
 
@@ -26,6 +27,7 @@ export default function Navigator() {
   const onboarded = useSelector(selectOnboarded);
   const start = useArrivals(onboarded);
   const askToSignIn = useSignInAgain();
+  useAccountDeleted();
   if (start === undefined) {
     return null;
   }
