@@ -26,41 +26,48 @@ export const selectPermissions = state => state.device.permissions;
 export const selectRefused = (state, permission) =>
   (state.device.permissions?.[permission] ?? 'granted') !== 'granted';
 
-const updatePermissions = how => async (dispatch, _getState, parts) => {
-  const permissions = await parts[how]();
-  parts.setLogStorage(permissions.storage === 'granted');
-  dispatch(deviceChanged({ permissions }));
-  return permissions;
-};
+const permissionsAnswered =
+  permissions =>
+  (dispatch, _getState, { setLogStorage }) => {
+    setLogStorage(permissions.storage === 'granted');
+    dispatch(deviceChanged({ permissions }));
+  };
 
-export const askPermissions = () => updatePermissions('requestPermissions');
+export const askPermissions =
+  () =>
+  async (dispatch, _getState, { requestPermissions }) =>
+    dispatch(permissionsAnswered(await requestPermissions()));
 
 /** Keeps the slice true to the phone. Returns the function that stops. */
-export const watchDevice = () => (dispatch, _getState, parts) => {
+export const watchDevice = () => (dispatch, _getState, dependencies) => {
   const nfcChanged = nfc => dispatch(deviceChanged({ nfc }));
 
   // Any of these may have been changed in the system's settings meanwhile.
   function look() {
     dispatch(
       deviceChanged({
-        language: parts.phoneLanguage(),
-        frontSince: parts.now().toISOString(),
+        language: dependencies.phoneLanguage(),
+        frontSince: dependencies.now().toISOString(),
       }),
     );
     Promise.all([
-      parts.getNfcStatus().then(nfcChanged),
-      dispatch(updatePermissions('checkPermissions')),
-    ]).catch(error => parts.logError(error, 'device status'));
+      dependencies.getNfcStatus().then(nfcChanged),
+      dependencies
+        .checkPermissions()
+        .then(answers => dispatch(permissionsAnswered(answers))),
+    ]).catch(error => dependencies.logError(error, 'device status'));
   }
 
   look();
   const watches = [
-    parts.onNfcStatusChange(nfcChanged),
-    parts.onForegroundChange(inFront => inFront && look()),
+    dependencies.onNfcStatusChange(nfcChanged),
+    dependencies.onForegroundChange(inFront => inFront && look()),
   ];
   return () => watches.forEach(stop => stop());
 };
 
 /** Apart from `watchDevice`, since it calls the server. Returns the function that stops. */
-export const watchConnection = () => (dispatch, _getState, parts) =>
-  parts.onConnectionChange(online => dispatch(connectionChanged(online)));
+export const watchConnection = () => (dispatch, _getState, dependencies) =>
+  dependencies.onConnectionChange(online =>
+    dispatch(connectionChanged(online)),
+  );
