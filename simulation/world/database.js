@@ -100,7 +100,10 @@ export async function openDatabase() {
       const deletes = tables.map((name, n) => `t${n} as (delete from ${name})`);
       const restarts = namesOf('S').map(name => `setval('${name}', 1, false)`);
       return () => {
+        // As a replica, no trigger fills a table again.
+        query('set session_replication_role = replica');
         query(`with ${deletes} select ${restarts}`);
+        query('reset session_replication_role');
         if (++emptied % VACUUM_EVERY === 0) {
           query(`vacuum (truncate false) ${tables}`);
         }
