@@ -12,16 +12,12 @@ async function post(url, value) {
   return deserialize(Buffer.from(await body.arrayBuffer()));
 }
 
-// An order's `state` is the adapter's own, and stays on this side.
-const withoutState = fields =>
-  fields?.state ? { ...fields, state: undefined } : fields;
-
 /** An adapter that passes every call to the stand-in provider at `url`. */
 export async function adapterFor(url) {
   const { functions, values } = await post(url);
   const calls = functions.map(name => [
     name,
-    (...args) => post(`${url}/${name}`, args.map(withoutState)),
+    (...args) => post(`${url}/${name}`, args),
   ]);
   return { ...values, ...Object.fromEntries(calls) };
 }

@@ -3,7 +3,7 @@ import { backoff, leasedJob } from '../db/leases.js';
 import { insertRow, updateById } from '../db/queries.js';
 import { decrypt, encrypt } from '../encryption.js';
 import { gatewayEndBillingKey } from '../providers/gateway/calls.js';
-import { CALL_LIFETIME, orderState } from './gateway.js';
+import { CALL_LIFETIME, OrderState } from './gateway.js';
 
 /**
  * A payment that asked to save, and saved nothing, may still have left a key at
@@ -23,7 +23,7 @@ export const endBillingKeys = leasedJob({
     const order = {
       orderId: id,
       billingKey: encryptedKey && decrypt(ctx, id, encryptedKey),
-      state: orderState(ctx, id),
+      state: new OrderState(ctx, id),
     };
     try {
       await gatewayEndBillingKey(ctx, order);

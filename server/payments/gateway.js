@@ -12,31 +12,45 @@ import {
 export const CALL_LIFETIME = 2 * MINUTE;
 
 /** An adapter's own notes on an order. They may hold keys, so they are encrypted. */
-export function orderState(ctx, id) {
-  const select = db =>
-    db.selectFrom('payments').select('gatewayState').where('id', '=', id);
-  async function read(query) {
-    const { gatewayState } = await query.executeTakeFirstOrThrow();
-    return gatewayState ? JSON.parse(decrypt(ctx, id, gatewayState)) : {};
+export class OrderState {
+  #ctx;
+  #id;
+
+  constructor(ctx, id) {
+    this.#ctx = ctx;
+    this.#id = id;
   }
-  return {
-    read: () => read(select(ctx.db)),
-    update: change =>
-      ctx.transaction(async trx => {
-        const state = change(await read(select(trx).forNoKeyUpdate()));
-        await updateById(trx, 'payments', id, {
-          gatewayState: encrypt(ctx, id, JSON.stringify(state)),
-        });
-        return state;
-      }),
-  };
+
+  async #readFrom(payments) {
+    const { gatewayState: stored } = await payments
+      .select('gatewayState')
+      .where('id', '=', this.#id)
+      .executeTakeFirstOrThrow();
+    return stored ? JSON.parse(decrypt(this.#ctx, this.#id, stored)) : {};
+  }
+
+  read() {
+    return this.#readFrom(this.#ctx.db.selectFrom('payments'));
+  }
+
+  /** Stores `change(notes)` and resolves to it. Updates take turns, across processes too. */
+  update(change) {
+    return this.#ctx.transaction(async trx => {
+      const locked = trx.selectFrom('payments').forNoKeyUpdate();
+      const notes = change(await this.#readFrom(locked));
+      await updateById(trx, 'payments', this.#id, {
+        gatewayState: encrypt(this.#ctx, this.#id, JSON.stringify(notes)),
+      });
+      return notes;
+    });
+  }
 }
 
 /** What every call tells the adapter. The amount is always our own. */
 export const orderOf = (ctx, { id, charged }) => ({
   orderId: id,
   amount: charged,
-  state: orderState(ctx, id),
+  state: new OrderState(ctx, id),
 });
 
 // An error, silence or an answer outside the contract is never a failed payment.
@@ -50,6 +64,3 @@ export const chargeOrder = orUnknown(gatewayCharge);
 export const confirmOrder = orUnknown(gatewayConfirm);
 export const lookUpOrder = orUnknown(gatewayLookup);
 export const refundOrder = orUnknown(gatewayRefund);
-
-export const askGateway = (ctx, operation, payment) =>
-  lookUpOrder(ctx, payment);

@@ -1,4 +1,5 @@
 import { maskCardNumber } from '../../core/rules/index.js';
+import { involves } from '../db/involves.js';
 import { translator } from '../text/index.js';
 
 /** Names a typed card or account on receipts, until the gateway gives a fuller label. */
@@ -23,9 +24,3 @@ export const erasePaymentLabels = (trx, userId) =>
       eb.selectFrom('recharges').select('id').where(involves(userId)),
     )
     .execute();
-
-/** Matches the recharges that a user owns or paid for. */
-export const involves = userId => eb =>
-  eb('userId', '=', userId).or(
-    eb('payerId', '=', userId).and('payerId', '<>', eb.ref('userId')),
-  );

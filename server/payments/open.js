@@ -13,11 +13,11 @@ import { moveRecharge } from '../transitions/recharges.js';
 import { stillSignedUp } from '../users/users.js';
 import { checkMethod } from './availability.js';
 import { countTry } from './declines.js';
+import { CALL_LIFETIME } from './gateway.js';
 import { labelOf } from './labels.js';
 import { charge, SWEEP_EVERY } from './progress.js';
 import { markPaid } from './settle.js';
 import { launchUrlOf } from './windowLinks.js';
-import { CALL_LIFETIME } from './gateway.js';
 
 const TIME_TO_FINISH = { CODE: 3 * MINUTE, APPROVAL: 10 * MINUTE };
 // Three seconds in all, which leaves the gateway its share of the app's fifteen.

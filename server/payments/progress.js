@@ -192,5 +192,3 @@ export const sweepPayments = leasedJob({
     return lapsed && finishCancelling(ctx, lapsed);
   },
 });
-
-export { markFailed, whileStill };

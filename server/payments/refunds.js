@@ -43,7 +43,6 @@ export async function claimRefund(ctx, trx, locked, refundReason, refundBy) {
  * how the charged part went back: by the METHOD, as REWARD_CASH, or OUTSIDE the server.
  */
 export async function markRefunded(ctx, trx, locked, route = 'METHOD') {
-  locked = locked.recharge ? locked : await lockRecharge(trx, locked);
   const { id, status, amount, rewardPart } = locked.recharge;
   const { payer } = locked;
   if (status !== 'PAID') {
@@ -162,7 +161,9 @@ export async function takeRefundAsReward(ctx, caller, id, commit) {
   if (!recharge.refundReason) {
     throw new Refusal('NO_REFUND_WAITING');
   }
-  const order = await lookUpOrder(ctx, await paymentOfRecharge(ctx.db, id));
+  const payment = await paymentOfRecharge(ctx.db, id);
+  const deadline = after(ctx.now(), ctx.settings.GATEWAY_WAIT_MS);
+  const order = await lookUpOrder({ ...ctx, deadline }, payment);
   await commit(id, async trx => {
     const locked = await lockRecharge(trx, id);
     await (order.outcome === 'REFUNDED'

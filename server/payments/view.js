@@ -23,25 +23,23 @@ import { explain } from '../text/index.js';
  * @property {?{code: string, message: string}} refusal Why it, or its last code, failed.
  * @property {?number} certificateRemainder Won left on the certificate.
  */
-export const paymentSchema = s.object(
-  {
-    id: s.id,
-    rechargeId: s.id,
-    status: s.oneOf(['PENDING', 'PAID', 'FAILED']),
-    method: s.method,
-    label: s.orNull(s.string),
-    savedMethodId: s.orNull(s.id),
-    charged: s.integer,
-    rewardPart: s.integer,
-    waitingFor: s.orNull(s.oneOf(['CODE', 'APPROVAL', 'GATEWAY'])),
-    approvalUrl: s.orNull(s.string),
-    cancelling: s.boolean,
-    expiresAt: s.instant,
-    refusal: s.orNull(s.refusal),
-    certificateRemainder: s.orNull(s.integer),
-  },
-  { stage: s.oneOf(STAGES) },
-);
+export const paymentSchema = s.object({
+  id: s.id,
+  rechargeId: s.id,
+  status: s.oneOf(['PENDING', 'PAID', 'FAILED']),
+  stage: s.oneOf(STAGES),
+  method: s.method,
+  label: s.orNull(s.string),
+  savedMethodId: s.orNull(s.id),
+  charged: s.integer,
+  rewardPart: s.integer,
+  waitingFor: s.orNull(s.oneOf(['CODE', 'APPROVAL', 'GATEWAY'])),
+  approvalUrl: s.orNull(s.string),
+  cancelling: s.boolean,
+  expiresAt: s.instant,
+  refusal: s.orNull(s.refusal),
+  certificateRemainder: s.orNull(s.integer),
+});
 
 /** @returns {Payment} */
 export function presentPayment(t, payment, stageOfRecharge) {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { seoulMonth } from '../../core/rules/index.js';
+import { involves } from '../db/involves.js';
 import { newestFirst, toPage } from '../db/queries.js';
 import * as s from '../http/schemas.js';
-import { involves } from '../payments/labels.js';
 import { findRecharges, presentRecharge } from './view.js';
 
 export const monthSchema = s.object({

@@ -44,7 +44,7 @@ const OPEN_LIMIT = 200;
  * @property {?import('../payments/view.js').Payment} payment The latest try, for the payer.
  * @property {?object} attempt The latest write to the card, for the owner.
  * @property {?object} refund Once claimed: its `reason`, who it was caused `by`, and its `route` back.
- * @property {boolean} withOperator No tap can settle it any more.
+ * @property {boolean} withOperator Its stage is IN_REVIEW.
  * @property {?number} balanceAfter The card's balance once loaded, for the owner.
  * @property {Date} createdAt
  * @property {?Date} paidAt
@@ -108,8 +108,7 @@ export function presentRecharge(ctx, { user, t }, row) {
     payment: payment ? presentPayment(t, payment, stage) : null,
     attempt: isOwner ? presentAttempt(row.attempt) : null,
     refund: presentRefund(row, user.id),
-    withOperator:
-      row.attempt?.status === 'UNKNOWN' || row.refund?.status === 'STUCK',
+    withOperator: stage === 'IN_REVIEW',
     balanceAfter: isOwner ? row.balanceAfter : null,
     createdAt: row.createdAt,
     paidAt: row.paidAt,

@@ -60,7 +60,8 @@ function sendForm(reply, order, typed, fault) {
     theme: THEMES.provider,
     brand,
     note,
-    heading: `${order.orderName} · ${t(`methods.${method}`)}`,
+    heading: t(`methods.${method}`),
+    text: order.orderName,
     amount: formatWon(order.amount, language),
     fields: PAYMENT_METHODS[method].fields.map(field => ({
       ...field,
