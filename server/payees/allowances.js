@@ -15,41 +15,48 @@ import { openPaymentFor } from './payFor.js';
 // Each use texts the payer and calls the gateway, and a refund gives the money back.
 const USES = { name: 'ALLOWANCE_USES', limit: 20 };
 
+// A call that arrives late names an older revision, and so cannot undo a stop.
+const raiseRevisions = (trx, columns) =>
+  trx
+    .updateTable('payees')
+    .set(eb => ({ revision: eb('revision', '+', 1) }))
+    .where(eb => eb.and(columns))
+    .returning('id')
+    .execute();
+
+/** Ends the allowances of the payees that have these columns. The payer is locked. */
+export async function clearAllowances(trx, columns) {
+  for (const { id } of await raiseRevisions(trx, columns)) {
+    await trx.deleteFrom('allowances').where('id', '=', id).execute();
+  }
+}
+
 /** Setting or raising one needs the sign-in that saved its method. */
 export const setAllowance = (ctx, caller, id, body) =>
   ctx.transaction(async trx => {
-    const wanted = {
-      monthlyLimit: parseMonthlyLimit(body.monthlyLimit),
-      savedMethodId: body.savedMethodId,
-    };
-    await lockPayee(trx, id, caller, isPayer);
+    const monthlyLimit = parseMonthlyLimit(body.monthlyLimit);
+    const { payee } = await lockPayee(trx, id, caller, isPayer);
+    const { savedMethodId, revision = payee.revision } = body;
+    const wanted = { id, monthlyLimit, savedMethodId };
     if (!onlyLowers(await findById(trx, 'allowances', id), wanted)) {
-      await requireOwnSavedMethod(ctx, trx, caller, wanted.savedMethodId);
+      await requireOwnSavedMethod(ctx, trx, caller, savedMethodId);
+      if (revision !== payee.revision) {
+        throw new Refusal('ALLOWANCE_CHANGED');
+      }
     }
+    await raiseRevisions(trx, { id });
     await trx
       .insertInto('allowances')
-      .values({ id, ...wanted })
+      .values(wanted)
       .onConflict(conflict => conflict.column('id').doUpdateSet(wanted))
       .execute();
   });
 
-export const deleteAllowance = (trx, id) =>
-  trx.deleteFrom('allowances').where('id', '=', id).execute();
-
 export const stopAllowance = (ctx, caller, id) =>
   ctx.transaction(async trx => {
     await lockPayee(trx, id, caller, isPayer);
-    await deleteAllowance(trx, id);
+    await clearAllowances(trx, { id });
   });
-
-export const stopAllowancesFor = (trx, payer, owner) =>
-  trx
-    .deleteFrom('allowances')
-    .using('payees')
-    .whereRef('payees.id', '=', 'allowances.id')
-    .where('payerId', '=', payer.id)
-    .where('userId', '=', owner.id)
-    .execute();
 
 /** Runs `work`, or undoes its writes and resolves to nothing if it is refused. */
 async function unlessRefused(trx, work) {

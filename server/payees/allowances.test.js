@@ -121,6 +121,19 @@ describe('an allowance', () => {
     assert.equal(await left(), 10000, 'stopping does not reset the month');
   });
 
+  it('is not brought back by a call that arrives after its stop', async () => {
+    const { parent, url, savedMethodId, left } = await familyOn(server);
+    const { revision } = await parent.get(url);
+    const body = { monthlyLimit: 30000, savedMethodId, revision };
+    const set = () => parent.send('PUT', `${url}/allowance`, body);
+    await set();
+    assert.equal((await set()).statusCode, 200);
+
+    await parent.send('DELETE', `${url}/allowance`);
+    assert.equal((await set()).body.code, 'ALLOWANCE_CHANGED');
+    assert.equal(await left(), undefined);
+  });
+
   const ENDINGS = {
     'a stop': ({ parent, url }) => parent.send('DELETE', `${url}/allowance`),
     'its method': ({ parent, savedMethodId }) =>

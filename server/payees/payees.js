@@ -1,6 +1,6 @@
 import { parseWords, TEXT_LIMITS } from '../../core/rules/index.js';
 import { updateById } from '../db/queries.js';
-import { deleteAllowance } from './allowances.js';
+import { clearAllowances } from './allowances.js';
 import { isEither, isPayer, lockPayee } from './lock.js';
 
 export const renamePayee = (ctx, caller, id, typed) =>
@@ -14,6 +14,6 @@ export const renamePayee = (ctx, caller, id, typed) =>
 export const endPayee = (ctx, caller, id) =>
   ctx.transaction(async trx => {
     await lockPayee(trx, id, caller, isEither);
-    await deleteAllowance(trx, id);
+    await clearAllowances(trx, { id });
     await updateById(trx, 'payees', id, { endedAt: ctx.now() });
   });

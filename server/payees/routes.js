@@ -84,7 +84,10 @@ export default async function payeeRoutes(app, { ctx }) {
   app.put(
     '/payees/:id/allowance',
     about("Pay the payee's requests at once, up to a limit per Seoul month", {
-      body: s.object({ monthlyLimit: s.typedAmount, savedMethodId: s.id }),
+      body: s.object(
+        { monthlyLimit: s.typedAmount, savedMethodId: s.id },
+        { revision: s.integer },
+      ),
     }),
     async request => {
       await setAllowance(ctx, request.user, request.params.id, request.body);

@@ -17,6 +17,7 @@ const personAndCard = { id: s.id, phone: s.string, ...cardViewSchema };
 export const payeeSchema = s.object({
   ...personAndCard,
   name: s.orNull(s.string),
+  revision: s.integer,
   monthTotal: s.integer,
   lastAmount: s.integer,
   allowance: s.orNull(
@@ -64,14 +65,14 @@ const payeesOf = (ctx, viewer) =>
   selectPayees(ctx, viewer, 'payees.payerId', 'payees.userId');
 
 function present(ctx, { user }, row) {
-  const { id, phone, name, monthTotal, lastAmount } = row;
+  const { id, phone, name, revision, monthTotal, lastAmount } = row;
   const { monthlyLimit, used, savedMethodId, label } = row;
   const isPayer = row.payerId === user.id;
   return {
     id,
     phone,
     ...presentCard(ctx, row, row.userId, user.id),
-    ...(isPayer && { name, monthTotal }),
+    ...(isPayer && { name, revision, monthTotal }),
     lastAmount,
     allowance: monthlyLimit && {
       monthlyLimit,

@@ -1,7 +1,7 @@
 import { addBlock, removeBlockOf } from '../blocks/blocks.js';
 import { JOB_BATCH, statusIn } from '../db/queries.js';
 import { textStatus } from '../messages/outbox.js';
-import { stopAllowancesFor } from '../payees/allowances.js';
+import { clearAllowances } from '../payees/allowances.js';
 import {
   ASKING_TEXTS,
   markDeclined,
@@ -75,7 +75,7 @@ export const withdrawRequest = asParty(
 export const blockRequester = asParty(isPayer, async (ctx, trx, locked) => {
   const { requester, caller: payer } = locked;
   await addBlock(ctx, trx, payer, requester.phone);
-  await stopAllowancesFor(trx, payer, requester);
+  await clearAllowances(trx, { payerId: payer.id, userId: requester.id });
   const open = await unansweredBy(ctx, trx, payer)
     .where('requesterId', '=', requester.id)
     .execute();

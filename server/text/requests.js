@@ -2,6 +2,7 @@ export const statusCodes = {
   REQUESTS_SENT: 429,
   REQUESTS_RECEIVED: 429,
   REQUESTS_TO_PAYER: 429,
+  ALLOWANCE_CHANGED: 409,
 };
 
 // A text may go out late, so it names the time and never "24 hours".
@@ -23,6 +24,9 @@ export const en = {
     REQUEST_BEING_PAID: 'This request is being paid right now.',
     REQUEST_EXPIRED: 'This request has expired.',
     REQUEST_CLOSED: 'This request is no longer open.',
+    ALLOWANCE_USES: 'An allowance pays {{limit}} times a day.',
+    ALLOWANCE_CHANGED:
+      'This allowance was changed meanwhile. Check it, and save again.',
   },
   texts: {
     request:
@@ -71,6 +75,9 @@ export const ko = {
     REQUEST_BEING_PAID: '지금 결제가 진행 중인 요청이에요.',
     REQUEST_EXPIRED: '만료된 요청이에요.',
     REQUEST_CLOSED: '이미 끝난 요청이에요.',
+    ALLOWANCE_USES: '용돈은 하루 {{limit}}번까지 쓸 수 있어요.',
+    ALLOWANCE_CHANGED:
+      '그사이 용돈 설정이 바뀌었어요. 확인하고 다시 저장해 주세요.',
   },
   texts: {
     request:

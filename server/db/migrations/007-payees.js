@@ -29,6 +29,7 @@ create table payees (
   card_type text not null,
   card_max_balance integer,
   name text,
+  revision integer not null default 0,
   ended_at timestamptz,
   unique (payer_id, user_id, card_number)
 );
