@@ -7,7 +7,7 @@ import {
 } from './testing/account.js';
 import { answerDialog, button } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
-import { tapWhenAsked } from './testing/recharging.js';
+import { loseReply, tapWhenAsked } from './testing/recharging.js';
 import {
   askSomeone,
   fillRequest,
@@ -50,7 +50,9 @@ test('Acceptance check 8: B pays A’s ₩10,000 request, and A’s next tap loa
   await expect(listed(b)).toHaveText([/Jiwoo.+₩10,000.+71 h left/]);
   await b.expectAccessible();
   await listed(b).click();
-  await expect(requestPage(b)).toContainText(`${dashed(number)} · Verified`);
+  await expect(requestPage(b)).toContainText(
+    `${dashed(number)}Calls themselves “Jiwoo”`,
+  );
   await expect(requestPage(b)).toContainText(`•••• ${card.number.slice(-4)}`);
   await expect(requestPage(b)).toContainText('not in your contacts');
   await b.expectAccessible();
@@ -248,7 +250,7 @@ test('typed text is kept offline, and is not dropped without a question', async 
   await expect(button(phone, 'New request')).toBeEnabled();
 });
 
-test('a send whose reply is lost makes one request and one text', async ({
+test('a send whose reply is lost, sent again, is that one request with one text', async ({
   phone,
   sandbox,
 }) => {
@@ -256,14 +258,50 @@ test('a send whose reply is lost makes one request and one text', async ({
   const payerPhone = sandbox.newPhoneNumber();
   await openNewRequest(phone);
   await fillRequest(phone, { payerPhone });
-  await phone.page.route(
-    '**/requests',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseReply(phone, '**/requests');
 
   await reviewAndSend(phone);
+  await expect(phone.app.getByTestId('request-review')).toContainText(
+    'could not tell whether it was sent',
+  );
+  await phone.setNetwork(true);
+  await button(phone, 'Send request').click();
 
   await expect(requestPage(phone)).toContainText('We texted them the link');
-  await expect.poll(() => sandbox.messages(payerPhone)).toHaveLength(1);
+  expect(await sandbox.messages(payerPhone)).toHaveLength(1);
+});
+
+test('each request keeps its name, which comes back for that payer and wraps if long', async ({
+  newPhone,
+  sandbox,
+}) => {
+  const phone = await newPhone({ width: 360 });
+  const [mother, friend] = [await sandbox.newUser(), await sandbox.newUser()];
+  const longName = 'W'.repeat(40);
+  const { number } = await readyToAsk(phone, sandbox);
+  await sendRequest(phone, { payerPhone: mother.phone, name: '우리 딸' });
+  const received = async user =>
+    (await user.get('/requests?box=received')).items[0];
+  await mother.post(`/requests/${(await received(mother)).id}/decline`);
+
+  await openNewRequest(phone);
+  await fillRequest(phone, { payerPhone: mother.phone });
+  await expect(textbox(phone, /^Your name/)).toHaveValue('우리 딸');
+  await fillRequest(phone, { payerPhone: friend.phone });
+  await expect(textbox(phone, /^Your name/)).toHaveValue('');
+  await fillRequest(phone, { name: longName });
+  await button(phone, 'Review').click();
+  const shownAs = phone.app
+    .getByTestId('request-review')
+    .getByText(dashed(number));
+  expect(
+    await shownAs.evaluate(node => node.getBoundingClientRect().right),
+  ).toBeLessThanOrEqual(360);
+  await button(phone, 'Send request').click();
+  await expect(requestPage(phone)).toBeVisible();
+
+  expect((await received(mother)).requester.displayName).toBe('우리 딸');
+  expect((await received(friend)).requester.displayName).toBe(longName);
+  await goHome(phone);
+  await expect(phone.app.getByTestId('home')).not.toContainText(/우리 딸|WWW/);
 });

@@ -124,8 +124,8 @@ test('a paid request that is not loaded in 24 hours is refunded, and both see it
 
   await expectBothToSee(
     asked,
-    /ToRefunded.+the payer was refunded/,
-    /FromRefunded.+you were refunded/,
+    /ToRefunded.+The payer was refunded.*not loaded in time/,
+    /FromRefunded.+You were refunded/,
   );
   await expect(button(a, 'Ask again')).toBeEnabled();
   expect(await charges()).toEqual(['REFUNDED 10000']);
@@ -150,17 +150,14 @@ test('while a payment is in progress the request cannot be withdrawn or paid twi
   await expect(requestPage(b)).toContainText('You have a payment under way');
   await expect(button(b, 'Pay ₩10,000')).toHaveCount(0);
 
-  const reopened = b.page.context().waitForEvent('page');
-  await button(b, 'Open the provider’s page').click();
-  await expect((await reopened).getByRole('main')).toContainText('₩10,000');
-  await b.foreground();
-
+  await button(b, 'Finish paying').click();
   await act(b, 'Cancel payment');
+  await button(b, 'Close').click();
   await expect(button(b, 'Pay ₩10,000')).toBeEnabled();
   await expect(button(a, 'Withdraw request')).toBeEnabled();
 });
 
-test('offline, a request can be read but not answered, and opens again on reconnecting', async ({
+test('offline, a request can be read but not answered, also after a restart', async ({
   asked: { b, link },
 }) => {
   await b.setNetwork(false);
@@ -171,7 +168,8 @@ test('offline, a request can be read but not answered, and opens again on reconn
 
   await b.close();
   await b.openLink(link);
-  await expect(requestPage(b)).toContainText('could not be opened');
+  await expect(requestPage(b)).toContainText('For the bus');
+  await expect(button(b, 'Pay ₩10,000')).toBeDisabled();
   await b.setNetwork(true);
   await expect(button(b, 'Pay ₩10,000')).toBeEnabled();
 });

@@ -75,6 +75,20 @@ export async function askSomeone(phone, sandbox, request) {
   return { ...asker, payerPhone, link };
 }
 
+/** Someone with no phone asks `payerPhone` for ₩10,000. Resolves to {asker, request}. */
+export async function askedByStranger(sandbox, payerPhone, fields) {
+  const asker = await sandbox.newUser();
+  const card = { number: '9999000000001234', type: 'TMONEY', balance: 0 };
+  const body = { payerPhone, card, amount: 10000, ...fields };
+  return { asker, request: await asker.post('/requests', body) };
+}
+
+/** The app catches up with the server each time it comes to the front. */
+export async function comeBack(phone) {
+  await phone.background();
+  await phone.foreground();
+}
+
 /** Presses the back key until Home shows. */
 export async function goHome(phone) {
   const home = phone.app.getByTestId('home');

@@ -6,10 +6,10 @@ import { createCallers, overHttp } from '../../server/testing/callers.js';
 import { spawnServer } from '../../server/testing/serverProcess.js';
 import { previewDir } from './buildPreview.js';
 
-async function startServer() {
+async function startServer(env) {
   const dataDir = await mkdtemp(join(tmpdir(), 'transit-e2e-'));
   const server = await spawnServer(
-    { DATA_DIR: dataDir, PREVIEW_DIR: previewDir },
+    { DATA_DIR: dataDir, PREVIEW_DIR: previewDir, ...env },
     ['demo'],
   );
   return {
@@ -27,8 +27,8 @@ async function startServer() {
 }
 
 /** A real sandbox server with an empty database, on a free loopback port. */
-export async function startSandbox() {
-  const server = await startServer();
+export async function startSandbox(env) {
+  const server = await startServer(env);
   let numbersGiven = 0;
 
   const deliver = overHttp(server.url);
@@ -61,8 +61,8 @@ export async function startSandbox() {
     giveRewardCash: (phone, amount) => call('rewards', { phone, amount }),
     redeem: code => call('redeem', { code }),
     newPhoneNumber,
-    /** A new account that calls the API with no phone. A refusal fails the test. */
-    newUser: () => callers.signIn({ phone: newPhoneNumber() }),
+    /** An account that calls the API with no phone. A refusal fails the test. */
+    newUser: (phone = newPhoneNumber()) => callers.signIn({ phone }),
     async lastCode(phone) {
       let code;
       await expect(async () => {

@@ -2,6 +2,8 @@ import cards from '../screens/Cards/routes';
 import home from '../screens/Home/routes';
 import notices from '../screens/Notices/routes';
 import onboarding from '../screens/Onboarding/routes';
+import payees from '../screens/Payees/routes';
+import payment from '../screens/Payment/routes';
 import recharge from '../screens/Recharge/routes';
 import requests from '../screens/Requests/routes';
 import rewards from '../screens/Rewards/routes';
@@ -26,6 +28,8 @@ export default [
   ...signIn,
   ...recharge,
   ...requests,
+  ...payees,
+  ...payment,
   ...shop,
   ...rewards,
   ...wallet,

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   ruled: { borderTopWidth: 1, borderTopColor: colors.goldEdge },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
 });

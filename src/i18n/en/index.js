@@ -6,6 +6,7 @@ export { default as errors } from './errors';
 export { default as home } from './home';
 export { default as notices } from './notices';
 export { default as onboarding } from './onboarding';
+export { default as payees } from './payees';
 export { default as payment } from './payment';
 export { default as recharge } from './recharge';
 export { default as requests } from './requests';

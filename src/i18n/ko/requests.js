@@ -23,100 +23,199 @@ export default {
   },
   formerUser: '탈퇴한 회원',
   verified: '인증된\u00a0번호',
-  paying: '결제 중',
-  endings: { WITHDRAWN: '취소됨', REFUNDED: '환불 완료' },
-  ownReasons: {
-    PAYER: {
-      DECLINED: '거절한 요청이에요.',
-      REFUNDED: '카드에 충전되지 않아 환불해 드렸어요.',
+  ownName: '직접 적은 이름: “{{name}}”',
+  badges: {
+    UNPAID: '대기 중',
+    NEEDS_USER: '결제 중',
+    CHECKING: '결제 중',
+    READY: '결제 완료',
+    UNCONFIRMED: '충전 확인 전',
+    LOADED: '충전 완료',
+    REFUNDING: '환불 중',
+    REFUNDED: '환불 완료',
+    IN_REVIEW: '고객센터 확인 중',
+    DECLINED: '거절됨',
+    TIMED_OUT: '만료됨',
+    WITHDRAWN: '취소됨',
+    ACCOUNT_DELETED: '종료됨',
+  },
+  stages: {
+    REQUESTER: {
+      NEEDS_USER: {
+        title: '지금 결제하고 있어요',
+        message: '결제가 끝나면 여기서 바로 알려 드릴게요.',
+      },
+      CHECKING: {
+        title: '결제를 확인하고 있어요',
+        message: '확인되면 여기서 바로 알려 드릴게요.',
+      },
+      READY: {
+        title: '결제됐어요. 이제 충전만 남았어요',
+        message: '휴대폰에 카드를 대면 바로 충전돼요.',
+      },
+      UNCONFIRMED: {
+        title: '충전됐는지 아직 확인하지 못했어요',
+        message: '카드를 다시 대면 확인해요. 두 번 충전되지는 않아요.',
+      },
+      LOADED: {
+        title: '카드에 충전됐어요',
+        message: '결제한 분도 충전 결과를 확인할 수 있어요.',
+      },
+      REFUNDING: { title: '결제한 분께 환불하고 있어요' },
+      REFUNDED: { title: '결제한 분께 환불했어요' },
+      IN_REVIEW: {
+        title: '고객센터에서 확인하고 있어요',
+        message: '자동으로 처리하지 못해 담당자가 살펴보고 있어요.',
+      },
     },
+    PAYER: {
+      NEEDS_USER: {
+        title: '진행 중인 결제가 있어요',
+        message: '이어서 결제하거나, 취소하고 다시 결제해 주세요.',
+      },
+      CHECKING: {
+        title: '결제를 확인하고 있어요',
+        message: '다시 결제하지 마세요. 확인되면 여기서 바로 알려 드릴게요.',
+      },
+      READY: {
+        title: '결제했어요. 아직 충전 전이에요',
+        message: '요청한 분이 휴대폰에 카드를 대면 충전돼요.',
+      },
+      UNCONFIRMED: {
+        title: '충전됐는지 아직 확인하지 못했어요',
+        message: '요청한 분이 카드를 다시 대면 알 수 있어요.',
+      },
+      LOADED: {
+        title: '잘 충전됐어요',
+        message: '결제한 금액이 카드에 들어갔어요.',
+      },
+      REFUNDING: { title: '환불하고 있어요' },
+      REFUNDED: { title: '환불해 드렸어요' },
+      IN_REVIEW: {
+        title: '고객센터에서 확인하고 있어요',
+        message: '담당자가 살펴보고 있어요. 다시 결제하지 마세요.',
+      },
+    },
+  },
+  confirming: {
+    title: '카드에 충전됐고, 확인 중이에요',
+    message: '서버에 연결되면 결제한 분께도 알려 드려요.',
+  },
+  refunds: {
+    REQUESTER: {
+      NOT_LOADED: '기한 안에 카드에 충전하지 않았어요.',
+      CANCELLED_BY_PAYER: '결제한 분이 취소했어요.',
+      CANCELLED_BY_OWNER: '직접 취소한 충전이에요.',
+      ACCOUNT_DELETED: '결제한 분이 탈퇴했어요.',
+    },
+    PAYER: {
+      NOT_LOADED: '기한 안에 카드에 충전되지 않았어요.',
+      CANCELLED_BY_PAYER: '직접 취소한 충전이에요.',
+      CANCELLED_BY_OWNER: '요청한 분이 취소했어요.',
+    },
+    other: '이제 카드에 충전할 수 없어요.',
+  },
+  ownReasons: {
+    PAYER: { DECLINED: '거절한 요청이에요.' },
     REQUESTER: { WITHDRAWN: '취소한 요청이에요.' },
   },
-  from: '보낸 분',
-  to: '받는 분',
+  from: '요청한 분',
+  to: '결제할 분',
   left: {
     hours: '{{hours}}시간 남음',
     minutes: '{{minutes}}분 남음',
     moments: '곧 만료돼요',
-  },
-  line: {
-    paying: '결제 진행 중',
-    PAID: { REQUESTER: '카드를 대면 충전돼요', PAYER: '아직 충전 전이에요' },
-    LOADED: { REQUESTER: '내 카드에 충전됐어요', PAYER: '카드에 충전됐어요' },
+    none: '기한이 지났어요',
   },
   progress: '진행 상황',
   steps: {
-    SENT: '요청 보냄',
+    sent: '요청 보냄',
     received: '요청 받음',
     reminded: '다시 알림',
-    toPay: '결제 대기 중',
-    toPayBy: '{{at}}까지 결제할 수 있어요',
     paying: '결제 진행 중',
-    PAID: '결제 완료',
-    toLoad: '충전 대기 중',
-    toLoadBy: '{{at}}까지 충전하지 않으면 환불돼요',
+    paid: '결제 완료',
+    paidByAllowance: '용돈으로 결제 완료',
     ahead: '결제 후 카드에 충전',
+    UNPAID: '결제 대기 중',
+    READY: '충전 대기 중',
+    UNCONFIRMED: '충전 확인 중',
     LOADED: '카드에 충전 완료',
+    REFUNDING: '환불 진행 중',
+    REFUNDED: '환불 완료',
+    IN_REVIEW: '담당자 확인 중',
     DECLINED: '요청 거절',
     TIMED_OUT: '기간 만료',
     WITHDRAWN: '요청 취소',
-    REFUNDED: '환불 완료',
     ACCOUNT_DELETED: '요청 종료',
   },
+  deadlines: {
+    UNPAID: '{{at}}까지 결제할 수 있어요',
+    READY: '{{at}}까지 충전하지 않으면 환불돼요',
+  },
   share: '링크 공유',
-  shareText: '교통카드 {{amount}} 충전 부탁해요. {{link}}',
+  shareText: '교통카드 {{amount, won}} 충전 부탁해요. {{link}}',
   loadNow: '지금 충전하기',
+  holdAgain: '카드 다시 대기',
+  toPayee: '교통비 보내기·용돈 정하기',
+  outdated: '확인 중',
   askAgain: '다시 요청하기',
-  pay: '{{amount}} 결제하기',
-  sent: {
-    justSent: {
+  pay: '{{amount, won}} 결제하기',
+  finishPayment: '이어서 결제하기',
+  support: '고객센터 문의',
+  texts: {
+    WAITING: {
+      title: '문자로 링크를 보내고 있어요',
+      message: '메신저로도 공유할 수 있어요. 링크는 결제할 분만 열 수 있어요.',
+    },
+    SENT: {
       title: '문자로 링크를 보냈어요',
-      message: '메신저로도 공유할 수 있어요. 결제는 받는 분만 할 수 있어요.',
+      message: '메신저로도 공유할 수 있어요. 링크는 결제할 분만 열 수 있어요.',
     },
-    paying: {
-      title: '지금 결제하고 있어요',
-      message: '결제가 끝나면 여기서 바로 알려 드릴게요.',
+    FAILING: {
+      title: '문자가 아직 가지 않았어요',
+      message: '계속 보내 볼게요. 급하면 메신저로 링크를 공유해 주세요.',
     },
-    PAID: {
-      title: '결제됐어요. 이제 충전만 남았어요',
-      message: '휴대폰에 카드를 대면 바로 충전돼요.',
-    },
-    held: {
-      title: '지금은 충전할 수 없어요',
-      message:
-        '환불 또는 확인 중이에요. 자세한 내용은 영수증에서 볼 수 있어요.',
-    },
-    LOADED: {
-      title: '카드에 충전됐어요',
-      message: '결제한 분도 충전 결과를 확인할 수 있어요.',
+    NOT_SENT: {
+      title: '문자를 보내지 못했어요',
+      message: '메신저로 링크를 공유해 주세요. 결제할 분만 열 수 있어요.',
     },
   },
-  received: {
-    stranger: {
-      title: '내 연락처에 없는 번호예요',
-      message:
-        '이름은 누구나 마음대로 정할 수 있어요. 아는 번호일 때만 결제해 주세요.',
-    },
-    paying: {
-      title: '결제를 확인하고 있어요',
-      message: '다시 결제하지 마세요. 확인되면 여기서 바로 알려 드릴게요.',
-    },
-    unfinished: {
-      title: '진행 중인 결제가 있어요',
-      message: '시작한 곳에서 마저 결제하거나, 취소하고 다시 결제해 주세요.',
-    },
-    PAID: {
-      title: '결제했어요. 아직 충전 전이에요',
-      message: '보낸 분이 휴대폰에 카드를 대면 충전돼요.',
-    },
-    LOADED: {
-      title: '잘 전달됐어요',
-      message: '결제한 금액이 카드에 충전됐어요.',
-    },
-    blocked: {
+  allowanceFailed:
+    '용돈으로 결제하지 못해서, 직접 결제해 주기를 기다리고 있어요.',
+  stranger: {
+    unsaved: '내 연락처에 없는 번호예요',
+    unchecked: '아는 번호인지 확인해 주세요',
+    message:
+      '이름은 누구나 마음대로 정할 수 있어요. 아는 번호일 때만 결제해 주세요.',
+  },
+  blocked: {
+    title: '차단한 번호',
+    notice: {
       title: '차단한 번호예요',
       message: '이 번호에서 오는 요청은 받지 않아요.',
     },
+    empty: {
+      title: '차단한 번호가 없어요',
+      message: '받은 요청을 열면 그 번호를 차단할 수 있어요.',
+    },
+    ending: '끝자리 {{lastDigits}}',
+    since: '{{day}} 차단',
+    lift: { label: '차단 해제', done: '차단을 해제했어요' },
+  },
+  banner: {
+    received: {
+      one: '{{who}} 님이 {{amount, won}} 충전을 부탁했어요',
+      many: '내 결제를 기다리는 요청이 {{number}}건 있어요',
+    },
+    sent: {
+      one: '{{who}} 님의 {{amount, won}} 결제를 기다리고 있어요',
+      many: '보낸 요청 {{number}}건이 아직 결제 전이에요',
+    },
+    view: '요청 보기',
+  },
+  quick: {
+    allowance: '용돈으로 {{amount, won}} 충전',
+    again: '{{who}} 님에게 {{amount, won}} 다시 요청',
   },
   actions: {
     decline: {
@@ -130,7 +229,7 @@ export default {
       label: '이 번호 차단',
       title: '이 번호를 차단할까요?',
       message:
-        '{{who}} 님의 요청을 더는 받지 않아요. 이 요청이 대기 중이면 함께 거절돼요.',
+        '{{who}} 님의 요청을 더는 받지 않아요. 대기 중인 요청은 거절되고, 용돈도 중단돼요.',
       confirm: '차단하기',
       done: '번호를 차단했어요',
     },
@@ -147,29 +246,22 @@ export default {
       title: '한 번 더 알릴까요?',
       message: '{{who}} 님에게 링크를 다시 보내요. 한 번만 보낼 수 있어요.',
       confirm: '보내기',
-      done: '문자를 다시 보냈어요',
-    },
-    cancelPayment: {
-      label: '결제 취소',
-      title: '결제를 취소할까요?',
-      message: '돈은 빠져나가지 않아요. 다른 수단으로 다시 결제할 수 있어요.',
-      confirm: '결제 취소',
-      done: '결제를 취소했어요',
+      done: '문자를 다시 보내고 있어요',
     },
   },
-  checkout: { title: '대신 결제', for: '요청한 분', card: '충전할 카드' },
+  checkout: { title: '대신 결제', for: '카드 주인', card: '충전할 카드' },
   receipt: '영수증 보기',
   new: {
     title: '새 요청',
-    who: '부탁할 사람',
+    who: '결제할 분',
     phone: '휴대폰 번호',
-    recent: '최근 부탁한 사람',
+    recent: '최근 부탁한 분',
     words: '함께 보낼 내용',
     message: '메시지 (선택)',
     messageExample: '학교 갈 버스비가 부족해요',
     name: '내 이름 (선택)',
     nameHint: '항상 내 번호({{phone}})와 함께 보여요.',
-    noPayer: '부탁할 분의 번호를 입력해 주세요.',
+    noPayer: '결제할 분의 번호를 입력해 주세요.',
     yourself: '내 번호예요. 다른 분께 요청해 주세요.',
     noCard: '충전할 카드를 선택해 주세요.',
     notSaved:
@@ -181,11 +273,15 @@ export default {
     },
     review: '다음',
     reviewTitle: '이대로 보낼까요?',
-    shownAs: '보내는 사람',
+    shownAs: '표시되는 내 정보',
     terms:
       '문자로 보내는 링크에서 72시간 동안 결제할 수 있어요. 결제되면 24시간 안에 휴대폰에 카드를 대 주세요.',
     send: '요청 보내기',
     unsure:
       '요청이 전달됐는지 확인하지 못했어요. 다시 보내도 중복으로 요청되지 않아요.',
+    withinAllowance:
+      '용돈으로 바로 결제돼요. 이번 달 남은 용돈은 {{left, won}}이에요.',
+    overAllowance:
+      '이번 달 남은 용돈({{left, won}})보다 많아서, 결제할 분이 직접 결제해야 해요.',
   },
 };

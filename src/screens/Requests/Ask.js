@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { won } from '../../i18n';
-import { CardFace, Gradient, Text } from '../../components';
-import { colors, gradients, radius, space } from '../../constants';
+import { Text } from '../../components';
+import { colors, radius, space } from '../../constants';
+import MoneyPanel from './MoneyPanel';
 import Person from './Person';
 
 /** Who, how much, which card, and the message. `own`: the user is the one asking. */
 export default function Ask({ own, badge, person, amount, card, message }) {
   const { t } = useTranslation();
   return (
-    <Gradient colors={gradients.navy} style={styles.surface}>
+    <MoneyPanel testID="request-amount" amount={amount} card={card}>
       <View style={styles.line}>
         <Text variant="label" color={colors.gold}>
           {t(own ? 'requests.to' : 'requests.from')}
@@ -27,23 +27,11 @@ export default function Ask({ own, badge, person, amount, card, message }) {
           </Text>
         </View>
       ) : null}
-      <View style={[styles.line, styles.ruled]}>
-        <View style={styles.money}>
-          <Text variant="money" color={colors.white} testID="request-amount">
-            {won(amount)}
-          </Text>
-          <Text variant="small" color={colors.textSoftOnDark}>
-            {card.label}
-          </Text>
-        </View>
-        <CardFace type={card.type} width={72} style={styles.face} />
-      </View>
-    </Gradient>
+    </MoneyPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { gap: space.md, padding: space.lg, borderRadius: 22 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -69,11 +57,4 @@ const styles = StyleSheet.create({
     borderColor: colors.goldEdge,
     backgroundColor: colors.glass,
   },
-  ruled: {
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.goldEdge,
-  },
-  money: { flex: 1 },
-  face: { marginRight: 2, transform: [{ rotate: '-8deg' }] },
 });

@@ -4,15 +4,15 @@ import { useSelector } from 'react-redux';
 import { maskCardNumber } from '../../../core/rules/index.js';
 import { CardChooser, Notice } from '../../components';
 import { isRechargeable, selectCard } from '../../store/cards';
-import { openRequestFor } from '../../store/server/requests';
+import { selectRequestHolding } from '../../store/server/requests';
 import { cardLabel } from '../../utils/cardWords';
 
 /** The card chooser, and why the `wanted` or the chosen card cannot be asked for. */
-export default function CardToAskFor({ wanted, sent, value, error, onChange }) {
+export default function CardToAskFor({ wanted, value, error, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saved = useSelector(state => selectCard(state, wanted));
-  const open = openRequestFor(sent, value);
+  const open = useSelector(state => selectRequestHolding(state, value));
   return (
     <>
       {wanted && !(saved && isRechargeable(saved)) ? (

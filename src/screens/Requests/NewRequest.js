@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,8 +15,9 @@ import {
 } from '../../components';
 import { space } from '../../constants';
 import { selectOnline } from '../../store/device';
-import { itemsOf, useRequestsInfiniteQuery } from '../../store/server/requests';
+import { useLatestSent } from '../../store/server/requests';
 import { selectProfile } from '../../store/server/session';
+import { routeAfterSending } from './afterSending';
 import CardToAskFor from './CardToAskFor';
 import PayerCard from './PayerCard';
 import ReviewSheet from './ReviewSheet';
@@ -30,22 +31,21 @@ export default function NewRequest({ navigation, route: { params = {} } }) {
   const { fontScale } = useWindowDimensions();
   const online = useSelector(selectOnline);
   const profile = useSelector(selectProfile);
-  const { data } = useRequestsInfiniteQuery({ box: 'sent' });
-  const sent = useMemo(() => itemsOf(data), [data]);
+  const sent = useLatestSent();
   const { fields, edited, submit } = useRequestForm(params, sent);
   const [draft, setDraft] = useState(null);
-  const [sentId, setSentId] = useState(null);
+  const [made, setMade] = useState(null);
 
-  usePreventRemove(edited && !sentId, async ({ data: { action } }) => {
+  usePreventRemove(edited && !made, async ({ data: { action } }) => {
     if (await confirmDiscard()) {
       navigation.dispatch(action);
     }
   });
   useEffect(() => {
-    if (sentId) {
-      navigation.replace('Request', { id: sentId, justSent: true });
+    if (made) {
+      navigation.replace(...routeAfterSending(made));
     }
-  }, [navigation, sentId]);
+  }, [navigation, made]);
 
   function review(checked) {
     Keyboard.dismiss();
@@ -74,17 +74,17 @@ export default function NewRequest({ navigation, route: { params = {} } }) {
       }
       overlay={
         draft &&
-        !sentId && (
+        !made && (
           <ReviewSheet
             draft={draft}
-            onSent={request => setSentId(request.id)}
+            onSent={setMade}
             onClose={() => setDraft(null)}
           />
         )
       }
     >
       <PayerCard sent={sent} {...fields.payerPhone} />
-      <CardToAskFor sent={sent} wanted={params.number} {...fields.number} />
+      <CardToAskFor wanted={params.number} {...fields.number} />
       <AmountPanel {...fields.amount} />
       <BandedCard icon="message-text-outline" title={t('requests.new.words')}>
         <Field

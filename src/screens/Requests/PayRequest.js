@@ -2,19 +2,19 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Screen, StateView } from '../../components';
-import { money } from '../../store/server/account';
-import { requestPaid, useRequestQuery } from '../../store/server/requests';
-import Checkout from '../Payment/Checkout';
+import { useRequest } from '../../hooks/useFollowed';
+import { payRequest } from '../../store/money/index.js';
+import CheckoutFor from './CheckoutFor';
 import useOtherParty from './useOtherParty';
-import { partiesOf } from './words';
 
 /** Checkout for the request beneath it, which is where the payer returns to. */
 export default function PayRequest({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { id } = params;
-  const { data: request, isError } = useRequestQuery(id);
+  const { item: request, error } = useRequest(id);
   // Closed meanwhile, or not to be had after a new sign-in: its page says why.
-  const cannotPay = request ? Boolean(request.reason) : isError;
+  // Checkout itself tells of one that was paid elsewhere.
+  const cannotPay = request ? request.stage === 'FAILED' : Boolean(error);
   useEffect(() => {
     if (cannotPay) {
       navigation.popTo('Request', { id });
@@ -36,21 +36,14 @@ export default function PayRequest({ navigation, route: { params } }) {
 function RequestCheckout({ request, onPaid }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { name, number } = useOtherParty(request);
-  const summary = partiesOf(request, [name, number].filter(Boolean).join('\n'));
   return (
-    <Checkout
+    <CheckoutFor
       title={t('requests.checkout.title')}
+      person={useOtherParty(request)}
+      card={request.card}
       amount={request.amount}
-      detail={summary.map(row => row.value).join('\n')}
-      summary={summary}
-      pay={choice =>
-        dispatch(money('payRequest', { ...choice, id: request.id }))
-      }
-      onPaid={payment => {
-        dispatch(requestPaid(request, payment));
-        onPaid();
-      }}
+      pay={choice => dispatch(payRequest({ ...choice, request }))}
+      onPaid={onPaid}
     />
   );
 }

@@ -4,22 +4,28 @@ import { Text } from '../../components';
 import Avatar from '../../components/ContactPicker/Avatar';
 import { colors, space } from '../../constants';
 
-/** A name over its number, or the number alone. `verified`: they signed in with it. */
-export default function Person({ name, number, verified, dark, style }) {
+/**
+ * A known name over its number, or else the number first. `ownName` is what a stranger
+ * calls themselves, so it is never the headline. `verified`: they signed in with the number.
+ */
+export default function Person({
+  name,
+  ownName,
+  number,
+  verified,
+  dark,
+  style,
+}) {
   const { t } = useTranslation();
   const soft = dark ? colors.textSoftOnDark : colors.textSoft;
-  const detail = [name && number, verified && t('requests.verified')]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = name
+    ? [number, verified && t('requests.verified')].filter(Boolean).join(' · ')
+    : ownName && t('requests.ownName', { name: ownName });
   return (
     <View style={[styles.row, style]}>
       <Avatar name={name} size={dark ? 46 : 40} />
       <View style={styles.words}>
-        <Text
-          variant="heading"
-          color={dark ? colors.white : colors.text}
-          numberOfLines={2}
-        >
+        <Text variant="heading" color={dark ? colors.white : colors.text}>
           {name ?? number}
         </Text>
         {detail ? (

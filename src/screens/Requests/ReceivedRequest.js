@@ -1,24 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { won } from '../../i18n';
 import { Button, Notice } from '../../components';
 import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
 import { useContacts } from '../../utils/contacts';
-import { openApproval } from '../Payment/usePayment';
 import ButtonPair from './ButtonPair';
 import RequestPage from './RequestPage';
 import useOtherParty from './useOtherParty';
 import useReceiptButton from './useReceiptButton';
-import useRequestAction from './useRequestAction';
-
-const NOTICES = {
-  paying: { tone: 'pending' },
-  unfinished: { tone: 'pending' },
-  PAID: { tone: 'info', icon: 'cellphone-nfc' },
-  LOADED: { tone: 'success' },
-  blocked: { tone: 'neutral', icon: 'cancel' },
-};
+import useRequestButtons from './useRequestButtons';
 
 /** A request as the person who is asked to pay sees it. */
 export default function ReceivedRequest({ request }) {
@@ -26,66 +16,73 @@ export default function ReceivedRequest({ request }) {
   const receipt = useReceiptButton();
   const open = useMoneyAction();
   const online = useSelector(selectOnline);
-  const button = useRequestAction(request);
-  const { isContact } = useOtherParty(request);
-  const knowsContacts = useContacts().status === 'ready';
-  const { id, status, paying, payment, blocked, amount } = request;
+  const { decline, block, unblock } = useRequestButtons(request);
+  const { id, stage, outdated, payment, payee, blocked, amount } = request;
 
-  const payable = status === 'SENT' && !paying;
-  const unfinished = ['CODE', 'APPROVAL'].includes(payment?.waitingFor);
-  const notices = [
-    paying && (unfinished ? 'unfinished' : 'paying'),
-    status,
-    blocked && 'blocked',
-  ].filter(name => NOTICES[name]);
-
+  const payable = stage === 'UNPAID' && !outdated;
   const pay = {
-    label: t('requests.pay', { amount: won(amount) }),
+    label: t('requests.pay', { amount }),
     disabled: !payable || !online,
     onPress: () => open('PayRequest', { id }),
   };
-  const approve = payment?.waitingFor === 'APPROVAL' && {
-    label: t('payment.approval.open'),
+  const finish = stage === 'NEEDS_USER' && {
+    label: t('requests.finishPayment'),
     disabled: !online,
-    onPress: () => openApproval(payment),
+    onPress: () => open('FinishPayment', { id: payment.rechargeId }),
   };
-  const cancel = unfinished && button('cancelPayment');
-  const main = request.rechargeId ? receipt : approve || cancel || pay;
-  const lesser = approve ? cancel : payable && button('decline');
 
   return (
     <RequestPage
       request={request}
-      warning={
-        payable &&
-        knowsContacts &&
-        !isContact && (
+      warning={payable && <StrangerWarning request={request} />}
+      notices={
+        blocked ? (
           <Notice
-            tone="pending"
-            icon="shield-alert-outline"
-            title={t('requests.received.stranger.title')}
-            message={t('requests.received.stranger.message')}
+            tone="neutral"
+            icon="cancel"
+            title={t('requests.blocked.notice.title')}
+            message={t('requests.blocked.notice.message')}
           />
+        ) : (
+          payee &&
+          request.rechargeId && (
+            <Button
+              compact
+              kind="outline"
+              icon="account-heart-outline"
+              label={t('requests.toPayee')}
+              onPress={() => open('Payee', { id: payee.id })}
+            />
+          )
         )
       }
-      notices={notices.map(name => (
-        <Notice
-          key={name}
-          {...NOTICES[name]}
-          title={t(`requests.received.${name}.title`)}
-          message={t(`requests.received.${name}.message`)}
-        />
-      ))}
-      actions={
-        <Button
-          compact
-          kind="text"
-          {...button(blocked ? 'unblock' : 'block')}
-        />
-      }
+      actions={<Button compact kind="text" {...(blocked ? unblock : block)} />}
       footer={
-        <ButtonPair main={main} lesser={lesser && { ...lesser, icon: null }} />
+        <ButtonPair
+          main={request.rechargeId ? receipt : finish || pay}
+          lesser={payable && { ...decline, icon: null }}
+        />
       }
     />
+  );
+}
+
+/** For anyone whom the payer has no name for, also when Contacts cannot be read. */
+function StrangerWarning({ request }) {
+  const { t } = useTranslation();
+  const { name } = useOtherParty(request);
+  const { status } = useContacts();
+  return (
+    !name &&
+    status !== 'loading' && (
+      <Notice
+        tone="pending"
+        icon="shield-alert-outline"
+        title={t(
+          `requests.stranger.${status === 'ready' ? 'unsaved' : 'unchecked'}`,
+        )}
+        message={t('requests.stranger.message')}
+      />
+    )
   );
 }

@@ -1,19 +1,19 @@
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatPhone } from '../../../core/rules/index.js';
 import { Screen, StateView } from '../../components';
-import { refreshServerData, signOut } from '../../store/server/account';
-import { useRequestQuery } from '../../store/server/requests';
+import { useRequest } from '../../hooks/useFollowed';
+import { signOut } from '../../store/server/signIn';
+import { useRequestRechargeQuery } from '../../store/server/requests';
 import { selectProfile } from '../../store/server/session';
-import { errorText } from '../../utils/errorText';
+import RechargeReceipt from '../Recharge/RechargeReceipt';
+import NotLoaded from './NotLoaded';
 import ReceivedRequest from './ReceivedRequest';
 import SentRequest from './SentRequest';
-import useWhileWatched from './useWhileWatched';
 
-const REFRESH_MS = { SENT: 4000, PAID: 8000 };
 // The server answers alike for someone else's request and for none at all.
-const NOT_THEIRS = ['NOT_FOUND', 'BAD_REQUEST'];
+const isNotFound = error => ['NOT_FOUND', 'BAD_REQUEST'].includes(error?.code);
 
 export default function Request({ route: { params } }) {
   return <OneRequest key={params.id} {...params} />;
@@ -21,46 +21,40 @@ export default function Request({ route: { params } }) {
 
 function OneRequest({ id, justSent }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { data, error, isFetching, refetch } = useRequestQuery(id);
-  const notTheirs = NOT_THEIRS.includes(error?.code);
-  const request = notTheirs ? undefined : data;
-  const status = request?.status;
-  useWhileWatched(REFRESH_MS[status], refetch);
-
-  // The lists and Home's badge follow what this screen has just learnt.
-  const shown = useRef(status);
-  useEffect(() => {
-    if (shown.current && shown.current !== status) {
-      dispatch(refreshServerData());
-    }
-    shown.current = status;
-  }, [dispatch, status]);
-
-  if (request) {
+  const { item: request, error, refresh } = useRequest(id);
+  if (request?.kind === 'REQUEST') {
     const Side = request.role === 'PAYER' ? ReceivedRequest : SentRequest;
     return <Side request={request} justSent={justSent} />;
   }
   return (
     <Screen needsNetwork title={t('requests.one')} testID="request">
-      {notTheirs ? (
-        <NotTheirs />
+      {isNotFound(error) ? (
+        <NoRequest id={id} />
       ) : (
-        <StateView
-          state={error && !isFetching ? 'error' : 'loading'}
+        <NotLoaded
+          query={{ error, refetch: refresh }}
           title={t('requests.openFailed')}
-          message={error && errorText(error)}
-          onRetry={refetch}
         />
       )}
     </Screen>
   );
 }
 
-function NotTheirs() {
+/** A request goes with its requester's account, but what was paid for it stays. */
+function NoRequest({ id }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const phone = useSelector(selectProfile)?.phone;
+  const paid = useRequestRechargeQuery(id);
+  if (paid.data) {
+    return (
+      <RechargeReceipt id={paid.data.id} onClose={() => navigation.goBack()} />
+    );
+  }
+  if (!isNotFound(paid.error)) {
+    return <NotLoaded query={paid} title={t('requests.openFailed')} />;
+  }
   return (
     <StateView
       icon="account-lock-outline"

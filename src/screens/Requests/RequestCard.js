@@ -2,42 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { won } from '../../i18n';
 import { BandedCard, Icon, StatusBadge, Text } from '../../components';
 import { colors, space } from '../../constants';
-import { requestKnown } from '../../store/server/requests';
+import { useListed } from '../../hooks/useFollowed';
 import { formatDateTime } from '../../utils/dates';
 import useLargeText from '../../utils/useLargeText';
-import { labelOf } from '../Recharge/looks';
+import { labelOf } from '../../utils/moneyWords';
 import Person from './Person';
 import useOtherParty from './useOtherParty';
-import { badgeOf, standingOf } from './words';
+import { badgeOf, LOOKS, standingOf } from './words';
 
-const ICONS = { SENT: 'timer-sand', PAID: 'cellphone-nfc' };
-
-export default memo(function RequestCard({ request }) {
+export default memo(function RequestCard({ row }) {
   // Redraws the words when the language or the day changes.
   useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const request = useListed(row);
   const stacked = useLargeText();
-  const { name, number } = useOtherParty(request);
-  const { id, status, amount, message, createdAt } = request;
-  const icon = ICONS[status];
+  const person = useOtherParty(request);
+  const { id, stage, amount, message, createdAt } = request;
+  const { icon } = LOOKS[stage];
   return (
     <BandedCard
       testID="request-card"
       title={formatDateTime(createdAt)}
       badge={<StatusBadge {...badgeOf(request)} />}
       bodyStyle={styles.body}
-      onPress={() => {
-        dispatch(requestKnown(request));
-        navigation.navigate('Request', { id });
-      }}
+      onPress={() => navigation.navigate('Request', { id })}
     >
       <View style={stacked ? styles.stack : styles.row}>
-        <Person name={name} number={number} style={!stacked && styles.fill} />
+        <Person {...person} style={!stacked && styles.fill} />
         <Text variant="title">{won(amount)}</Text>
       </View>
       {message ? (
@@ -53,10 +47,10 @@ export default memo(function RequestCard({ request }) {
             color={icon ? colors.pending : colors.textSoft}
             style={styles.words}
           >
-            {standingOf(request)}
+            {standingOf(request).title}
           </Text>
         </View>
-        {request.reason ? null : (
+        {stage === 'FAILED' ? null : (
           <Text variant="caption" color={colors.textSoft}>
             {labelOf(request)}
           </Text>

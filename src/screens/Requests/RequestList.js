@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { OfflineBanner, PagedList } from '../../components';
 import { space } from '../../constants';
-import { refreshServerData } from '../../store/server/account';
+import { poll } from '../../store/money/index.js';
 import { useRequestsInfiniteQuery } from '../../store/server/requests';
 import RequestCard from './RequestCard';
 
 const EMPTY_ICONS = { sent: 'hand-coin-outline', received: 'inbox-outline' };
-const renderItem = ({ item }) => <RequestCard request={item} />;
+const renderItem = ({ item }) => <RequestCard row={item} />;
 
 /** One tab of Requests. The route's name is the box: 'sent' or 'received'. */
 export default function RequestList({ route: { name: box } }) {
@@ -20,7 +20,7 @@ export default function RequestList({ route: { name: box } }) {
 
   async function pull() {
     setPulled(true);
-    await dispatch(refreshServerData());
+    await Promise.all([query.refetch(), dispatch(poll())]);
     setPulled(false);
   }
 

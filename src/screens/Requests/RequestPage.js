@@ -13,10 +13,10 @@ import Timeline from '../../components/Timeline';
 import { colors, space } from '../../constants';
 import { selectCard } from '../../store/cards';
 import RechargeReceipt from '../Recharge/RechargeReceipt';
-import { labelOf } from '../Recharge/looks';
+import { labelOf } from '../../utils/moneyWords';
 import Ask from './Ask';
 import useOtherParty from './useOtherParty';
-import { badgeOf, reasonOf, stepsOf, timeLeft } from './words';
+import { badgeOf, LOOKS, standingOf, stepsOf, timeLeft } from './words';
 
 /** What both sides see of a request, around their own notices and lesser `actions`. */
 export default function RequestPage({
@@ -29,12 +29,12 @@ export default function RequestPage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showReceipt } = useRoute().params;
-  const { role, status, reason, paying, amount, message, card } = request;
-  const { name, number } = useOtherParty(request);
+  const { role, stage, amount, message, card } = request;
+  const person = useOtherParty(request);
   const saved = useSelector(state => selectCard(state, card.number));
-  const countdown = status === 'SENT' && !paying && (
+  const countdown = stage === 'UNPAID' && (
     <Text variant="label" color={colors.white} maxFontSizeMultiplier={1.4}>
-      {timeLeft(request.secondsLeft)}
+      {timeLeft(request)}
     </Text>
   );
   return (
@@ -58,7 +58,7 @@ export default function RequestPage({
       <Ask
         own={role === 'REQUESTER'}
         badge={<StatusBadge {...badgeOf(request)} />}
-        person={{ name, number }}
+        person={person}
         amount={amount}
         message={message}
         card={{
@@ -66,7 +66,18 @@ export default function RequestPage({
           label: labelOf(request, saved),
         }}
       />
-      {reason && <Notice tone="neutral" title={reasonOf(request)} />}
+      {stage !== 'UNPAID' && (
+        <Notice
+          {...LOOKS[stage]}
+          {...standingOf(request)}
+          action={
+            stage === 'IN_REVIEW' && {
+              label: t('requests.support'),
+              onPress: () => navigation.navigate('Support'),
+            }
+          }
+        />
+      )}
       {notices}
       <BandedCard
         icon="timeline-clock-outline"

@@ -1,49 +1,56 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Button, Header, Screen, topTabs } from '../../components';
+import { useFollowAccount } from '../../hooks/useFollowed';
 import { selectOnline } from '../../store/device';
-import { refreshServerData } from '../../store/server/account';
-import {
-  countToAnswer,
-  selectToAnswer,
-  selectToLoad,
-} from '../../store/server/requests';
+import { poll } from '../../store/money/index.js';
+import { selectToAnswer, selectToLoad } from '../../store/server/requests';
 import RequestList from './RequestList';
-import useWhileWatched from './useWhileWatched';
 
 const Tabs = createBottomTabNavigator();
-const REFRESH_MS = 30000;
 
-export default function Requests({ navigation }) {
+export default function Requests({ navigation, route }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const store = useStore();
   const online = useSelector(selectOnline);
   const waiting = {
     sent: useSelector(selectToLoad),
     received: useSelector(selectToAnswer),
   };
-  const [firstTab] = useState(waiting.received ? 'received' : 'sent');
+  const [firstTab] = useState(
+    route.params?.screen ?? (waiting.received ? 'received' : undefined),
+  );
 
   // Just after sign-in, the phone does not yet know that something waits.
   useEffect(() => {
     let open = true;
-    dispatch(countToAnswer()).then(count => {
-      if (open && count > 0 && firstTab === 'sent') {
+    store.dispatch(poll()).then(() => {
+      if (open && !firstTab && selectToAnswer(store.getState()) > 0) {
         navigation.setParams({ screen: 'received' });
       }
     });
     return () => (open = false);
-  }, [dispatch, navigation, firstTab]);
+  }, [store, navigation, firstTab]);
 
-  useWhileWatched(REFRESH_MS, () => dispatch(refreshServerData()));
+  useFollowAccount();
 
   return (
     <Screen
       scroll={false}
       testID="requests"
-      header={<Header flush title={t('requests.title')} />}
+      header={
+        <Header
+          flush
+          title={t('requests.title')}
+          action={{
+            icon: 'account-heart-outline',
+            label: t('payees.both'),
+            onPress: () => navigation.navigate('Payees'),
+          }}
+        />
+      }
       footer={
         <Button
           icon="plus"

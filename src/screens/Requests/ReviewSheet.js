@@ -12,11 +12,12 @@ import {
 } from '../../components';
 import { colors } from '../../constants';
 import { selectOnline } from '../../store/device';
-import { sendRequest } from '../../store/server/requests';
+import { usePayersQuery } from '../../store/server/payees';
+import { askFor } from '../../store/server/requests';
 import { selectProfile } from '../../store/server/session';
 import { cardLabel } from '../../utils/cardWords';
 import { useContact } from '../../utils/contacts';
-import { errorText } from '../../utils/errorText';
+import { sendingErrorText } from './afterSending';
 import Ask from './Ask';
 
 /** The last look at `draft`: {payerPhone, card, amount, message, displayName}. */
@@ -29,14 +30,17 @@ export default function ReviewSheet({ draft, onSent, onClose }) {
   const [{ sending, problem }, setProgress] = useState({});
   const { card, amount, message, displayName } = draft;
   const sender = [displayName, profile && formatPhone(profile.phone)];
+  const left = usePayersQuery().data?.find(
+    one => one.phone === draft.payerPhone && one.card.number === card.number,
+  )?.allowance?.left;
 
   async function send() {
     setProgress({ sending: true });
     try {
-      onSent(await dispatch(sendRequest(draft)));
+      onSent(await dispatch(askFor(draft)));
     } catch (error) {
       setProgress({
-        problem: error.unanswered ? t('requests.new.unsure') : errorText(error),
+        problem: sendingErrorText(error),
       });
     }
   }
@@ -79,8 +83,13 @@ export default function ReviewSheet({ draft, onSent, onClose }) {
           },
         ]}
       />
+      {amount > left && (
+        <Notice message={t('requests.new.overAllowance', { left })} />
+      )}
       <Text variant="small" color={colors.textSoft}>
-        {t('requests.new.terms')}
+        {t(`requests.new.${amount <= left ? 'withinAllowance' : 'terms'}`, {
+          left,
+        })}
       </Text>
     </Sheet>
   );

@@ -1,23 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { awaitsTap } from '../../../core/rules/index.js';
+import { holdsCard } from '../../../core/rules/index.js';
 import { Button, NfcNotice, Notice, toast } from '../../components';
 import { shareText } from '../../device/share';
 import { selectNfc, selectOnline } from '../../store/device';
-import { selectWaiting } from '../../store/server/session';
+import { awaitsCard } from '../../store/money/index.js';
 import ButtonPair from './ButtonPair';
 import RequestPage from './RequestPage';
 import useReceiptButton from './useReceiptButton';
-import useRequestAction from './useRequestAction';
-import { shareWords } from './words';
+import useRequestButtons from './useRequestButtons';
 
-const NOTICES = {
-  justSent: { tone: 'success', icon: 'message-check-outline' },
-  paying: { tone: 'pending' },
-  PAID: { tone: 'success', icon: 'cellphone-nfc' },
-  held: { tone: 'pending' },
-  LOADED: { tone: 'success' },
+const TEXT_LOOKS = {
+  WAITING: { tone: 'info', icon: 'message-processing-outline' },
+  SENT: { tone: 'success', icon: 'message-check-outline' },
+  FAILING: { tone: 'pending', icon: 'message-alert-outline' },
+  NOT_SENT: { tone: 'pending', icon: 'message-alert-outline' },
 };
 
 /** A request as the person who sent it sees it. */
@@ -26,31 +25,35 @@ export default function SentRequest({ request, justSent }) {
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
   const nfc = useSelector(selectNfc);
-  const button = useRequestAction(request);
+  const { withdraw, remind } = useRequestButtons(request);
   const receipt = useReceiptButton();
-  const { recharges } = useSelector(selectWaiting);
-  const { status, paying, remindedAt, card, amount, payerPhone } = request;
+  const { card, amount, payerPhone, message, link, rechargeId } = request;
+  const unanswered = request.stage === 'UNPAID';
+  const canLoad = awaitsCard(request);
 
-  const recharge = recharges.find(({ id }) => id === request.rechargeId);
-  const held = status === 'PAID' && recharge && !awaitsTap(recharge);
-  const stage = (paying && 'paying') || (held && 'held') || status;
-  const notice = stage === 'SENT' && justSent ? 'justSent' : stage;
+  // An allowance that the gateway was slow over still goes straight on to the card.
+  const goesOn = useIsFocused() && justSent && request.byAllowance && canLoad;
+  useEffect(() => {
+    if (goesOn) {
+      navigation.replace('Load', { id: rechargeId });
+    }
+  }, [navigation, goesOn, rechargeId]);
 
-  const share = {
+  const share = unanswered && {
     icon: 'share-variant-outline',
     label: t('requests.share'),
     onPress: () =>
-      shareText(shareWords(request)).catch(() =>
+      shareText(t('requests.shareText', { amount, link })).catch(() =>
         toast(t('common.failed'), 'error'),
       ),
   };
-  const loadNow = {
+  const loadNow = canLoad && {
     icon: 'cellphone-nfc',
-    label: t('requests.loadNow'),
+    label: t(`requests.${request.stage === 'READY' ? 'loadNow' : 'holdAgain'}`),
     disabled: !online || nfc === 'UNSUPPORTED',
-    onPress: () => navigation.navigate('Load', { id: request.rechargeId }),
+    onPress: () => navigation.navigate('Load', { id: rechargeId }),
   };
-  const askAgain = {
+  const askAgain = !holdsCard(request) && {
     icon: 'refresh',
     label: t('requests.askAgain'),
     disabled: !online,
@@ -59,46 +62,44 @@ export default function SentRequest({ request, justSent }) {
         number: card.number,
         amount,
         payerPhone,
-        message: request.message,
+        message,
       }),
   };
-  const main = {
-    SENT: share,
-    PAID: loadNow,
-    held: receipt,
-    LOADED: askAgain,
-    DECLINED: askAgain,
-    EXPIRED: askAgain,
-  }[stage];
-  const unanswered = stage === 'SENT';
-  const lesser = unanswered
-    ? button('withdraw')
-    : request.rechargeId && !held && receipt;
+  const main = share || loadNow || askAgain;
+  const lesser = unanswered ? withdraw : rechargeId && receipt;
 
   return (
     <RequestPage
       request={request}
       notices={
-        <>
-          {NOTICES[notice] && (
-            <Notice
-              {...NOTICES[notice]}
-              title={t(`requests.sent.${notice}.title`)}
-              message={t(`requests.sent.${notice}.message`)}
-            />
-          )}
-          {stage === 'PAID' && <NfcNotice />}
-        </>
+        unanswered ? <TextNotice request={request} /> : canLoad && <NfcNotice />
       }
       actions={lesser && <Button {...lesser} compact kind="text" />}
       footer={
         main && (
           <ButtonPair
             main={main}
-            lesser={unanswered && !remindedAt && button('remind')}
+            lesser={unanswered && !request.remindedAt && remind}
           />
         )
       }
     />
+  );
+}
+
+/** What is known of the text that brings the request to its payer. */
+function TextNotice({ request: { text, byAllowance } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {byAllowance && <Notice message={t('requests.allowanceFailed')} />}
+      {text && (
+        <Notice
+          {...TEXT_LOOKS[text]}
+          title={t(`requests.texts.${text}.title`)}
+          message={t(`requests.texts.${text}.message`)}
+        />
+      )}
+    </>
   );
 }

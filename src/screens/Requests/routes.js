@@ -1,6 +1,11 @@
 export default [
   { name: 'Requests', getComponent: () => require('./Requests').default },
-  { name: 'NewRequest', getComponent: () => require('./NewRequest').default },
+  {
+    name: 'NewRequest',
+    ownsCard: true,
+    getComponent: () => require('./NewRequest').default,
+  },
+  { name: 'Blocked', getComponent: () => require('./Blocked').default },
   {
     name: 'PayRequest',
     ownsCard: true,

@@ -2,20 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useContact } from '../../utils/contacts';
 
 /**
- * The person at the other end: {name, number, label, isContact}. A requester chooses
- * their own name, so `label` gives it only with the number they signed in with.
+ * The person at the other end: {name, ownName, number, label}. `name` is the user's
+ * for them. A requester chooses their `ownName`, so `label` gives it only with the number.
  */
-export default function useOtherParty({ role, requester, payerPhone }) {
+export default function useOtherParty({ role, requester, payerPhone, payee }) {
   const { t } = useTranslation();
   const asked = role === 'PAYER';
-  const { name: saved, number = t('requests.formerUser') } = useContact(
+  const { name, number = t('requests.formerUser') } = useContact(
     asked ? requester.phone : payerPhone,
+    payee?.name,
   );
-  const name = saved ?? (asked ? requester.displayName : null);
-  return {
-    name,
-    number,
-    label: saved ?? (name ? `${name} (${number})` : number),
-    isContact: Boolean(saved),
-  };
+  const ownName = asked ? requester.displayName : null;
+  const label = name ?? (ownName ? `${number} (${ownName})` : number);
+  return { name, ownName, number, label };
 }

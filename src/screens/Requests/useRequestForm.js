@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
@@ -8,12 +9,16 @@ import {
   parseRechargeAmount,
   parseWords,
   TEXT_LIMITS,
+  tryRule,
 } from '../../../core/rules/index.js';
 import { amountAsTyped } from '../../components/AmountPanel';
 import { useKeptForm } from '../../hooks/kept';
 import { isRechargeable, selectCards } from '../../store/cards';
-import { selectWaitingAmount } from '../../store/server/recharges';
-import { openRequestFor } from '../../store/server/requests';
+import { selectIncoming } from '../../store/money/index.js';
+import {
+  nameUsedWith,
+  selectRequestHolding,
+} from '../../store/server/requests';
 import { selectProfile } from '../../store/server/session';
 import { validateWith } from '../../utils/forms';
 
@@ -21,7 +26,7 @@ const USUAL_AMOUNT = 10000;
 const TYPED = ['payerPhone', 'amount', 'message', 'displayName'];
 
 const parseMessage = text => parseWords(text, TEXT_LIMITS.message);
-const parseName = text => parseWords(text, TEXT_LIMITS.name);
+export const parseName = text => parseWords(text, TEXT_LIMITS.name);
 
 function useField(control, name, rules) {
   const { field, fieldState } = useController({ control, name, rules });
@@ -35,7 +40,7 @@ export default function useRequestForm(params, sent) {
   const store = useStore();
   const cards = useSelector(selectCards).filter(isRechargeable);
   const cardOf = number => cards.find(card => card.number === number);
-  const { control, handleSubmit, formState } = useKeptForm({
+  const { control, handleSubmit, resetField, formState } = useKeptForm({
     mode: 'onTouched',
     defaultValues: {
       payerPhone: params.payerPhone ? formatPhone(params.payerPhone) : '',
@@ -48,13 +53,14 @@ export default function useRequestForm(params, sent) {
 
   const fitsOn = card => text => {
     const amount = parseRechargeAmount(text);
+    const { ready, unsure } = selectIncoming(store.getState(), card?.number);
     return (
       card &&
       balanceAfterLoad({
         amount,
         balance: card.lastBalance,
         maxBalance: card.maxBalance,
-        waiting: selectWaitingAmount(store.getState(), card.number),
+        waiting: ready + unsure,
       })
     );
   };
@@ -73,7 +79,8 @@ export default function useRequestForm(params, sent) {
       validate: {
         chosen: number => Boolean(cardOf(number)) || t('requests.new.noCard'),
         free: number =>
-          !openRequestFor(sent, number) || t('requests.new.alreadyOpen.title'),
+          !selectRequestHolding(store.getState(), number) ||
+          t('requests.new.alreadyOpen.title'),
       },
     }),
     amount: useField(control, 'amount', {
@@ -87,6 +94,17 @@ export default function useRequestForm(params, sent) {
       validate: validateWith(parseName),
     }),
   };
+
+  // One is "우리 딸" to a parent and "Jiwoo" to a friend, so the name follows the payer.
+  const payerPhone = tryRule(parsePhone, fields.payerPhone.value).value;
+  const usualName =
+    nameUsedWith(sent, payerPhone) ?? profile?.displayName ?? '';
+  const hasTypedName = Boolean(formState.dirtyFields.displayName);
+  useEffect(() => {
+    if (!hasTypedName) {
+      resetField('displayName', { defaultValue: usualName });
+    }
+  }, [resetField, hasTypedName, usualName]);
 
   const draftOf = values => ({
     payerPhone: parsePhone(values.payerPhone),

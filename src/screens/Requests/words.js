@@ -1,42 +1,75 @@
-import { won } from '../../i18n';
+import { SECOND } from '../../../core/rules/index.js';
 import i18n from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
-import { labelOf } from '../Recharge/looks';
 
 const say = (key, values) => i18n.t(`requests.${key}`, values);
 
-const TONES = {
-  SENT: 'pending',
-  PAID: 'info',
-  LOADED: 'success',
-  DECLINED: 'error',
-  EXPIRED: 'neutral',
+/** How each stage is drawn. One with an `icon` still waits for something. */
+export const LOOKS = {
+  UNPAID: { tone: 'pending', icon: 'timer-sand' },
+  NEEDS_USER: { tone: 'pending', icon: 'timer-sand' },
+  CHECKING: { tone: 'pending', icon: 'timer-sand' },
+  FAILED: { tone: 'neutral' },
+  READY: { tone: 'info', icon: 'cellphone-nfc' },
+  UNCONFIRMED: { tone: 'pending', icon: 'help-circle-outline' },
+  LOADED: { tone: 'success' },
+  REFUNDING: { tone: 'pending', icon: 'undo-variant' },
+  REFUNDED: { tone: 'neutral' },
+  IN_REVIEW: { tone: 'pending', icon: 'headset' },
 };
 
 /** StatusBadge's props. */
-export const badgeOf = ({ status, reason, paying }) => ({
-  tone: TONES[status],
-  label: paying
-    ? say('paying')
-    : i18n.t([`requests.endings.${reason}`, `rules.requestStatuses.${status}`]),
+export const badgeOf = ({ stage, reason, outdated }) => ({
+  tone: reason === 'DECLINED' ? 'error' : LOOKS[stage].tone,
+  label: say(
+    outdated ? 'outdated' : `badges.${stage === 'FAILED' ? reason : stage}`,
+  ),
 });
 
-/** Why it ended, said as "you" where the reader did it or got the money back. */
-export const reasonOf = ({ reason, role }) =>
-  reason &&
-  i18n.t([
-    `requests.ownReasons.${role}.${reason}`,
-    `rules.requestReasons.${reason}`,
+function refundCause({ role, refund }) {
+  const topic = `requests.refunds.${role}`;
+  return i18n.t([
+    `${topic}.${refund?.reason}_BY_${refund?.by}`,
+    `${topic}.${refund?.reason}`,
+    'requests.refunds.other',
   ]);
+}
 
-/** DetailRows' rows for a payer: `who` asked, and for which card. */
-export const partiesOf = (request, who) => [
-  { label: say('checkout.for'), value: who },
-  { label: say('checkout.card'), value: labelOf(request) },
-];
+/** Where a request stands, as its reader's side is told: {title, message}. */
+export function standingOf(request) {
+  const { role, stage, reason, proofPending } = request;
+  if (request.outdated) {
+    return { title: say('outdated') };
+  }
+  if (stage === 'UNPAID') {
+    return { title: timeLeft(request) };
+  }
+  if (stage === 'FAILED') {
+    return {
+      title: i18n.t([
+        `requests.ownReasons.${role}.${reason}`,
+        `rules.requestReasons.${reason}`,
+      ]),
+    };
+  }
+  const topic = proofPending ? 'confirming' : `stages.${role}.${stage}`;
+  const isRefund = ['REFUNDING', 'REFUNDED'].includes(stage);
+  return {
+    title: say(`${topic}.title`),
+    message: isRefund ? refundCause(request) : say(`${topic}.message`),
+  };
+}
 
 /** Rounded down, so that it never promises time that is not there. */
-export function timeLeft(seconds) {
+export function timeLeft({ secondsLeft, expiresAt }) {
+  // The server's count may have been heard long ago, if the phone is offline.
+  const seconds = Math.min(
+    secondsLeft,
+    (new Date(expiresAt) - Date.now()) / SECOND,
+  );
+  if (seconds < 0) {
+    return say('left.none');
+  }
   const minutes = Math.floor(seconds / 60);
   const hours = Math.floor(minutes / 60);
   if (hours > 0) {
@@ -45,41 +78,44 @@ export function timeLeft(seconds) {
   return minutes > 0 ? say('left.minutes', { minutes }) : say('left.moments');
 }
 
-/** One line on where a request stands, for a list. */
-export function standingOf(request) {
-  const { status, role, paying, secondsLeft } = request;
-  if (status === 'SENT') {
-    return paying ? say('line.paying') : timeLeft(secondsLeft);
-  }
-  return reasonOf(request) ?? say(`line.${status}.${role}`);
-}
+const step = (name, state, at) => ({
+  title: say(`steps.${name}`),
+  time: at && formatDateTime(at),
+  state,
+});
 
-export const shareWords = ({ amount, link }) =>
-  say('shareText', { amount: won(amount), link });
+const stepDue = (name, deadline) => ({
+  ...step(name, 'current'),
+  note: deadline && say(`deadlines.${name}`, { at: formatDateTime(deadline) }),
+});
+
+function lastSteps({ stage, reason, expiresAt, refundAt, endedAt }) {
+  switch (stage) {
+    case 'UNPAID':
+      return [stepDue(stage, expiresAt), step('ahead', 'ahead')];
+    case 'NEEDS_USER':
+    case 'CHECKING':
+      return [step('paying', 'current'), step('ahead', 'ahead')];
+    case 'READY':
+      return [stepDue(stage, refundAt)];
+    case 'LOADED':
+      return [step(stage, 'done', endedAt)];
+    case 'REFUNDED':
+      return [step(stage, 'stopped', endedAt)];
+    case 'FAILED':
+      return [step(reason, 'stopped', endedAt)];
+    default:
+      return [step(stage, 'current')];
+  }
+}
 
 /** Timeline's steps: what has happened, then what is still to come. */
 export function stepsOf(request) {
-  const { status, reason, createdAt, remindedAt, paidAt, endedAt } = request;
-  const { role, expiresAt, refundAt, paying } = request;
-  const past = (name, at, state = 'done') =>
-    at && { title: say(`steps.${name}`), time: formatDateTime(at), state };
-  const current = (name, deadline) => ({
-    title: say(`steps.${name}`),
-    note: deadline && say(`steps.${name}By`, { at: formatDateTime(deadline) }),
-    state: 'current',
-  });
-  const rest = {
-    SENT: () => [
-      paying ? current('paying') : current('toPay', expiresAt),
-      { title: say('steps.ahead'), state: 'ahead' },
-    ],
-    PAID: () => [current('toLoad', refundAt)],
-    LOADED: () => [past('LOADED', endedAt)],
-  }[status];
+  const { role, createdAt, remindedAt, paidAt, byAllowance } = request;
   return [
-    past(role === 'PAYER' ? 'received' : 'SENT', createdAt),
-    past('reminded', remindedAt),
-    past('PAID', paidAt),
-    ...(rest?.() ?? [past(reason, endedAt, 'stopped')]),
+    step(role === 'PAYER' ? 'received' : 'sent', 'done', createdAt),
+    request.reminderText === 'SENT' && step('reminded', 'done', remindedAt),
+    paidAt && step(byAllowance ? 'paidByAllowance' : 'paid', 'done', paidAt),
+    ...lastSteps(request),
   ].filter(Boolean);
 }
