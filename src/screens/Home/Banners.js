@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { NfcNotice, Notice, StorageNotice } from '../../components';
 import { openSystemSettings } from '../../device/permissions';
 import { selectNfc, selectRefused } from '../../store/device';
+import WaitingBanner from '../Requests/WaitingBanner';
 import MoneyBanners from './MoneyBanners';
 
 /** What comes before Check card, most pressing first. Each draws nothing unless it has something to say. */
@@ -12,6 +13,7 @@ export default function Banners() {
       <StorageNotice />
       <NfcNotice />
       <MoneyBanners />
+      <WaitingBanner />
     </>
   );
 }

@@ -2,11 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { isLow } from '../../../core/card/index.js';
 import { AdBanner, Gradient } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 import { selectLastCard } from '../../store/cards';
+import PayeeStrip from '../Payees/PayeeStrip';
 import RepeatRecharge from '../Payment/RepeatRecharge';
 import SandboxNotice from '../Payment/SandboxNotice';
+import QuickAsk from '../Requests/QuickAsk';
 import BalanceCard from './BalanceCard';
 import Banners, { PhoneRefusedNotice } from './Banners';
 import Figures from './Figures';
@@ -45,14 +48,16 @@ function HomePage() {
         </Gradient>
         <View style={[styles.body, clearOfBar]}>
           <Banners />
+          {card && <QuickAsk card={card} low={isLow(card)} />}
           <RepeatRecharge card={card} />
           <ScanTile />
           <PhoneRefusedNotice />
           <Tiles />
           <Figures />
-          <SandboxNotice />
-          <AdBanner />
           <RecentActivity />
+          <PayeeStrip />
+          <AdBanner />
+          <SandboxNotice />
         </View>
       </ScrollView>
       <FloatingBar
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },
-  body: { padding: space.lg, gap: space.md },
+  body: { padding: space.lg, paddingTop: space.md, gap: 10 },
 });
