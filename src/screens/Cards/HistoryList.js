@@ -2,10 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HISTORY_LIMIT } from '../../../core/card/index.js';
+import { HISTORY_LIMIT, isLow } from '../../../core/card/index.js';
 import { List, Notice, StateView, StorageNotice, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { withBalanceAmong, withTapAmong } from '../../utils/fares';
+import RepeatRecharge from '../Payment/RepeatRecharge';
+import QuickAsk from '../Requests/QuickAsk';
 import RideRow from './RideRow';
 import Spending from './Spending';
 import TransactionRow from './TransactionRow';
@@ -112,6 +114,8 @@ function Notes({ card }) {
           )}
         />
       )}
+      <QuickAsk card={card} low={isLow(card)} />
+      <RepeatRecharge card={card} />
       <Spending spending={card.spending} />
     </View>
   );
