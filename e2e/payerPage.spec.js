@@ -31,7 +31,7 @@ test('Acceptance check 8, with the payer on the web page: B pays without the app
   const page = await newBrowser({ javaScriptEnabled: false });
   await openAsPayer(page, sandbox, { link, payerPhone });
   await expect(page.getByRole('main')).toContainText(
-    /Minji\s+010-7000-\d{4}.*₩10,000\s+For the bus home/s,
+    /010-7000-\d{4}.*Minji.*₩10,000\s+For the bus home/s,
   );
   await press(page, 'Credit card');
   await send(page, TEST_CARD);
@@ -235,7 +235,7 @@ for (const [locale, width] of [
     const [declined, lapsed] = [await newRequest(), await newRequest()];
     await page.goto(declined.link).then(() => check('notYours'));
     await press(page, w.otherNumber);
-    await expect(title(page)).toHaveText(w.phone.title);
+    await expect(title(page)).toHaveText(w.entry.title);
     await openAsPayer(page, sandbox, declined);
     await press(page, w.request.decline).then(() => check('decline'));
     await press(page, w.decline.andBlock).then(() => check('closed'));

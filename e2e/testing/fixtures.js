@@ -24,20 +24,21 @@
  * phone.ride(card, options), topUp(card, amount), cardBalance(card),
  *   lastCommands(), copyCardFrom(otherPhone, card) → the card, as it is now
  * phone.setNetwork(bool), setNfc(state), setPermission(name, answer),
- *   reconfigure({ language, textScale })
+ *   setUnlock('pass'|'cancel'|'none'), reconfigure({ language, textScale })
  * phone.restart(), close(), reinstall(), background(), foreground(), back()
  * phone.openShortcut(), openLink(url)   a cold start if you close() first
  * phone.events()              [{ type, value }], oldest first: dial, share, copy,
  *                             openUrl, openSettings, openNfcSettings, brightness
  *                             openUrl opens a page in phone.page.context() and
  *                             leaves the app in the background
- * phone.screenshot(path), expectAccessible()
+ * phone.screenshot(path), expectAccessible(), effortOf(job) → { taps, keys, slides }
  *
  * sandbox.url, messages(number), lastCode(number), watchCharges(), testDetails(),
  *   advance(seconds), giveRewardCash(number, won), redeem(code),
  *   newPhoneNumber(), newUser(), log()
  *   One server, with one clock, serves all the tests of a worker, so a test
  *   that reads a number's texts needs a number of its own.
+ *   test.use({ gateway: 'window' }) runs it on the gateway that has its own window.
  *
  * An uncaught error in any page fails the test. To run beside another run:
  *   PREVIEW_DIR=/tmp/mine/dist npx playwright test --output /tmp/mine/results
@@ -50,9 +51,11 @@ import { startSandbox } from './sandbox.js';
 const VIEWPORT = { width: 1400, height: 1000 };
 
 export const test = base.extend({
+  gateway: ['typed', { scope: 'worker', option: true }],
+
   sandbox: [
-    async ({}, provide) => {
-      const sandbox = await startSandbox();
+    async ({ gateway }, provide) => {
+      const sandbox = await startSandbox({ SANDBOX_GATEWAY: gateway });
       await provide(sandbox);
       await sandbox.stop();
     },

@@ -79,7 +79,9 @@ export default async function answerForms(app, { ctx }) {
 
     const request = await current(post);
     if (!canBePaid(request)) {
-      return backToPage(reply);
+      return backToPage(reply, {
+        ask: request?.payment?.waitingFor === 'APPROVAL' && 'approval',
+      });
     }
     // Drawn here and not after a redirect: what was typed is stored nowhere.
     const error = isComplete && (refusal.message ?? lastRefusal(request));

@@ -199,7 +199,7 @@ describe('reward cash', () => {
     const { text, html } = await browser.load(`${path}?useAll=yes`);
     assert.match(
       text,
-      /Credit card takes ₩1,000 or more. Use ₩9,000 of reward cash/,
+      /Credit card For charges of ₩1,000 or more\.? Use ₩9,000 of reward cash/,
     );
     const [offer] = /\?method=CREDIT_CARD[^"]+/.exec(html);
     await browser.load(path + offer.replace('&amp;', '&'));

@@ -19,13 +19,12 @@ export const offerOf = (ctx, user, method, { amount, charged } = {}) =>
 /** One that reward cash has left too little for is offered with the amount that works. */
 function methodRow({ t }, { method, refusal, minimum }, { amount, charged }) {
   const reward = rewardWithinMinimum(amount, charged, minimum);
-  if (refusal?.code !== 'BELOW_MINIMUM' || reward === null) {
-    return { method, note: messageOf(t, refusal), disabled: Boolean(refusal) };
-  }
+  const canMend = refusal?.code === 'BELOW_MINIMUM' && reward !== null;
   return {
     method,
-    note: t('minimum.why', { method: t(`methods.${method}`), min: minimum }),
-    instead: {
+    note: messageOf(t, refusal),
+    disabled: Boolean(refusal) && !canMend,
+    instead: canMend && {
       label: t(reward ? 'minimum.use' : 'minimum.useNone', { reward }),
       query: { method, reward: String(reward) },
     },

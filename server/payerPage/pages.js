@@ -33,6 +33,7 @@ function payingPage(ctx, { w }, request, { ask }) {
   return {
     view: 'paying',
     step,
+    opensAtOnce: ask === 'approval',
     watch: step !== 'CODE',
     minutesLeft: Math.max(1, Math.round((expiresAt - ctx.now()) / MINUTE)),
     field: codeField(w, error),

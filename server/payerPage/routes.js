@@ -13,7 +13,7 @@ const querystring = s.object(
   {},
   {
     lang: s.oneOf(LANGUAGES),
-    ask: s.oneOf(['decline', 'wholeCode']),
+    ask: s.oneOf(['decline', 'wholeCode', 'approval']),
     method: s.method,
     reward: s.string,
     useAll: s.string,

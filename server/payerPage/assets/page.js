@@ -53,6 +53,13 @@ if (address) {
 
 const { step, watch } = document.body.dataset;
 
+// Straight on to the provider, once: Back and a reload then stay here.
+const provider = document.querySelector('a[data-open]');
+if (provider) {
+  history.replaceState(null, '', watch);
+  provider.click();
+}
+
 async function hasMovedOn() {
   const reply = await fetch(watch);
   const page = new DOMParser().parseFromString(await reply.text(), 'text/html');

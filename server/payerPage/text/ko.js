@@ -49,7 +49,7 @@ export default {
   },
   request: {
     title: '교통카드 충전 요청',
-    ownName: '직접 입력한 이름',
+    ownName: '요청한 분이 적은 이름',
     anyName: '이름은 누구나 정할 수 있어요.',
     caution: '아는 번호일 때만 결제해 주세요.',
     methods: amount => `${amount} 결제 수단`,
