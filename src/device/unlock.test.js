@@ -35,11 +35,11 @@ test('it passes once a guarded item has been read back', async () => {
 });
 
 test.each([
-  ['setGenericPassword', 'E_AUTH_CANCELED', 'CANCELLED'],
-  ['getGenericPassword', 'E_AUTH_CANCELED', 'CANCELLED'],
-  ['setGenericPassword', 'E_BIOMETRIC_LOCKOUT', 'FAILED'],
-])('%s rejecting with %s is %s', async (call, code, answer) => {
-  ({ ...keychain })[call].mockRejectedValue({ code });
+  ['E_AUTH_CANCELED', 'Android', 'CANCELLED', keychain.setGenericPassword],
+  ['E_AUTH_CANCELED', 'iOS', 'CANCELLED', keychain.getGenericPassword],
+  ['E_BIOMETRIC_LOCKOUT', 'Android', 'FAILED', keychain.setGenericPassword],
+])('%s at the prompt on %s is %s', async (code, _system, answer, prompting) => {
+  prompting.mockRejectedValue({ code });
 
   expect(await unlock(prompt)).toBe(answer);
 });

@@ -18,10 +18,9 @@ export default function Checkout({ pay, onPaid, saveAtFirst, ...page }) {
   const progress = usePayment({
     pay,
     onPaid(recharge) {
-      if (recharge.charged > 0) {
-        dispatch(
-          methodUsed({ method: recharge.method, savedId: choice.saved?.id }),
-        );
+      const { charged, method, payment } = recharge;
+      if (charged > 0) {
+        dispatch(methodUsed({ method, savedId: payment?.savedMethodId }));
       }
       onPaid(recharge);
     },

@@ -5,6 +5,7 @@ import { won } from '../../i18n';
 import { Icon, Panel, Text } from '../../components';
 import { colors, space } from '../../constants';
 import useMoneyAction from '../../hooks/useMoneyAction';
+import { selectOnline } from '../../store/device';
 import { selectProfile } from '../../store/server/session';
 import { selectLastAmountOf } from '../../store/settings';
 import useOrder from './useOrder';
@@ -27,11 +28,13 @@ export default function RepeatRecharge({ card, ...look }) {
 function Offer({ card, amount, dark, style }) {
   const { t } = useTranslation();
   const open = useMoneyAction();
+  const online = useSelector(selectOnline);
   const { usual, lastMethod } = useSavedMethods();
   const accent = dark ? colors.gold : colors.goldText;
   return (
     <Panel
       testID="repeat-recharge"
+      disabled={!online}
       onPress={() => open('Recharge', { number: card.number, repeat: true })}
       style={[styles.row, dark && styles.dark, style]}
     >

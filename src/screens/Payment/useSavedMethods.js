@@ -4,7 +4,7 @@ import { selectLastMethod, selectLastSavedId } from '../../store/settings';
 
 /**
  * `saved` are the methods that this sign-in saved, and `usual` is the one to start on:
- * the last used, or else one of the kind last used, as after saving it.
+ * the last used, or else the newest of the kind last used.
  */
 export default function useSavedMethods() {
   const { data = [], isLoading, isError, refetch } = useListSavedMethodsQuery();
