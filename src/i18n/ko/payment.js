@@ -59,7 +59,7 @@ export default {
     remove: {
       action: '삭제',
       title: '결제 수단을 삭제할까요?',
-      message: '{{label}}에 연결된 자동 결제도 함께 멈춰요.',
+      message: '{{label}}에서 나가는 교통비 용돈도 함께 멈춰요.',
       done: '삭제했어요',
     },
   },
