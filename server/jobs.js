@@ -69,7 +69,6 @@ async function runRow(ctx, job, row) {
 
 /** Runs a job's due rows one at a time, in a fixed order, until none is left. */
 export async function runJob(ctx, job, signal) {
-  job = JOBS[job] ?? job;
   // A lease starts at the claim, so a leased row is claimed only when its turn comes.
   const limit = isLeased(job) ? 1 : JOB_BATCH;
   let more = true;

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { after } from '../../core/rules/index.js';
 
 export const PAGE_SIZE = 50;
 export const JOB_BATCH = 50;
@@ -34,33 +33,6 @@ export function toPage(rows, present) {
     items: shown.map(row => present(row)),
     next: rows.length > PAGE_SIZE ? shown.at(-1).id : null,
   };
-}
-
-/**
- * Takes rows that have fallen due and puts them off by `retryAfter`. Other
- * processes skip them, and they come round again if this one fails or dies.
- */
-export async function claimDue(ctx, table, retryAfter) {
-  const now = ctx.now();
-  const rows = await ctx.db
-    .with(
-      cte => cte('due').materialized(),
-      db =>
-        db
-          .selectFrom(table)
-          .select('id')
-          .where('dueAt', '<=', now)
-          .orderBy('dueAt')
-          .limit(JOB_BATCH)
-          .forUpdate()
-          .skipLocked(),
-    )
-    .updateTable(table)
-    .set({ dueAt: after(now, retryAfter) })
-    .where('id', 'in', eb => eb.selectFrom('due').select('id'))
-    .returningAll()
-    .execute();
-  return rows.sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
 /** Selects, as `name`, the whole row of `table` that `column` points to. Its times are text. */

@@ -22,8 +22,7 @@ export async function queueText(ctx, trx, to, name, values, options = {}) {
     return;
   }
   const now = ctx.now();
-  const { about, until = after(now, TRIED_FOR) } =
-    options instanceof Date ? { until: options } : options;
+  const { about, until = after(now, TRIED_FOR) } = options;
   await trx
     .insertInto('outbox')
     .values({

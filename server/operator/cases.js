@@ -86,5 +86,3 @@ export async function pageOfResolutions(ctx, { page }) {
     .execute();
   return { page, total, items };
 }
-
-export { resolveCase } from './resolve.js';

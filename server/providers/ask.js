@@ -34,6 +34,3 @@ export const providerCall =
       throw error;
     }
   };
-
-export const askProvider = (ctx, provider, operation, fields, timeout) =>
-  providerCall(provider, operation, { timeout })(ctx, fields);
