@@ -114,6 +114,6 @@ export default async function accountRoutes(app, { ctx }) {
   );
 
   app.post('/auth/sign-out', emptyReply('End this token'), ({ user }) =>
-    signOut(ctx, user).then(() => ({})),
+    signOut(ctx, user.sessionId).then(() => ({})),
   );
 }

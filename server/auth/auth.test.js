@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { DAY, MINUTE } from '../../core/rules/index.js';
 import { otherThan } from '../testing/callers.js';
@@ -12,7 +13,12 @@ const verify = async (phone, code) =>
   (await server.call('POST', '/auth/verify', { phone, code })).body;
 
 async function sendFrom(remoteAddress, phone = server.newPhone()) {
-  const reply = await server.app.inject({ method: 'POST', url: '/auth/otp', body: { phone }, remoteAddress });
+  const reply = await server.app.inject({
+    method: 'POST',
+    url: '/auth/otp',
+    body: { phone },
+    remoteAddress,
+  });
   return reply.json().code ?? 'SENT';
 }
 
@@ -26,7 +32,9 @@ function withSettings(t, changes) {
 const holdText = t =>
   new Promise(held => {
     const hold = (real, { text }) =>
-      new Promise((deliver, fail) => held({ code: text.match(/\d{6}/)[0], deliver, fail }));
+      new Promise((deliver, fail) =>
+        held({ code: text.match(/\d{6}/)[0], deliver, fail }),
+      );
     replace(t, server.ctx.providers.sms, 'send', hold);
   });
 
@@ -96,9 +104,16 @@ describe('a one-time code', () => {
     withSettings(t, { TEXTS_ABROAD_PER_DAY: 22 });
     const abroad = n => `+8801712345${100 + n}`;
     const flood = await times(25, n => sendFrom(`2001:db8:1::${n}`, abroad(n)));
-    const others = await times(4, n => sendFrom(`192.0.2.1${n}`, abroad(30 + n)));
+    const others = await times(4, n =>
+      sendFrom(`192.0.2.1${n}`, abroad(30 + n)),
+    );
     assert.equal(flood.filter(code => code === 'SENT').length, 20);
-    assert.deepEqual(others.sort(), ['SENT', 'SENT', 'TEXTS_ABROAD', 'TEXTS_ABROAD']);
+    assert.deepEqual(others.sort(), [
+      'SENT',
+      'SENT',
+      'TEXTS_ABROAD',
+      'TEXTS_ABROAD',
+    ]);
     assert.equal(await sendFrom('2001:db8:1::1'), 'SENT');
 
     await server.advance(DAY);
@@ -117,7 +132,9 @@ describe('a one-time code', () => {
   it('says each time that a text failed, and counts none of them', async t => {
     withSettings(t, { CODES_PER_ADDRESS: 1 });
     const phone = server.newPhone();
-    const outage = replace(t, server.ctx.providers.sms, 'send', async () => assert.fail());
+    const outage = replace(t, server.ctx.providers.sms, 'send', async () =>
+      assert.fail(),
+    );
     for (let tries = 0; tries < 12; tries++) {
       assert.equal(await sendFrom('192.0.2.50', phone), 'TEXT_NOT_SENT');
     }
@@ -140,7 +157,8 @@ describe('a one-time code', () => {
 
   it('gives the true reason for no second code within a minute', async t => {
     const phone = server.newPhone();
-    const askAgain = async (number = phone) => (await sendCode(number)).body.code;
+    const askAgain = async (number = phone) =>
+      (await sendCode(number)).body.code;
     const locked = await codeSent();
     await times(5, () => verify(locked.phone, otherThan(locked.code)));
     assert.equal(await askAgain(locked.phone), 'CODE_USED_UP');
@@ -176,6 +194,20 @@ describe('a token', () => {
     const user = await server.signIn();
     await user.post('/auth/sign-out');
     assert.equal(await status(user), 401);
+  });
+
+  it('is ended by its digest, any number of times, which signs nobody in', async () => {
+    const [user, other] = await times(2, () => server.signIn());
+    const digest = createHash('sha256').update(user.token).digest('hex');
+    assert.equal(await status(server.holderOf(digest)), 401);
+    const replies = await times(2, () =>
+      server.call('DELETE', `/auth/sessions/${digest}`),
+    );
+    assert.deepEqual(
+      replies.map(reply => reply.statusCode),
+      [200, 200],
+    );
+    assert.deepEqual([await status(user), await status(other)], [401, 200]);
   });
 
   it('ends after 90 days unused, and not while it is used', async () => {

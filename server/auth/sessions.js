@@ -95,10 +95,18 @@ export async function requireSession(ctx, token, language, { short } = {}) {
 }
 
 /** Saved methods end with their sign-in, so this locks the user as a payment does. */
-export const signOut = (ctx, { id, sessionId }) =>
+export const signOut = (ctx, sessionId) =>
   ctx.transaction(async trx => {
-    await lockUsers(trx, id);
-    await trx.deleteFrom('sessions').where('tokenHash', '=', sessionId).execute();
+    const byId = eb => eb('tokenHash', '=', sessionId);
+    const session = await trx
+      .selectFrom('sessions')
+      .select('userId')
+      .where(byId)
+      .executeTakeFirst();
+    if (session) {
+      await lockUsers(trx, session.userId);
+      await trx.deleteFrom('sessions').where(byId).execute();
+    }
   });
 
 /** Ends a deleted account's sessions so that each of its phones learns why. */
@@ -106,7 +114,10 @@ export async function endSessionsOfDeleted(trx, userId) {
   await trx
     .insertInto('deletedSessions')
     .expression(eb =>
-      eb.selectFrom('sessions').select('tokenHash').where('userId', '=', userId),
+      eb
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where('userId', '=', userId),
     )
     .execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { HOUR, MINUTE } from '../../core/rules/index.js';
 import { buildApp } from '../app.js';
-import { updateById } from '../db/queries.js';
 import { otherThan, SAMPLE_SERVICE_SETTINGS } from '../testing/callers.js';
 import { ask, replace } from '../testing/steps.js';
 import { serverForThisFile, testDetails } from '../testing/testServer.js';
@@ -140,7 +139,10 @@ describe('signing in', () => {
     await browser.submit('phone', { phone });
     const code = otherThan(await server.lastCode(phone));
     await browser.submit('code', { code });
-    assert.match((await browser.submit('code', { code })).text, /Tries left: 4/);
+    assert.match(
+      (await browser.submit('code', { code })).text,
+      /Tries left: 4/,
+    );
   });
 
   it('claims no text when it failed, or when the last code is used up', async t => {
@@ -164,7 +166,10 @@ describe('signing in', () => {
     const browser = newBrowser(server);
     browser.app = await appWith(SAMPLE_SERVICE_SETTINGS);
     const { text, html } = await browser.load(`/r/${randomUUID()}`);
-    assert.match(text, /Transit Card Balance recharges.*02-0000-0002.*Your mobile number.*makes an account.*123-45-67890/);
+    assert.match(
+      text,
+      /Transit Card Balance recharges.*02-0000-0002.*Your mobile number.*makes an account.*123-45-67890/,
+    );
     assert.match(html, /href="https:\/\/example.com\/terms"/);
 
     const phone = server.newPhone();
@@ -175,7 +180,9 @@ describe('signing in', () => {
       .select(['channel', 'policyVersion'])
       .where('phone', '=', phone)
       .execute();
-    assert.deepEqual(recorded, [{ channel: 'WEB', policyVersion: '2027-01-01' }]);
+    assert.deepEqual(recorded, [
+      { channel: 'WEB', policyVersion: '2027-01-01' },
+    ]);
   });
 
   it('ends after 30 minutes, in the database too, however much it is used', async () => {
@@ -250,12 +257,10 @@ describe('forms', () => {
 
   it("keeps users' text as text", async () => {
     const markup = '"><img src=x onerror=alert(1)>';
-    const { browser, requester, reload, choose } = await openedRequest(server, {
+    const { browser, reload, choose } = await openedRequest(server, {
       message: markup,
-      rewardCash: 100,
-    });
-    await updateById(server.ctx.db, 'users', requester.id, {
       displayName: markup,
+      rewardCash: 100,
     });
     const pages = [
       await reload(),

@@ -100,7 +100,7 @@ export default async function signInForms(app, { ctx, existingOnly }) {
 
   formRoute(app, 'leave', null, async ({ visit }, reply) => {
     if (visit.user) {
-      await signOut(ctx, visit.user);
+      await signOut(ctx, visit.user.sessionId);
     }
     return backToPage(forget(reply));
   });
