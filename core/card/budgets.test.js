@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { imageOf, SIMULATED_TYPES } from '../simulator/index.js';
-import { editedCard, newCard, repeat, scan } from './testing/cards.js';
+import {
+  editedCard,
+  newCard,
+  read,
+  repeat,
+  scan,
+  shownOf,
+} from './testing/cards.js';
 
 const recordCount = card => Object.values(imageOf(card).records).flat().length;
 
@@ -20,8 +27,9 @@ async function assertBudgets(card) {
   const again = await scan(card, { known: [first.result] });
   assert.ok(first.commandsToBalance <= 3);
   assert.ok(first.commands.length <= recordCount(card) + 6);
-  assert.ok(again.commands.length <= 4);
-  assert.deepEqual(again.result, { ...first.result, revision: 2 });
+  assert.ok(again.commandsToBalance <= 2);
+  assert.ok(again.commands.length <= 3);
+  assert.deepEqual(shownOf(again.result), shownOf(first.result));
 }
 
 for (const [name, options] of Object.entries(CARDS)) {
@@ -47,3 +55,55 @@ test('a card with only a ride log is watched by that log', async () => {
   const { result } = await scan(ridesOnly(), { known });
   assert.equal(result.rides[0].alightStop, '201-0000031');
 });
+
+function fullCard(options) {
+  const card = newCard(options);
+  repeat(12, () => {
+    card.topUp(2000);
+    card.ride();
+  });
+  return card;
+}
+
+for (const [last, type] of [
+  ['TMONEY', 'TMONEY'],
+  ['CASHBEE', 'CASHBEE'],
+  ['CASHBEE', 'TMONEY'],
+  ['TMONEY', 'CASHBEE'],
+]) {
+  test(`the first read of a ${type} after another ${last} keeps its budget`, async () => {
+    const known = [await read(newCard({ type: last, seed: 'other' }))];
+    const card = fullCard({ type });
+    const { result, commands } = await scan(card, { known });
+    assert.ok(commands.length <= recordCount(card) + 6);
+    assert.deepEqual(shownOf(result), shownOf(await read(card)));
+  });
+}
+
+test('the card before the last costs one command more', async () => {
+  const [tmoney, cashbee] = [fullCard(), fullCard({ type: 'CASHBEE' })];
+  const now = new Date('2027-01-01T00:00:00Z');
+  const known = [await read(tmoney), (await scan(cashbee, { now })).result];
+  assert.equal((await scan(tmoney, { known })).commands.length, 3);
+  assert.equal((await scan(cashbee, { known })).commands.length, 4);
+});
+
+for (const [what, edit] of Object.entries({
+  'its ride log': ({ config, records }) => ({
+    config: config.replace('E30034', 'EA0034'),
+    records: { 4: records[4], 5: records[5], 10: records[3] },
+  }),
+  'its balance command': ({ config }) => ({
+    config: config.replace('904C000004', '906C000004'),
+    balanceCommand: '906C000004',
+  }),
+  'its number': () => ({ fci: '6F00' }),
+})) {
+  test(`a card whose config DF alone gives ${what} reads whole after another card`, async () => {
+    const card = editedCard(edit, fullCard());
+    const first = await read(card, await read(newCard({ seed: 'other' })));
+    assert.deepEqual(shownOf(first), shownOf(await read(card)));
+    assert.equal(first.rides.length, 10);
+    assert.ok((await scan(card, { known: [first] })).commands.length <= 4);
+  });
+}

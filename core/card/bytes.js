@@ -33,6 +33,11 @@ export const uintHex = (value, length) =>
     .toUpperCase()
     .padStart(length * 2, '0');
 
+/** One BER-TLV entry, of up to 127 bytes. */
+export function tlv(tag, ...values) {
+  const value = values.join('');
+  return tag + uintHex(value.length / 2, 1) + value;
+}
+
 /** Cards fill what they have not written with 00 or with FF. */
-export const isBlank = bytes =>
-  bytes.every(byte => byte === 0x00) || bytes.every(byte => byte === 0xff);
+export const isBlank = hex => /^(0*|F*)$/.test(hex);

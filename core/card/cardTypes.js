@@ -1,3 +1,5 @@
+import { MAX_CARD_BALANCE } from '../rules/amounts.js';
+
 export const CONFIG_AID = 'A0000004520001';
 
 export const AIDS = {
@@ -12,6 +14,10 @@ const FULL_TYPES = ['TMONEY', 'CASHBEE', 'HANPAY', 'YUPAY'];
 
 export const capabilityOf = type =>
   FULL_TYPES.includes(type) ? 'FULL' : 'READ_ONLY';
+
+/** A card that gives no balance cannot be written to, whatever its type. */
+export const capabilityWith = (type, balance) =>
+  balance === null ? 'READ_ONLY' : capabilityOf(type);
 
 // Where a card keeps its logs, unless its row says otherwise.
 const USUAL_FILES = { moneySfis: [4], loadSfi: 5 };
@@ -77,8 +83,26 @@ export function identify({ aid, issuer }, declared = []) {
   return { type: 'OTHER', ...USUAL_FILES, ...row };
 }
 
+/**
+ * The `type` and `capability` of a card that was read as OTHER before its issuer
+ * had declared it; null for any other card. Version 1 did not keep the issuer byte.
+ */
+export function declaredTypeOf({ type, aid, issuer, lastBalance }, declared) {
+  const byAid = declared.find(row => row.aid?.toUpperCase() === aid);
+  const isSharedAid = Object.values(AIDS).includes(aid);
+  const assumed = isSharedAid ? null : byAid?.issuer.toUpperCase();
+  const row = identify({ aid, issuer: issuer ?? assumed }, declared);
+  return type === 'OTHER' && row.type !== type
+    ? { type: row.type, capability: capabilityWith(row.type, lastBalance) }
+    : null;
+}
+
 /** The most won that a prepaid instrument may hold, even a registered one. */
 export const LEGAL_MAX_BALANCE = 2_000_000;
+
+/** Any sum above this is a misread, or a layout that we do not know. */
+export const ceilingOf = ({ maxBalance }) =>
+  Math.max(maxBalance ?? LEGAL_MAX_BALANCE, MAX_CARD_BALANCE);
 
 const FOREIGN_ISSUERS = ['01', '02'];
 

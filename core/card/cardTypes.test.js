@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HANPAY } from '../simulator/invented.js';
-import { editedCard, newCard, patch, read, scan } from './testing/cards.js';
+import {
+  booked,
+  editedCard,
+  movements,
+  newCard,
+  patch,
+  read,
+  scan,
+} from './testing/cards.js';
 
 const UNSUPPORTED = { code: 'CARD_UNSUPPORTED' };
 
@@ -160,4 +168,26 @@ test('unusual Korean cards are not taken for foreign ones', async () => {
 
 test('a tag with no purse is not supported', async () => {
   await assert.rejects(read(newCard({ type: 'NOT_TRANSIT' })), UNSUPPORTED);
+});
+
+test('money records that end after the amount are read, and each only once', async () => {
+  const card = newCard({ type: 'RAILPLUS' });
+  const cutShort = () =>
+    editedCard(
+      ({ records }) => ({
+        records: {
+          14: records[4].map(hex => patch(hex, 1, '00').slice(0, 28)),
+        },
+      }),
+      card,
+    );
+  card.pay(1600);
+  const first = await read(cutShort());
+  card.topUp(1600);
+  card.pay(1600);
+  card.topUp(1600);
+  assert.deepEqual(
+    movements((await read(cutShort(), first)).txns),
+    booked(card),
+  );
 });

@@ -1,4 +1,4 @@
-const failure = (code, message, fields) =>
+export const failure = (code, message, fields) =>
   Object.assign(new Error(message), { code, ...fields });
 
 export const cardMoved = cause =>

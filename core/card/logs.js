@@ -1,88 +1,55 @@
-import { isBlank } from './bytes.js';
-import { readRecordCommand } from './commands.js';
-import { cardMoved } from './errors.js';
-import { MONEY_LAYOUT, TAP_LAYOUT } from './records.js';
-import { exchange, OK } from './transport.js';
+import { counterOf, isLoad, moneyKey } from './keys.js';
+import { LOAD_LOG, MONEY_LOG, readLog, RIDE_LOG } from './logFile.js';
+import { readConfig, select } from './purse.js';
 
-const LOG_CAPACITY = 20;
-// Room for a roomier card, and an end to one that never says "no more".
-const MAX_RECORDS = 40;
-const BLANKS_THAT_END_A_LOG = 3;
-const NO_SUCH_FILE = '6A82';
-
-// Execution and memory errors: what a card says as it loses power.
-const isFault = status => /^6[45F]/.test(status);
-
-/** Reads one file's records, learning from the first ones which Le it wants. */
-function openFile(transceive, sfi, layout) {
-  let le = 0;
-  let mayAskAgain = true;
-  const ask = (number, length) =>
-    exchange(transceive, readRecordCommand(sfi, number, length));
-
-  return async number => {
-    const reply = await ask(number, le);
-    le = reply.le ?? le;
-    const { data, status } = reply;
-    const declared = Math.min(2 + (data[1] ?? 0), 0xff);
-    const isCut =
-      status === OK && data.length < Math.min(declared, layout.length);
-    if (!isCut || !mayAskAgain) {
-      return reply;
-    }
-    const again = await ask(number, data.length > 1 ? declared : le);
-    mayAskAgain = again.status === OK && again.data.length > data.length;
-    return mayAskAgain ? again : reply;
-  };
-}
-
-/**
- * The records newer than `head`, newest first. `head` is the key of the newest
- * record at the last read, null if there was none, and undefined on a first read.
- */
-async function readLog(transceive, sfi, layout, head) {
-  const read = openFile(transceive, sfi, layout);
-  const log = { sfi, records: [], exists: true, reachedHead: false };
-  const seen = new Set();
-  let blanks = 0;
-  for (let number = 1; number <= MAX_RECORDS; number++) {
-    const { data, status } = await read(number);
-    if (status !== OK) {
-      // Going on would leave a hole in the history that no later read fills.
-      if (isFault(status) && (number > 1 || head)) {
-        throw cardMoved();
-      }
-      return { ...log, exists: number > 1 || status !== NO_SUCH_FILE };
-    }
-    const record = isBlank(data) ? null : layout.parse(data);
-    blanks = record ? 0 : blanks + 1;
-    const isStillEmpty = head === null && blanks === 1 && number === 1;
-    if (isStillEmpty || blanks === BLANKS_THAT_END_A_LOG) {
-      break;
-    }
-    if (record && record.key === head) {
-      return { ...log, reachedHead: true };
-    }
-    if (record && !seen.has(record.key)) {
-      seen.add(record.key);
-      log.records.push(record);
-    }
-  }
-  return log;
-}
+export const USUAL_RIDE_SFI = 3;
 
 async function readMoneyLog(transceive, sfis, head) {
+  const logs = [];
   for (const sfi of sfis) {
-    const log = await readLog(transceive, sfi, MONEY_LAYOUT, head);
+    const log = await readLog(transceive, sfi, MONEY_LOG, head);
     if (log.exists) {
       return log;
     }
+    logs.push(log);
   }
-  return { sfi: sfis[0], records: [], reachedHead: false };
+  return logs[0];
 }
 
-const isUnchanged = (log, head) =>
-  log.records.length === 0 && (log.reachedHead || head === null);
+/**
+ * The config DF names the ride log's file. After a shortcut it is asked only if
+ * the usual file disappoints, which may leave the purse unselected.
+ */
+async function readRideLog(transceive, purse, cursor, expectsTaps) {
+  const read = sfi => readLog(transceive, sfi, RIDE_LOG, cursor?.tap);
+  const sfiIn = config =>
+    (config.aid === purse.aid && config.rideSfi) || USUAL_RIDE_SFI;
+  const known = purse.config ? sfiIn(purse.config) : cursor?.rideSfi;
+  const log = await read(known ?? USUAL_RIDE_SFI);
+  if (known || log.reachedHead || log.records.length > 0) {
+    return log;
+  }
+  if (log.exists && !expectsTaps) {
+    return { ...log, sfi: null };
+  }
+  const sfi = sfiIn(await readConfig(transceive));
+  if (sfi === log.sfi) {
+    return log;
+  }
+  await select(transceive, purse.aid);
+  return read(sfi);
+}
+
+const isUnchanged = log =>
+  log.records.length === 0 && (log.reachedHead || !log.head);
+
+const unread = (sfi = null, head = null) => ({
+  sfi,
+  head,
+  records: [],
+  reachedHead: true,
+  isWhole: true,
+});
 
 /**
  * Reads what the card has logged since `cursor`, in as few commands as it can.
@@ -90,45 +57,56 @@ const isUnchanged = (log, head) =>
  * unchanged log vouches for the other.
  */
 export async function readLogs(transceive, purse, cursor, isBalanceUnchanged) {
+  const vouches = log => isBalanceUnchanged && isUnchanged(log);
+  const hasOnlyTaps = cursor?.tap && !cursor.money;
+  let rides =
+    hasOnlyTaps && (await readRideLog(transceive, purse, cursor, true));
+
   const moneySfis = cursor ? [cursor.moneySfi] : purse.moneySfis;
-  const readers = {
-    money: () => readMoneyLog(transceive, moneySfis, cursor?.money),
-    tap: () => readLog(transceive, purse.rideSfi, TAP_LAYOUT, cursor?.tap),
-  };
-  const [first, second] =
-    cursor?.tap && !cursor.money ? ['tap', 'money'] : ['money', 'tap'];
-  const logs = { [first]: await readers[first]() };
-  logs[second] =
-    isBalanceUnchanged && isUnchanged(logs[first], cursor[first])
-      ? { sfi: moneySfis[0], records: [], reachedHead: true }
-      : await readers[second]();
+  const money =
+    rides && vouches(rides)
+      ? unread(cursor.moneySfi)
+      : await readMoneyLog(transceive, moneySfis, cursor?.money);
 
-  const { records: money, reachedHead, sfi: moneySfi } = logs.money;
-  const hasTurnedOver =
-    !reachedHead && (money.length >= LOG_CAPACITY || Boolean(cursor?.money));
-  const loadLog =
+  const hasTurnedOver = !money.isWhole && money.records.length > 0;
+  const loads =
     purse.loadSfi && (!cursor || hasTurnedOver)
-      ? await readLog(transceive, purse.loadSfi, MONEY_LAYOUT, cursor?.load)
-      : { records: [] };
+      ? await readLog(transceive, purse.loadSfi, LOAD_LOG, cursor?.load)
+      : { records: [], isWhole: false };
 
-  const taps = logs.tap.records;
-  const inMoneyLog = new Set(money.map(record => record.key));
-  const isLoad = record => record.kind === 'RECHARGE';
-  const olderLoads = loadLog.records.filter(
-    record => isLoad(record) && !inMoneyLog.has(record.key),
+  rides ||= vouches(money)
+    ? unread(cursor.rideSfi, cursor.tap)
+    : await readRideLog(
+        transceive,
+        purse,
+        cursor,
+        !money.records.every(isLoad),
+      );
+
+  const inMoneyLog = new Set(money.records.map(hex => moneyKey(hex)));
+  const olderLoads = loads.records.filter(
+    hex => isLoad(hex) && !inMoneyLog.has(moneyKey(hex)),
   );
-  const newestLoad = money.find(isLoad) ?? olderLoads[0];
+  const newestLoad = money.records.find(isLoad) ?? olderLoads[0];
+  const [newest] = money.records;
+  const counter = newest ? counterOf(newest) : cursor?.counter ?? 0;
   return {
-    money,
-    taps,
-    olderLoads,
-    hasTurnedOver,
+    logged: {
+      counter,
+      money: money.records,
+      taps: rides.records,
+      loads: olderLoads,
+      hasAllMoney: !hasTurnedOver,
+      hasAllLoads: loads.isWhole,
+    },
+    followsOn: [money, rides].every(log => log.isWhole || !log.head),
     cursor: {
-      moneySfi,
-      money: money[0]?.key ?? cursor?.money ?? null,
-      tap: taps[0]?.key ?? cursor?.tap ?? null,
-      load: newestLoad?.key ?? cursor?.load ?? null,
-      counter: money[0]?.counter ?? cursor?.counter ?? 0,
+      moneySfi: money.sfi,
+      rideSfi: rides.sfi,
+      money: money.head,
+      tap: rides.head,
+      load: newestLoad ? moneyKey(newestLoad) : cursor?.load ?? null,
+      counter,
     },
   };
 }

@@ -9,6 +9,9 @@ const rail = rows('SUBWAY');
 const bus = rows('BUS');
 const other = rows('OTHER');
 
+export const BUSAN_METRO = 870;
+export const DAEGU_METRO = 872;
+
 // The first row that holds a code wins, so single codes come before their range.
 const OPERATORS = [
   rail('200', '도시철도', 'Urban rail'),
@@ -75,7 +78,7 @@ export const operatorName = (transportCode, language) =>
   operatorOf(transportCode)[language === 'ko' ? 'ko' : 'en'];
 
 const writesBusanTime = among(
-  '600-618 632-636 641-660 711-713 776-799 870 887 901-904 913-916 925-927 936 940',
+  '600-618 632-636 641-660 711-713 776-799 870 877 887 901-904 913-916 925-927 936 940',
 );
 const writesUnknownTime = among(
   '621-631 637-640 684-685 691 729 770-775 871 888 928-931',

@@ -1,7 +1,7 @@
-import { MAX_CARD_BALANCE } from '../rules/amounts.js';
-import { fromHex, uintAt } from './bytes.js';
+import { fromHex, toHex, uintAt } from './bytes.js';
 import {
   AIDS,
+  ceilingOf,
   CONFIG_AID,
   identify,
   isForeign,
@@ -12,57 +12,110 @@ import { cardUnsupported } from './errors.js';
 import { parseConfig, parsePurseInfo } from './selectReplies.js';
 import { exchange, OK } from './transport.js';
 
-const USUAL_RIDE_SFI = 3;
+// Each wrong guess costs a command.
+const MOST_GUESSES = 2;
 
 const distinct = values => [...new Set(values.filter(Boolean))];
 
-async function select(transceive, aid) {
+/** The card's reply, or null if it has no such application. */
+export async function select(transceive, aid) {
   const { data, status } = await exchange(transceive, selectCommand(aid));
   return status === OK ? data : null;
 }
 
-function describePurse(info, config, declaredTypes) {
+/** What the config DF says, which may be nothing. It leaves no purse selected. */
+export async function readConfig(transceive) {
+  const reply = await select(transceive, CONFIG_AID);
+  const config = reply && parseConfig(reply);
+  return config ? { ...config, reply: toHex(reply) } : {};
+}
+
+async function selectKoreanPurse(transceive, aid, config, declaredTypes) {
+  const reply = await select(transceive, aid);
+  const info = reply && { ...(parsePurseInfo(reply) ?? config?.info), aid };
+  if (!info?.number || isForeign(info, Boolean(config?.aid))) {
+    return null;
+  }
   const isWon = info.purse === 'PREPAID' && info.statedMax <= LEGAL_MAX_BALANCE;
-  const maxBalance = isWon ? info.statedMax : null;
   return {
     ...identify(info, declaredTypes),
     ...info,
-    maxBalance,
-    // Any sum above this is a misread, or a layout that we do not know.
-    ceiling: Math.max(maxBalance ?? LEGAL_MAX_BALANCE, MAX_CARD_BALANCE),
-    balanceCommands: distinct([config?.balanceCommand, ...BALANCE_COMMANDS]),
-    rideSfi: config?.rideSfi ?? USUAL_RIDE_SFI,
+    maxBalance: isWon ? info.statedMax : null,
+    fci: toHex(reply),
+    config,
   };
 }
 
-/** Selects the card's purse and says what it is. The purse stays selected. */
-export async function findPurse(transceive, declaredTypes) {
-  const config = parseConfig((await select(transceive, CONFIG_AID)) ?? []);
-  for (const aid of distinct([config?.aid, ...Object.values(AIDS)])) {
-    const reply = await select(transceive, aid);
-    const itsConfig = config?.aid === aid ? config : null;
-    const info = reply && (parsePurseInfo(reply) ?? itsConfig?.info);
-    if (info?.number && !isForeign({ ...info, aid }, Boolean(itsConfig))) {
-      return describePurse({ ...info, aid }, itsConfig, declaredTypes);
+/** Null if no command is answered. What a pass or a post-pay card answers is not money. */
+async function withBalance(transceive, purse, likeliestCommand) {
+  if (purse.purse !== 'PREPAID') {
+    return withoutBalance(purse);
+  }
+  for (const command of distinct([likeliestCommand, ...BALANCE_COMMANDS])) {
+    const { data, status } = await exchange(transceive, fromHex(command));
+    if (status === OK && data.length === 4) {
+      const won = uintAt(data, 0, 4);
+      const balance = won <= ceilingOf(purse) ? won : null;
+      return { ...purse, balance, balanceCommand: command };
+    }
+  }
+  return null;
+}
+
+const withoutBalance = purse => ({
+  ...purse,
+  balance: null,
+  balanceCommand: null,
+});
+
+async function guessPurse(transceive, shortcuts, declaredTypes) {
+  const aids = distinct([...shortcuts.map(({ aid }) => aid), AIDS.TMONEY]);
+  for (const aid of aids.slice(0, MOST_GUESSES)) {
+    const purse = await selectKoreanPurse(transceive, aid, null, declaredTypes);
+    if (purse) {
+      const shortcut = shortcuts.find(each => each.aid === aid);
+      return withBalance(transceive, purse, shortcut?.balanceCommand);
+    }
+  }
+  return null;
+}
+
+async function findPurse(transceive, declaredTypes) {
+  const named = await readConfig(transceive);
+  for (const aid of distinct([named.aid, ...Object.values(AIDS)])) {
+    const config = named.aid === aid ? named : {};
+    const purse = await selectKoreanPurse(
+      transceive,
+      aid,
+      config,
+      declaredTypes,
+    );
+    if (purse) {
+      const answered = await withBalance(
+        transceive,
+        purse,
+        config.balanceCommand,
+      );
+      if (answered || purse.type !== 'OTHER') {
+        return answered ?? withoutBalance(purse);
+      }
+      break;
     }
   }
   throw cardUnsupported();
 }
 
-/** The balance in won, or null. What a pass or a post-pay card answers is not money. */
-export async function readBalance(transceive, purse) {
-  if (purse.purse !== 'PREPAID') {
-    return null;
-  }
-  for (const command of purse.balanceCommands) {
-    const { data, status } = await exchange(transceive, fromHex(command));
-    if (status === OK && data.length === 4) {
-      const balance = uintAt(data, 0, 4);
-      return balance <= purse.ceiling ? balance : null;
-    }
-  }
-  if (purse.type === 'OTHER') {
-    throw cardUnsupported();
-  }
-  return null;
+/**
+ * Selects the card's purse, says what it is and gives its balance. The purse
+ * stays selected. Its `config` is null if a shortcut spared asking for it.
+ */
+export async function openPurse(transceive, shortcuts, declaredTypes) {
+  const guessed =
+    shortcuts.length > 0 &&
+    (await guessPurse(transceive, shortcuts, declaredTypes));
+  return guessed || findPurse(transceive, declaredTypes);
 }
+
+/** The way to this card's balance without its config DF; null if only that gives its number. */
+export const shortcutTo = ({ aid, fci, balanceCommand = null }) =>
+  fci && !parsePurseInfo(fromHex(fci)) ? null : { aid, balanceCommand };

@@ -1,60 +1,85 @@
-import { fromHex, uintHex } from './bytes.js';
-import { capabilityOf } from './cardTypes.js';
-import { continueHistory, earlierResult, RESULT_VERSION } from './history.js';
+import { uintHex } from './bytes.js';
+import { capabilityWith } from './cardTypes.js';
+import { addRead } from './history/history.js';
+import { mergeHistories, withoutKnownRecords } from './history/merge.js';
+import { digest, hashedKey } from './keys.js';
 import { readLogs } from './logs.js';
-import { findPurse, readBalance } from './purse.js';
-import { digest } from './records.js';
-import { rowsFromLogs } from './rows.js';
-
-const NO_HISTORY = { txns: [], rides: [], revision: 0 };
+import { openPurse, shortcutTo } from './purse.js';
 
 /** Equal for two reads of an unchanged card, however much of it each one read. */
 function stateHash(number, balance, cursor) {
-  const parts = [number, uintHex(balance ?? 0, 4), cursor.money, cursor.tap];
-  return digest(fromHex(parts.join('')));
+  const heads = [cursor.money, cursor.tap].filter(Boolean).map(hashedKey);
+  return digest([number, uintHex(balance ?? 0, 4), ...heads].join(''));
 }
+
+const resultsIn = known => [known].flat().filter(result => result?.cursor);
+
+const lastReadFirst = results =>
+  results
+    .sort((a, b) => new Date(a.readAt ?? 0) - new Date(b.readAt ?? 0))
+    .reverse();
 
 /**
  * Reads a card and continues its history. See docs/cards.md.
- *
- * transceive: (number[]) → Promise of number[], the data and two status bytes
- * known: earlier results of any cards, or (number) → Promise of that card's
- * onBalance: gets {type, number, balance} before the logs are read
- * cardTypes: more {type, aid, issuer} rows
- *
  * Rejects with `code` CARD_MOVED or CARD_UNSUPPORTED.
+ *
+ * @param {(command: number[]) => Promise<number[]>} transceive Gives the data and two status bytes.
+ * @param {object} [options]
+ * @param {object[] | Function} [options.known] Earlier results of any cards, or
+ *   an async function from a card's number to its result.
+ * @param {Function} [options.onBalance] Gets {type, number, balance} before the logs are read.
+ * @param {Date} [options.now] The time of the read.
+ * @param {object[]} [options.cardTypes] More {type, aid, issuer} rows.
+ * @param {object[]} [options.shortcuts] `shortcutTo` of the likeliest cards, when `known` is no list.
+ * @returns {Promise<import('./history/history.js').History>}
  */
 export async function readCard(transceive, options = {}) {
-  const { known = [], onBalance, cardTypes = [] } = options;
-  const purse = await findPurse(transceive, cardTypes);
-  const { type, number } = purse;
-  const balance = await readBalance(transceive, purse);
+  const { known = [], onBalance, now = new Date(), cardTypes = [] } = options;
+  const { shortcuts = lastReadFirst(resultsIn(known)).map(shortcutTo) } =
+    options;
+  const purse = await openPurse(
+    transceive,
+    shortcuts.filter(Boolean),
+    cardTypes,
+  );
+  const { type, number, balance } = purse;
   onBalance?.({ type, number, balance });
 
   const stored = typeof known === 'function' ? await known(number) : known;
-  const earlier = earlierResult([stored].flat(), number) ?? NO_HISTORY;
-  const isBalanceUnchanged = balance !== null && balance === earlier.balance;
-  const logs = await readLogs(
+  const earlier = mergeHistories(
+    resultsIn(stored).filter(result => result.number === number),
+    now,
+  );
+  const { logged, followsOn, cursor } = await readLogs(
     transceive,
     purse,
-    earlier.cursor,
-    isBalanceUnchanged,
+    earlier?.cursor,
+    balance !== null && balance === earlier?.balance,
   );
 
-  return {
-    version: RESULT_VERSION,
+  const readAt = new Date(now).toISOString();
+  const card = {
     type,
-    capability: balance === null ? 'READ_ONLY' : capabilityOf(type),
+    capability: capabilityWith(type, balance),
     number,
     balance,
+    readAt,
     aid: purse.aid,
+    issuer: purse.issuer,
     purse: purse.purse,
     fareClass: purse.fareClass,
     expiresOn: purse.expiresOn,
     maxBalance: purse.maxBalance,
-    ...continueHistory(rowsFromLogs(logs, purse, earlier.txns), earlier),
-    rawHash: stateHash(number, balance, logs.cursor),
-    cursor: logs.cursor,
-    revision: earlier.revision + 1,
+    config: purse.config?.reply ?? earlier?.config ?? null,
+    fci: purse.fci,
+    balanceCommand: purse.balanceCommand,
+    rawHash: stateHash(number, balance, cursor),
+    cursor,
   };
+  const read = { at: readAt, balance, ...logged, own: [] };
+  return addRead(
+    card,
+    followsOn || !earlier ? read : withoutKnownRecords(read, earlier),
+    earlier,
+  );
 }

@@ -1,91 +1,107 @@
-import { sha256 } from '@noble/hashes/sha2';
 import { MAX_CARD_BALANCE } from '../rules/amounts.js';
-import { fromHex, hexAt, isBlank, toHex, uintAt, uintHex } from './bytes.js';
-import { isCapitalArea, timeFormOf } from './operators.js';
+import { isBlank } from './bytes.js';
+import { moneyKey, tapKey } from './keys.js';
+import { hexOf, holds, MONEY_RECORD, numberOf, TAP_RECORD } from './layouts.js';
+import {
+  BUSAN_METRO,
+  DAEGU_METRO,
+  isCapitalArea,
+  timeFormOf,
+} from './operators.js';
 import { bcdTime, busanTime, packedTime } from './times.js';
-
-export const digest = bytes => toHex(sha256(Uint8Array.from(bytes)));
-
-const keyOf = bytes => digest(bytes).slice(0, 16);
 
 const KINDS = { 1: 'PAYMENT', 2: 'RECHARGE' };
 
-// The card's counter is left out, because a later load changes it.
-const moneyKey = (type, terminal, amount, balanceAfter) =>
-  keyOf([
-    type,
-    ...fromHex(terminal + uintHex(amount, 4) + uintHex(balanceAfter, 4)),
-  ]);
+export const isMoneyRecord = hex =>
+  numberOf(hex, MONEY_RECORD.type) in KINDS && holds(hex, MONEY_RECORD.amount);
 
-/** The key that the card's record of this movement will have. */
-export const keyOfWrite = ({ kind, terminal, amount, balanceAfter }) =>
-  moneyKey(kind === 'RECHARGE' ? 2 : 1, terminal, amount, balanceAfter);
+export const isTapRecord = hex =>
+  numberOf(hex, TAP_RECORD.type) === 1 && holds(hex, TAP_RECORD.time);
 
-function parseMoney(bytes) {
-  if (bytes.length < MONEY_LAYOUT.length) {
+/** Null unless the record is a payment or a load. */
+export function parseMoney(hex) {
+  if (!isMoneyRecord(hex)) {
     return null;
   }
-  const balanceAfter = uintAt(bytes, 2, 4);
-  const amount = uintAt(bytes, 10, 4);
   return {
-    key: moneyKey(bytes[0], hexAt(bytes, 14, 12), amount, balanceAfter),
-    kind: KINDS[bytes[0]] ?? null,
-    amount,
-    balanceAfter,
-    counter: uintAt(bytes, 6, 4),
-    at: bcdTime(bytes, 26),
+    key: moneyKey(hex),
+    kind: KINDS[numberOf(hex, MONEY_RECORD.type)],
+    amount: numberOf(hex, MONEY_RECORD.amount),
+    balanceAfter: numberOf(hex, MONEY_RECORD.balanceAfter),
+    at: bcdTime(hexOf(hex, MONEY_RECORD.time)),
   };
 }
 
-const ENDS = { 0: 'BOARD', 1: 'ALIGHT' };
-const TAP_HEAD_LENGTH = 18;
-
-function tapTime(bytes, transportCode, end) {
+function tapTime(hex, { transportCode, end }, readAt) {
+  const time = hexOf(hex, TAP_RECORD.time);
   const form = timeFormOf(transportCode);
-  const bcd = bcdTime(bytes, 11);
+  const bcd = bcdTime(time);
   if (bcd || form === 'UNKNOWN') {
     return bcd;
   }
+  const { busanBoardTime, busanAlightTime } = TAP_RECORD;
+  const field = end === 'ALIGHT' ? busanAlightTime : busanBoardTime;
   return form === 'BUSAN'
-    ? busanTime(bytes, end === 'ALIGHT' ? 14 : 11)
-    : packedTime(bytes, 11);
+    ? busanTime(numberOf(hex, field), readAt)
+    : packedTime(time);
 }
 
-function tapStop(bytes, transportCode) {
-  const id = bytes.slice(5, 9);
-  return isBlank(id) ? null : `${transportCode}-${toHex(id).replace(/0$/, '')}`;
-}
+// These write the number on the station's sign. Each gives NaN for other bytes.
+const SIGN_NUMBERS = {
+  [BUSAN_METRO]: hex => parseInt(/^0[01]13(..)00$/.exec(hex)?.[1], 16),
+  [DAEGU_METRO]: (hex, end) =>
+    Number(/^(\d{3})0(\d{3})0$/.exec(hex)?.[end === 'ALIGHT' ? 2 : 1]),
+};
 
-function tapAmount(bytes, transportCode, end) {
-  const amount = uintAt(bytes, 34, 2) * 10;
-  // No first boarding is free, so this region keeps its fare somewhere else.
-  const isElsewhere =
-    amount === 0 &&
-    end === 'BOARD' &&
-    bytes[3] === 0 &&
-    !isCapitalArea(transportCode);
-  const isCut = bytes.length < TAP_LAYOUT.length;
-  return isCut || isElsewhere || amount > MAX_CARD_BALANCE ? null : amount;
-}
-
-function parseTap(bytes) {
-  if (bytes.length < TAP_HEAD_LENGTH || bytes[0] !== 0x01) {
+/** A tap's four stop bytes as `<transport code>-<stop id>`, or null. */
+export function parseStop(hex, { transportCode, end }) {
+  const sign = SIGN_NUMBERS[transportCode]?.(hex, end);
+  if (isBlank(hex) || sign === 0) {
     return null;
   }
-  const end = ENDS[bytes[2]] ?? null;
-  const transportCode = uintAt(bytes, 9, 2);
-  return {
-    key: keyOf(bytes.slice(0, TAP_HEAD_LENGTH)),
-    end,
-    leg: `${bytes[4]}.${bytes[3]}`, // journey number and transfers so far
-    transportCode,
-    stop: tapStop(bytes, transportCode),
-    at: tapTime(bytes, transportCode, end),
-    isTimeBlank: isBlank(bytes.slice(11, TAP_HEAD_LENGTH)),
-    amount: tapAmount(bytes, transportCode, end),
-  };
+  if (sign === undefined) {
+    return `${transportCode}-${hex.replace(/0$/, '')}`;
+  }
+  return `${transportCode}-${sign ? String(sign).padStart(7, '0') : hex}`;
 }
 
-// `length` is how much of a record holds the fields that we cannot do without.
-export const MONEY_LAYOUT = { length: 26, parse: parseMoney };
-export const TAP_LAYOUT = { length: 36, parse: parseTap };
+function tapAmount(hex, { transportCode, end, transfers }) {
+  const tens = numberOf(hex, TAP_RECORD.tensOfWon);
+  // No first boarding is free, so this region keeps its fare somewhere else.
+  const isElsewhere =
+    tens === 0 &&
+    end === 'BOARD' &&
+    transfers === 0 &&
+    !isCapitalArea(transportCode);
+  return tens === null || isElsewhere || tens * 10 > MAX_CARD_BALANCE
+    ? null
+    : tens * 10;
+}
+
+const ENDS = { 0: 'BOARD', 1: 'ALIGHT' };
+
+/** Null unless the record is a tap. Busan's times take their year from `readAt`. */
+export function parseTap(hex, readAt) {
+  if (!isTapRecord(hex)) {
+    return null;
+  }
+  const tap = {
+    key: tapKey(hex),
+    end: ENDS[numberOf(hex, TAP_RECORD.end)] ?? null,
+    journey: numberOf(hex, TAP_RECORD.journey),
+    transfers: numberOf(hex, TAP_RECORD.transfers),
+    transportCode: numberOf(hex, TAP_RECORD.transportCode),
+    journeyFare: numberOf(hex, TAP_RECORD.journeyFare),
+  };
+  tap.stop = parseStop(hexOf(hex, TAP_RECORD.stop), tap);
+  tap.at = tapTime(hex, tap, readAt);
+  tap.amount = tapAmount(hex, tap);
+  return isFiller(tap, readAt) ? null : tap;
+}
+
+// No card of this kind is older.
+const FIRST_YEAR = '2004';
+
+/** What an unused card has in its ride log. Its stray bytes can pass for a time. */
+export const isFiller = ({ transportCode, at }, readAt) =>
+  transportCode === 0 && !(at > FIRST_YEAR && at <= readAt);

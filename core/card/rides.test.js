@@ -19,15 +19,22 @@ describe('times', () => {
   });
 
   it("decodes Busan's form at each end", async () => {
-    // Day 5,000 after 2011-11-12, at 08:05 and at 08:40.
+    // 1001 0111 10101: 2025 is 9 modulo 16, on 21 July; at 08:05 and at 08:40.
     const [ride] = await ridesOf(
-      { ...ALIGHT, code: 870, time: '9C42059C422800' },
-      { code: 870, time: '9C4205FBF00000' },
+      { ...ALIGHT, code: 870, time: '97AA0597AA2800' },
+      { code: 870, time: '97AA05FBF00000' },
     );
     assert.deepEqual(
       [ride.boardAt, ride.alightAt],
       ['2025-07-20T23:05:00.000Z', '2025-07-20T23:40:00.000Z'],
     );
+  });
+
+  it("takes Busan's year as the latest that is not after the read", async () => {
+    const dayOf = async time =>
+      (await boardAt({ code: 877, time })).slice(0, 10);
+    assert.equal(await dayOf('B1230000000000'), '2027-01-04');
+    assert.equal(await dayOf('C1230000000000'), '2012-01-04');
   });
 
   it('gives null for what is not a time', async () => {
@@ -72,6 +79,26 @@ describe('pairing taps', () => {
     assert.deepEqual(await ridesOf({ end: '07' }), []);
   });
 
+  it("makes no ride of an unused card's filler", async () => {
+    for (const time of ['00000000000000', '00998877665544', 'C4998877665544']) {
+      assert.deepEqual(await ridesOf({ code: 0, time }), []);
+    }
+  });
+
+  it("gives the number on the station's sign in Busan and Daegu", async () => {
+    for (const [code, boarding, alighting, ...expected] of [
+      [870, '00136E00', '0113F300', '870-0000110', '870-0000243'],
+      [872, '22100000', '22102290', '872-0000221', '872-0000229'],
+      [870, '00001100', '00000000', '870-00001100', null],
+    ]) {
+      const [ride] = await ridesOf(
+        { ...ALIGHT, code, stop: alighting },
+        { code, stop: boarding },
+      );
+      assert.deepEqual([ride.boardStop, ride.alightStop], expected);
+    }
+  });
+
   it('invents no stop and no free fare', async () => {
     const [ride] = await ridesOf({ code: 601, stop: '00000000', amount: 0 });
     assert.deepEqual([ride.boardStop, ride.fare], [null, null]);
@@ -99,7 +126,7 @@ describe('dating money records', () => {
 
   it('leaves two records undated when either could be the tap', async () => {
     const card = newCard({ type: 'CASHBEE' });
-    card.ride(BUS);
+    card.ride({ ...BUS, alightStop: null });
     card.pay(1500);
     assert.deepEqual(dates(await read(card)), [null, null]);
   });
@@ -110,9 +137,8 @@ describe('dating money records', () => {
     card.pay(1500);
     repeat(2, () => card.ride(BUS));
     const result = await read(card);
-    const [newest, ...older] = dates(result);
-    assert.equal(newest, boardings(result)[0]);
-    assert.deepEqual(new Set(older), new Set([null]));
+    const [newest, , ...older] = boardings(result);
+    assert.deepEqual(dates(result), [newest, null, null, ...older.slice(0, 7)]);
   });
 
   it('leaves a shop payment undated beside rides with no tap-off', async () => {
@@ -121,6 +147,29 @@ describe('dating money records', () => {
     repeat(2, () => card.ride({ ...BUS, alightStop: null }));
     card.pay(1500);
     assert.equal(dates(await read(card))[0], null);
+  });
+
+  it('gives right times or none, wherever a purchase of one fare lies in a full log', async () => {
+    for (let ridesAfter = 0; ridesAfter <= 20; ridesAfter++) {
+      const card = newCard({ type: 'CASHBEE' });
+      const ride = () =>
+        card.ride({ mode: 'BUS', fare: 1450, alightStop: null });
+      repeat(25 - ridesAfter, ride);
+      card.pay(1450);
+      repeat(ridesAfter, ride);
+      const books = card.books().reverse();
+      const wrong = dates(await read(card)).filter(
+        (at, i) => at && at !== books[i].at,
+      );
+      assert.deepEqual(wrong, []);
+    }
+  });
+
+  it('dates a full log by its fares alone when they vary', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    repeat(25, i => card.ride({ fare: 1210 + 20 * i, alightStop: null }));
+    const result = await read(card);
+    assert.deepEqual(dates(result), boardings(result));
   });
 
   it('never gives a tap to a record that has its own date', async () => {

@@ -1,12 +1,13 @@
-import { hexAt, isBlank, toHex, uintAt } from './bytes.js';
+import { hexAt, isBlank, toHex } from './bytes.js';
 import { isSafeBalanceCommand } from './commands.js';
+import { hexOf, holds, numberOf, PURSE_INFO } from './layouts.js';
 import { bcdDate, daysInMonth } from './times.js';
 
 // Only these hold tags. BF0C looks as if it did, but is the issuer's own data.
 const TEMPLATES = ['6F', 'A5', '87'];
 
 /** BER-TLV, flattened to `{ tag: bytes }`. Stops at the first broken entry. */
-function readTags(bytes, tags = {}) {
+export function readTags(bytes, tags = {}) {
   let at = 0;
   while (at < bytes.length) {
     const tag = hexAt(bytes, at, (bytes[at] & 0x1f) === 0x1f ? 2 : 1);
@@ -24,13 +25,10 @@ function readTags(bytes, tags = {}) {
   return tags;
 }
 
-function cardNumber(bytes) {
-  const digits = toHex(bytes);
-  return /^\d{16}$/.test(digits) && !isBlank(bytes) ? digits : null;
-}
+const cardNumber = hex => (/^\d{16}$/.test(hex) && !isBlank(hex) ? hex : null);
 
 function endOfMonth(yymm) {
-  const firstDay = bcdDate([0x20, ...yymm, 0x01], 0);
+  const firstDay = bcdDate(`20${toHex(yymm)}01`.slice(0, 8));
   const [year, month] = firstDay?.split('-') ?? [];
   return firstDay && `${year}-${month}-${daysInMonth(+year, +month)}`;
 }
@@ -65,7 +63,7 @@ export function parseConfig(reply) {
     info: {
       purse: bytes('50')[0] >> 4 ? 'POSTPAID' : 'PREPAID',
       issuer: toHex(bytes('43')),
-      number: cardNumber(bytes('12')),
+      number: cardNumber(toHex(bytes('12'))),
       expiresOn: endOfMonth(bytes('5F24')),
       fareClass: HOLDER_CLASSES[bytes('45')[0]] ?? null,
       statedMax: null,
@@ -75,19 +73,23 @@ export function parseConfig(reply) {
 
 const PURSE_KINDS = { 0x0: 'PREPAID', 0xb: 'PASS' };
 
+export const purseInfoOf = reply => toHex(readTags(reply).B0 ?? []);
+
 /** The reply to selecting a purse; null unless it holds valid purse info. */
 export function parsePurseInfo(reply) {
-  const info = readTags(reply).B0 ?? [];
-  const number = cardNumber(info.slice(4, 12));
-  if (info.length < 31 || !number) {
+  const info = purseInfoOf(reply);
+  const number = cardNumber(hexOf(info, PURSE_INFO.number));
+  if (!holds(info, PURSE_INFO.maxBalance) || !number) {
     return null;
   }
   return {
-    purse: PURSE_KINDS[info[0] >> 4] ?? 'POSTPAID',
-    issuer: hexAt(info, 3, 1),
+    purse: PURSE_KINDS[numberOf(info, PURSE_INFO.cardType) >> 4] ?? 'POSTPAID',
+    issuer: hexOf(info, PURSE_INFO.issuer),
     number,
-    expiresOn: bcdDate(info, 21),
-    fareClass: USER_CODES[info[25]] ?? null,
-    statedMax: isBlank(info.slice(27, 31)) ? null : uintAt(info, 27, 4),
+    expiresOn: bcdDate(hexOf(info, PURSE_INFO.expiresOn)),
+    fareClass: USER_CODES[numberOf(info, PURSE_INFO.userCode)] ?? null,
+    statedMax: isBlank(hexOf(info, PURSE_INFO.maxBalance))
+      ? null
+      : numberOf(info, PURSE_INFO.maxBalance),
   };
 }

@@ -1,7 +1,9 @@
-import { DAY, HOUR } from '../rules/dates.js';
-import { hexAt, uintAt } from './bytes.js';
+import { HOUR } from '../rules/dates.js';
 
 export const SEOUL_OFFSET_MS = 9 * HOUR;
+
+/** A date whose UTC fields show the time in Seoul. */
+export const wallClock = at => new Date(Date.parse(at) + SEOUL_OFFSET_MS);
 
 export const daysInMonth = (year, month) =>
   new Date(Date.UTC(year, month, 0)).getUTCDate();
@@ -19,28 +21,26 @@ function instant(year, month, day, hour, minute, second) {
   if (!isDate(year, month, day) || hour > 23 || minute > 59 || second > 59) {
     return null;
   }
-  const wallClock = Date.UTC(year, month - 1, day, hour, minute, second);
-  return new Date(wallClock - SEOUL_OFFSET_MS).toISOString();
+  const shown = Date.UTC(year, month - 1, day, hour, minute, second);
+  return new Date(shown - SEOUL_OFFSET_MS).toISOString();
 }
 
 /** BCD YYYYMMDD as 'YYYY-MM-DD'. */
-export function bcdDate(bytes, offset) {
-  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(hexAt(bytes, offset, 4))?.slice(1);
+export function bcdDate(hex) {
+  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(hex)?.slice(1);
   return parts && isDate(...parts.map(Number)) ? parts.join('-') : null;
 }
 
 /** BCD YYYYMMDDhhmmss. */
-export function bcdTime(bytes, offset) {
-  const parts = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(
-    hexAt(bytes, offset, 7),
-  );
+export function bcdTime(hex) {
+  const parts = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(hex);
   return parts && instant(...parts.slice(1).map(Number));
 }
 
 /** 33 bits: year since 2000 (7), month (4), day (5), hour (5), minute (6), second (6). */
-export function packedTime(bytes, offset) {
-  const date = uintAt(bytes, offset, 2);
-  const time = uintAt(bytes, offset + 2, 3) >> 7;
+export function packedTime(hex) {
+  const date = parseInt(hex.slice(0, 4), 16);
+  const time = parseInt(hex.slice(4, 10), 16) >> 7;
   return instant(
     2000 + (date >> 9),
     (date >> 5) & 0x0f,
@@ -51,20 +51,28 @@ export function packedTime(bytes, offset) {
   );
 }
 
-export const BUSAN_EPOCH_MS = Date.UTC(2011, 10, 12);
-const BUSAN_NO_TIME = [0, 0xfbf000];
+/** The first 16 of those bits, for a `wallClock`. */
+export const packedDate = clock =>
+  ((clock.getUTCFullYear() - 2000) << 9) |
+  ((clock.getUTCMonth() + 1) << 5) |
+  clock.getUTCDate();
 
-/** 24 bits: days since 12 November 2011 (13), hour (5), minute (6). */
-export function busanTime(bytes, offset) {
-  const bits = uintAt(bytes, offset, 3);
-  if (BUSAN_NO_TIME.includes(bits)) {
+// What the empty date 2000-00-00 becomes: 30 November 1999.
+const BUSAN_NO_TIME = 0xfbf000;
+
+/**
+ * 24 bits: year modulo 16 (4), month (4), day (5), hour (5), minute (6). The
+ * year is the latest that is not after the year of the read.
+ */
+export function busanTime(bits, readAt) {
+  if (bits === BUSAN_NO_TIME) {
     return null;
   }
-  const date = new Date(BUSAN_EPOCH_MS + (bits >> 11) * DAY);
+  const readYear = wallClock(readAt).getUTCFullYear();
   return instant(
-    date.getUTCFullYear(),
-    date.getUTCMonth() + 1,
-    date.getUTCDate(),
+    readYear - ((readYear - (bits >> 20)) % 16),
+    (bits >> 16) & 0x0f,
+    (bits >> 11) & 0x1f,
     (bits >> 6) & 0x1f,
     bits & 0x3f,
     0,

@@ -1,8 +1,9 @@
 import { fromHex, toHex, uintHex } from '../card/bytes.js';
 import { capabilityOf, identify } from '../card/cardTypes.js';
+import { counterOf } from '../card/keys.js';
 import { parseConfig, parsePurseInfo } from '../card/selectReplies.js';
 import { respond } from './chip.js';
-import { counterOf, MONEY_LOG, recordsOf } from './files.js';
+import { MONEY_LOG, recordsOf } from './files.js';
 import { checkImage } from './image.js';
 import { HANPAY, isSandboxNumber, WRITE_HEADERS } from './invented.js';
 import { blankImage, SIMULATED_TYPES } from './profiles.js';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSandboxIssuer } from '../../server/providers/issuer/sandbox.js';
 import { initialise, relay, selectPurse } from '../card/index.js';
+import { counterOf } from '../card/keys.js';
 import { newCard, read, repeat } from '../card/testing/cards.js';
-import { counterOf } from './files.js';
 import {
   cardFromImage,
   imageOf,

@@ -12,8 +12,6 @@ export const field = (hex, offset, length) =>
 export const numberAt = (hex, offset, length) =>
   parseInt(field(hex, offset, length), 16);
 
-export const counterOf = record => numberAt(record, 6, 4);
-
 export const recordsOf = (state, log) => state.records[log.sfi] ?? [];
 
 /** Cashbee's money records stop before the time, and it keeps no load log. */
@@ -49,7 +47,7 @@ export function obstacleTo(state, operation, amount) {
 /** Changes the balance and writes the logs in one step, as a card does. */
 export function moveMoney(state, movement) {
   const { operation, amount, terminal, at = null, time } = movement;
-  const { counter = state.counter + 1 } = movement;
+  const { counter = state.counter + 1, isFare = false } = movement;
   const isLoad = operation === 'LOAD';
   if (state.purse === 'PREPAID') {
     state.balance += isLoad ? amount : -amount;
@@ -71,6 +69,6 @@ export function moveMoney(state, movement) {
   if (amount > 0) {
     const kind = isLoad ? 'RECHARGE' : 'PAYMENT';
     const balanceAfter = state.balance;
-    state.books.push({ kind, amount, terminal, balanceAfter, at });
+    state.books.push({ kind, amount, terminal, balanceAfter, at, isFare });
   }
 }

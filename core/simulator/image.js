@@ -1,3 +1,5 @@
+import { fromMetrodroid, isMetrodroidExport } from './metrodroid.js';
+
 export const MAX_IMAGE_LENGTH = 1_000_000;
 const MAX_RECORDS = 254;
 
@@ -79,7 +81,7 @@ export function checkImage(json) {
   return image;
 }
 
-/** The text of an image file → what `cardFromImage` takes. Other fields are kept. */
+/** The text of an image file or a Metrodroid export → what `cardFromImage` takes. Other fields are kept. */
 export function parseCardImage(text) {
   if (text.length > MAX_IMAGE_LENGTH) {
     throw badImage('the file is larger than 1 MB');
@@ -91,6 +93,9 @@ export function parseCardImage(text) {
   if (trimmed.includes('\0')) {
     throw badImage('the file is not UTF-8 text; save it again as UTF-8');
   }
+  if (trimmed.startsWith('<')) {
+    throw badImage('the file is XML; export the card from Metrodroid as JSON');
+  }
   let json;
   try {
     json = JSON.parse(trimmed);
@@ -98,5 +103,12 @@ export function parseCardImage(text) {
     const where = error.message.replace(/\s+/g, ' ');
     throw badImage(`the file is not valid JSON (${where})`);
   }
-  return { ...json, ...checkImage(json) };
+  if (!isMetrodroidExport(json)) {
+    return { ...json, ...checkImage(json) };
+  }
+  const image = fromMetrodroid(json);
+  if (!image) {
+    throw badImage('this Metrodroid export holds no Korean transit card');
+  }
+  return { ...image, ...checkImage(image) };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { newCard } from '../card/testing/cards.js';
-import { imageOf, parseCardImage } from './index.js';
+import { newCard, repeat } from '../card/testing/cards.js';
+import { cardFromImage, imageOf, parseCardImage } from './index.js';
 
 const image = imageOf(newCard());
 const changed = fields => JSON.stringify({ ...image, ...fields });
@@ -42,5 +42,54 @@ test('a bad image is refused with its cause', () => {
       code: 'BAD_CARD_IMAGE',
       message,
     });
+  }
+});
+
+const exportOf = (...applications) =>
+  JSON.stringify({ tagId: '0a0b0c0d', iso7816: { applications } });
+
+test("Metrodroid's export opens as the card that it dumped", () => {
+  const card = newCard();
+  repeat(6, () => card.ride());
+  const { config, aid, fci, balance, records } = imageOf(card);
+  const filesBy = nameOf =>
+    Object.fromEntries(
+      Object.entries(records).map(([sfi, list]) => [
+        nameOf(sfi),
+        {
+          records: Object.fromEntries(
+            list.map((hex, i) => [i + 1, hex.toLowerCase()]),
+          ),
+        },
+      ]),
+    );
+  const purse = { appName: aid, appFci: fci };
+  const files = {
+    ...filesBy(sfi => `#d4100000030001:${sfi}`),
+    ':df00': { fci: '00' },
+  };
+
+  for (const application of [
+    ['ksx6924', { generic: { ...purse, sfiFiles: filesBy(String) }, balance }],
+    ['tmoney', { generic: { ...purse, files }, balance: card.balance }],
+  ]) {
+    const text = exportOf(
+      ['kr_ocap', { generic: { appName: 'a0000004520001', appFci: config } }],
+      application,
+    );
+    assert.deepEqual(
+      imageOf(cardFromImage(parseCardImage(text))),
+      imageOf(card),
+    );
+  }
+});
+
+test("Metrodroid's export of another card, or in XML, is refused by name", () => {
+  for (const [text, message] of [
+    [exportOf(['calypso', { generic: {} }], null, 7), /no Korean transit card/],
+    ['{"tagId": "0a", "mifareClassic": {}}', /no Korean transit card/],
+    ['<?xml version="1.0"?><card/>', /export the card from Metrodroid as JSON/],
+  ]) {
+    assert.throws(() => parseCardImage(text), { message });
   }
 });

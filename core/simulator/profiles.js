@@ -1,4 +1,4 @@
-import { uintHex } from '../card/bytes.js';
+import { tlv, uintHex } from '../card/bytes.js';
 import { AIDS, CONFIG_AID } from '../card/cardTypes.js';
 import { BALANCE_COMMANDS } from '../card/commands.js';
 import { HANPAY } from './invented.js';
@@ -29,11 +29,6 @@ const PROFILES = {
 export const SIMULATED_TYPES = Object.keys(PROFILES);
 
 const USER_CODES = { ADULT: '01', CHILD: '02', YOUTH: '04' };
-
-const tlv = (tag, ...parts) => {
-  const value = parts.join('');
-  return tag + uintHex(value.length / 2, 1) + value;
-};
 
 function configReply({ aid, issuer, kind, balanceCommand, number }) {
   const tags = [

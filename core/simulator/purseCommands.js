@@ -1,6 +1,6 @@
 import { uintHex } from '../card/bytes.js';
+import { counterOf } from '../card/keys.js';
 import {
-  counterOf,
   field,
   hasLoadLog,
   LOAD_LOG,

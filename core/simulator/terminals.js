@@ -1,7 +1,12 @@
 import { uintHex } from '../card/bytes.js';
-import { isCapitalArea, timeFormOf } from '../card/operators.js';
-import { BUSAN_EPOCH_MS, SEOUL_OFFSET_MS } from '../card/times.js';
-import { DAY, MINUTE } from '../rules/dates.js';
+import {
+  BUSAN_METRO,
+  DAEGU_METRO,
+  isCapitalArea,
+  timeFormOf,
+} from '../card/operators.js';
+import { packedDate, wallClock } from '../card/times.js';
+import { MINUTE } from '../rules/dates.js';
 import { append, moveMoney, obstacleTo, RIDE_LOG } from './files.js';
 
 const STREET_SAM = '0720090020009999';
@@ -19,8 +24,6 @@ function advance(state, at, minutes) {
   return new Date(state.clock).toISOString();
 }
 
-const wallClock = at => new Date(Date.parse(at) + SEOUL_OFFSET_MS);
-
 const bcd = at => wallClock(at).toISOString().replace(/\D/g, '').slice(0, 14);
 
 function tapTime(at, code, isAlighting) {
@@ -28,21 +31,28 @@ function tapTime(at, code, isAlighting) {
   const minutes = (clock.getUTCHours() << 6) | clock.getUTCMinutes();
   const form = timeFormOf(code);
   if (form === 'BUSAN') {
-    const days = Math.floor((clock - BUSAN_EPOCH_MS) / DAY);
-    return (isAlighting ? '000000' : '') + uintHex((days << 11) | minutes, 3);
+    const date = packedDate(clock) & 0x1fff; // only four bits of the year
+    return (isAlighting ? '000000' : '') + uintHex((date << 11) | minutes, 3);
   }
   if (form === 'UNKNOWN' || !isCapitalArea(code) || code >= 810) {
     return bcd(at);
   }
-  const date =
-    ((clock.getUTCFullYear() - 2000) << 9) |
-    ((clock.getUTCMonth() + 1) << 5) |
-    clock.getUTCDate();
   const seconds = (minutes << 6) | clock.getUTCSeconds();
-  return uintHex(date, 2) + uintHex(seconds << 7, 3);
+  return uintHex(packedDate(clock), 2) + uintHex(seconds << 7, 3);
 }
 
-function transact(state, operation, amount, at, isDated) {
+function stopBytes(stop, boardStop = stop, isAlighting) {
+  const [code, id] = stop.split('-');
+  if (Number(code) === BUSAN_METRO) {
+    return `0013${uintHex(id % 256, 1)}00`;
+  }
+  if (Number(code) === DAEGU_METRO) {
+    return `${boardStop.slice(-3)}0${isAlighting ? id.slice(-3) : '000'}0`;
+  }
+  return id.padEnd(8, '0');
+}
+
+function transact(state, operation, amount, { at, isDated, isFare }) {
   if (!Number.isInteger(amount) || amount < 0) {
     throw new RangeError(`A card cannot move ${amount} won`);
   }
@@ -52,24 +62,25 @@ function transact(state, operation, amount, at, isDated) {
   // The SAM counter only has to be new to this card, also to one from an image.
   const terminal = STREET_SAM + uintHex(state.counter + 1, 4);
   const time = isDated ? bcd(at) : undefined;
-  moveMoney(state, { operation, amount, terminal, at, time });
+  moveMoney(state, { operation, amount, terminal, at, time, isFare });
   return true;
 }
 
 /** Every tap writes a ride record and a money record, even a free one. */
 function tap(state, leg, { isAlighting, stop, at, fare }) {
   const amount = state.purse === 'PASS' ? 0 : fare;
-  if (!transact(state, 'DEBIT', amount, at, leg.mode === 'SUBWAY')) {
+  const isDated = leg.mode === 'SUBWAY';
+  if (!transact(state, 'DEBIT', amount, { at, isDated, isFare: true })) {
     return false;
   }
-  const [code, stopId] = stop.split('-');
+  const [code] = stop.split('-');
   const journeyFare = leg.journeyFare + amount;
   const fields = [
     '0132',
     uintHex(Number(isAlighting), 1),
     uintHex(leg.transfers, 1),
     uintHex(leg.journey, 1),
-    stopId.padEnd(8, '0'),
+    stopBytes(stop, leg.boardStop, isAlighting),
     uintHex(Number(code), 2),
     tapTime(at, Number(code), isAlighting).padEnd(14, '0'),
     '000000', // distance
@@ -96,7 +107,7 @@ export function board(state, options = {}) {
   const usualStop = `${boardStop.split('-')[0]}-${usual.to}`;
   return tap(
     state,
-    { ...leg, mode, usualStop },
+    { ...leg, mode, boardStop, usualStop },
     {
       isAlighting: false,
       stop: boardStop,
@@ -119,7 +130,10 @@ export function alight(state, { alightAt, alightStop, extraFare = 0 } = {}) {
 }
 
 export const pay = (state, amount = 2300, at) =>
-  transact(state, 'DEBIT', amount, advance(state, at, 60), true);
+  transact(state, 'DEBIT', amount, {
+    at: advance(state, at, 60),
+    isDated: true,
+  });
 
 export const topUp = (state, amount = 10_000, at) =>
-  transact(state, 'LOAD', amount, advance(state, at, 60), false);
+  transact(state, 'LOAD', amount, { at: advance(state, at, 60) });

@@ -6,6 +6,9 @@ import {
 import { toHex, uintHex } from '../bytes.js';
 import { readCard } from '../index.js';
 
+/** Later than anything that a simulated card does by its own clock. */
+export const NOW = new Date('2027-01-07T03:00:00Z');
+
 /** One tap. The result has been through JSON, as a stored one has. */
 export async function scan(card, { field, ...options } = {}) {
   const { transceive, commands } = card.enterField(field);
@@ -14,7 +17,11 @@ export async function scan(card, { field, ...options } = {}) {
     seen.shown = shown;
     seen.commandsToBalance = commands.length;
   };
-  const result = await readCard(transceive, { onBalance, ...options });
+  const result = await readCard(transceive, {
+    onBalance,
+    now: NOW,
+    ...options,
+  });
   return {
     ...seen,
     result: JSON.parse(JSON.stringify(result)),
@@ -76,3 +83,31 @@ export const movements = rows =>
 
 /** What a complete history of the card lists, newest first. */
 export const booked = card => movements(card.books().reverse());
+
+/** What a result shows, however many reads it took. */
+export const shownOf = ({ type, number, balance, rawHash, txns, rides }) => ({
+  type,
+  number,
+  balance,
+  rawHash,
+  txns,
+  rides,
+});
+
+/** '01-05 08:00' in Seoul: December is in 2026, and other months in 2027. */
+export const seoul = text =>
+  new Date(
+    `${text.startsWith('12') ? 2026 : 2027}-${text.replace(' ', 'T')}+09:00`,
+  ).toISOString();
+
+/** A read at a `seoul` time. */
+export const readOn = async (time, card, ...known) =>
+  (await scan(card, { known, now: new Date(seoul(time)) })).result;
+
+/** A bus and a subway ride each way: eight taps and ₩3,500. */
+export function commute(card, day) {
+  for (const time of ['08:00', '18:00']) {
+    card.ride({ mode: 'BUS', at: seoul(`${day} ${time}`) });
+    card.ride({ transfer: true, fare: 50, extraFare: 200 });
+  }
+}

@@ -1,0 +1,2 @@
+export { statementCsv, statementFileName } from './csv.js';
+export { statementOf } from './statement.js';
