@@ -1,12 +1,14 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
-import { describeStop, operatorName, readCard } from '../core/card/index.js';
-import { formatWon, seoulDay, seoulTime } from '../core/rules/index.js';
+import { readCard } from '../core/card/index.js';
+import { statementCsv } from '../core/card/statement/index.js';
 import {
   cardFromImage,
   MAX_IMAGE_LENGTH,
   parseCardImage,
 } from '../core/simulator/index.js';
+import { readPackFile } from '../server/stops/packFile.js';
+import { cardTables } from './cardTables.js';
 
 const FILE_FAULTS = {
   ENOENT: 'there is no such file',
@@ -21,80 +23,37 @@ export async function readImageFile(file) {
     const start = createReadStream(file, { end: MAX_IMAGE_LENGTH * 4 + 4 });
     const image = parseCardImage(await text(start));
     const { transceive } = cardFromImage(image).enterField();
-    return { image, result: await readCard(transceive) };
+    const now = new Date(+new Date(image.readAt) || Date.now());
+    return { image, result: await readCard(transceive, { now }) };
   } catch (cause) {
     const why = FILE_FAULTS[cause.code] ?? cause.message;
     throw new Error(`${file}: ${why}`, { cause });
   }
 }
 
-const won = amount => (amount === null ? 'Unknown' : formatWon(amount));
-
-function when(at) {
-  const instant = new Date(at);
-  return at ? `${seoulDay(instant)} ${seoulTime(instant)}` : 'No date on card';
-}
-
-function where(stop) {
-  const { name, line, number } = describeStop(stop, 'en');
-  if (name) {
-    return `${name} (${line})`;
+function parseMonth(input) {
+  const parts = /^(\d{4})[-./]?(0?[1-9]|1[0-2])$/.exec(input.trim());
+  if (!parts) {
+    throw new Error(
+      `--month takes a year and a month, like 2027-01, not "${input}"`,
+    );
   }
-  return number ? `Stop ${number}` : '-';
+  return `${parts[1]}-${parts[2].padStart(2, '0')}`;
 }
 
-/** Pads columns to one width; the last `numberColumns` are aligned right. */
-function table(rows, numberColumns = 0) {
-  const widths = rows[0].map((_, i) =>
-    Math.max(...rows.map(row => row[i].length)),
-  );
-  const pad = (cell, i) =>
-    i < widths.length - numberColumns
-      ? cell.padEnd(widths[i])
-      : cell.padStart(widths[i]);
-  return rows.map(row => row.map(pad).join('  ').trimEnd()).join('\n');
-}
-
-const section = (title, header, rows, numberColumns) =>
-  `${title}\n${rows.length ? table([header, ...rows], numberColumns) : 'None'}`;
-
-const NO_BALANCE = { PASS: 'None (period pass)', POSTPAID: 'None (post-pay)' };
-
-function formatResult(result) {
-  const summary = [
-    ['Type', `${result.type} (${result.capability})`],
-    ['Number', result.number.match(/.{4}/g).join(' ')],
-    ['Balance', NO_BALANCE[result.purse] ?? won(result.balance)],
-    ['Maximum', result.maxBalance && won(result.maxBalance)],
-    ['Fare class', result.fareClass],
-    ['Expires', result.expiresOn],
-  ];
-  const txns = result.txns.map(txn => [
-    when(txn.at),
-    txn.kind,
-    won(txn.amount),
-    won(txn.balanceAfter),
-  ]);
-  const rides = result.rides.map(ride => [
-    when(ride.boardAt ?? ride.alightAt),
-    operatorName(ride.transportCode, 'en'),
-    where(ride.boardStop),
-    where(ride.alightStop),
-    won(ride.fare),
-  ]);
-  return [
-    table(summary.filter(([, value]) => value)),
-    section(
-      'Transactions',
-      ['Seoul time', 'Kind', 'Amount', 'Balance'],
-      txns,
-      2,
-    ),
-    section('Rides', ['Seoul time', 'By', 'From', 'To', 'Fare'], rides, 1),
-  ].join('\n\n');
-}
-
-export async function printCard(file, { json = false } = {}) {
+export async function printCard(file, options = {}) {
+  const { json, csv, language, stops } = options;
+  if (!csv && (options.month || language)) {
+    throw new Error('--month and --language go with --csv');
+  }
+  const month = options.month && parseMonth(options.month);
+  const pack = stops && (await readPackFile(stops));
   const { result } = await readImageFile(file);
-  console.log(json ? JSON.stringify(result, null, 2) : formatResult(result));
+  if (csv) {
+    process.stdout.write(statementCsv(result, { month, language, pack }));
+  } else {
+    console.log(
+      json ? JSON.stringify(result, null, 2) : cardTables(result, pack),
+    );
+  }
 }

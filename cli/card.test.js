@@ -5,8 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { statementCsv } from '../core/card/statement/index.js';
 import { createSimulatedCard, imageOf } from '../core/simulator/index.js';
-import { printCard } from './card.js';
+import { printCard, readImageFile } from './card.js';
 
 function commuterImage(type) {
   const card = createSimulatedCard({ type, balance: 20_000 });
@@ -36,8 +37,9 @@ test('prints a table in Seoul time, with station names', async t => {
   assert.match(table, /^No date on card +RECHARGE +₩20,000 +₩20,000$/m);
   assert.match(
     table,
-    /^2026-03-02 08:10 +Seoul Metro +Seoul Station \(Line 4\) +Gangnam \(Line 2\) +₩1,650$/m,
+    /^2026-03-02 08:10 +Seoul Metro +Seoul Station \(Line 4\) +Gangnam \(Line 2\) +₩1,650 +₩1,650$/m,
   );
+  assert.match(table, /^2026-03 +₩1,650 +₩1,650$/m);
 });
 
 test('prints no balance for a pass', async t => {
@@ -48,6 +50,34 @@ test('prints no balance for a pass', async t => {
 test('prints JSON', async t => {
   const result = JSON.parse(await printed(t, commuterImage(), { json: true }));
   assert.deepEqual([result.balance, result.rides[0].fare], [18_350, 1650]);
+});
+
+test("prints the app's statement", async t => {
+  const file = join(
+    await folderWith(t, { 'card.json': commuterImage() }),
+    'card.json',
+  );
+  const cli = fileURLToPath(new URL('index.js', import.meta.url));
+  const options = ['--csv', '--month', '2026.3', '--language', 'ko'];
+  const { stdout } = spawnSync(process.execPath, [
+    cli,
+    'card',
+    file,
+    ...options,
+  ]);
+  const { result } = await readImageFile(file);
+  assert.equal(
+    String(stdout),
+    statementCsv(result, { month: '2026-03', language: 'ko' }),
+  );
+  assert.match(
+    String(stdout),
+    /2026-03-02,08:10,교통 요금,서울교통공사,서울역,강남,1650/,
+  );
+  await assert.rejects(
+    printCard(file, { csv: true, month: '03/2026' }),
+    /like 2027-01/,
+  );
 });
 
 test('names the file and what is wrong with it', async t => {

@@ -1,4 +1,4 @@
-// Reads every card image in a folder and compares it with its "expected" field.
+// Reads every card image in some folders and compares it with its "expected" field.
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -25,17 +25,23 @@ async function replay(file) {
   assert.deepEqual(shapedLike(image.expected, result), image.expected);
 }
 
-const [folder] = program.argument('<folder>').parse().args;
-const names = (await readdir(folder)).filter(name => name.endsWith('.json'));
+async function imagesIn(folder) {
+  const names = (await readdir(folder)).filter(name => name.endsWith('.json'));
+  assert.ok(names.length > 0, `${folder} holds no card image`);
+  return names.sort().map(name => join(folder, name));
+}
+
+const folders = program.argument('<folders...>').parse().args;
+const files = (await Promise.all(folders.map(imagesIn))).flat();
 let failed = 0;
-for (const name of names.sort()) {
+for (const file of files) {
   try {
-    await replay(join(folder, name));
-    console.log(`ok    ${name}`);
+    await replay(file);
+    console.log(`ok    ${file}`);
   } catch (error) {
     failed++;
-    console.log(`FAIL  ${name}\n${error.message}`);
+    console.log(`FAIL  ${file}\n${error.message}`);
   }
 }
-console.log(`${names.length - failed} passed, ${failed} failed`);
-process.exitCode = failed > 0 || names.length === 0 ? 1 : 0;
+console.log(`${files.length - failed} passed, ${failed} failed`);
+process.exitCode = failed > 0 ? 1 : 0;

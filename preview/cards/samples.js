@@ -1,5 +1,6 @@
 import { SEOUL_OFFSET_MS } from '../../core/card/times';
 import { createSimulatedCard } from '../../core/simulator';
+import { BUS_STOPS } from '../../core/simulator/busStops';
 
 const MINUTE_MS = 60000;
 const DAY_MS = 1440 * MINUTE_MS;
@@ -9,6 +10,9 @@ const HONGIK_UNIVERSITY = '201-0000048';
 const GANGNAM = '201-0000031';
 const JAMSIL = '201-0000025';
 const SEOUL_STATION = '201-0000095';
+const [STOP_AT_HOME, STOP_AT_HAPJEONG] = BUS_STOPS.slice(-2).map(
+  ({ stop }) => stop,
+);
 
 /** A card whose number is its own, so that no two browsers share one. */
 export const newCard = options =>
@@ -40,6 +44,12 @@ function commute(card) {
   const [first, second, third, fourth] = lastWeekdays(4);
   const toWork = subway(HAPJEONG, GANGNAM, 200);
   const toHome = subway(GANGNAM, HAPJEONG, 200);
+  const busHome = {
+    mode: 'BUS',
+    transfer: true,
+    boardStop: STOP_AT_HAPJEONG,
+    alightStop: STOP_AT_HOME,
+  };
   travel(card, first(8, 6), 38, toWork);
   travel(card, first(18, 41), 39, toHome);
   travel(card, second(8, 11), 37, toWork);
@@ -48,9 +58,15 @@ function commute(card) {
   travel(card, second(21, 48), 44, subway(JAMSIL, HONGIK_UNIVERSITY, 300));
   travel(card, third(8, 2), 38, toWork);
   travel(card, third(19, 5), 52, { mode: 'BUS' });
-  travel(card, fourth(8, 9), 38, toWork);
+  travel(card, fourth(7, 52), 12, {
+    mode: 'BUS',
+    boardStop: STOP_AT_HOME,
+    alightStop: STOP_AT_HAPJEONG,
+  });
+  travel(card, fourth(8, 9), 38, { ...toWork, transfer: true, fare: 50 });
   card.pay(2300, fourth(12, 48));
   travel(card, fourth(18, 34), 40, toHome);
+  travel(card, fourth(19, 19), 11, busHome);
 }
 
 function dayOut(card) {
