@@ -8,7 +8,7 @@ import { scanCard } from './scan.js';
 function createPhone() {
   const saved = new Map();
   const steps = [];
-  const scan = (card, { pull, ...options } = {}) =>
+  const scan = (card, { pull, cardTypes, ...options } = {}) =>
     scanCard(
       {
         async withCard(work) {
@@ -24,6 +24,7 @@ function createPhone() {
           steps.push('history loaded');
           return saved.get(number);
         },
+        readerOptions: () => ({ cardTypes }),
         async save(result) {
           await null;
           saved.set(result.number, result);
