@@ -24,3 +24,5 @@ export const erasePaymentLabels = (trx, userId) =>
       eb.selectFrom('recharges').select('id').where(involves(userId)),
     )
     .execute();
+
+export { involves };
