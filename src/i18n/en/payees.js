@@ -17,6 +17,7 @@ export default {
   payments: 'Payments',
   send: {
     short: 'Send',
+    next: 'Continue',
     to: 'Send a recharge to {{who}}',
     title: 'Send a recharge',
     terms:

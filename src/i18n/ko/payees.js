@@ -17,6 +17,7 @@ export default {
   payments: '결제 내역',
   send: {
     short: '보내기',
+    next: '다음',
     to: '{{who}} 님에게 교통비 보내기',
     title: '교통비 보내기',
     terms:

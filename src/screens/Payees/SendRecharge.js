@@ -73,7 +73,7 @@ function SendPage({ payee }) {
       contentStyle={styles.content}
       footer={
         <Button
-          label={t('common.continue')}
+          label={t('payees.send.next')}
           disabled={!online}
           onPress={handleSubmit(({ typed }) =>
             setAmount(parseRechargeAmount(typed)),
