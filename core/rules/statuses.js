@@ -26,9 +26,3 @@ export const PRODUCT_CATEGORIES = [
 
 export const REFUND_AFTER = 24 * HOUR;
 export const REQUEST_LIFETIME = 72 * HOUR;
-
-/** Paid for, not being refunded, and not known to be on the card yet. */
-export const awaitsTap = recharge =>
-  ['PAID', 'LOADING'].includes(recharge.status) &&
-  !recharge.refund &&
-  !recharge.withOperator;

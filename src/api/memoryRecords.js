@@ -97,6 +97,7 @@ export default {
   sendCode: { expiresInSeconds: 180, resendInSeconds: 60 },
   verifyCode: { accessToken: 'in-memory-token', profile },
   signOut: {},
+  endSession: {},
   getAccount: {
     profile,
     recharges: [recharge],

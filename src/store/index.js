@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
-import cards from './cards';
+import cards, { refreshDigests } from './cards';
 import device from './device';
 import { createDisk } from './disk';
 import erasure from './erasure';
@@ -12,6 +12,7 @@ import { connectServer } from './server/connect';
 import { connectFollower } from './server/connectFollower';
 import session from './server/session';
 import catalogue from './server/shop';
+import signOuts from './server/signOut';
 import vouchers from './server/vouchers';
 import settings from './settings';
 import stops from './stops';
@@ -28,6 +29,7 @@ const reducers = {
   server: serverApi.reducer,
   session,
   settings,
+  signOuts,
   stops,
   storageTrouble,
   vouchers,
@@ -63,5 +65,8 @@ export function createStore(dependencies) {
         },
       }).concat(serverApi.middleware, ...middleware),
   });
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store, null, () =>
+    store.dispatch(refreshDigests()),
+  );
+  return { store, persistor };
 }

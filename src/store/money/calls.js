@@ -1,4 +1,4 @@
-import { DAY } from '../../../core/rules/index.js';
+import { DAY } from '../../../core/rules/dates.js';
 import { plainError } from '../../api/client.js';
 import { closeKey, sendOnce } from '../../flows/sendOnce.js';
 import { isSpending, placeholderFor } from './selectors.js';

@@ -1,4 +1,4 @@
-import { hasEnded } from '../../../core/rules/index.js';
+import { hasEnded } from '../../../core/rules/stages.js';
 import { flowError } from '../../flows/errors.js';
 import { sendOnce } from '../../flows/sendOnce.js';
 import { sendJournalled } from './calls.js';

@@ -1,5 +1,6 @@
 import { createListenerMiddleware, createSelector } from '@reduxjs/toolkit';
-import { hasEnded, SECOND } from '../../../core/rules/index.js';
+import { SECOND } from '../../../core/rules/dates.js';
+import { hasEnded } from '../../../core/rules/stages.js';
 import { isUnsettled, settleCall } from './calls.js';
 import { isOpen } from './records.js';
 import { sendAdClaim } from './rewards.js';
@@ -129,14 +130,11 @@ export function createPolling({ setTimeout, clearTimeout }) {
     const task = { pause };
     function wait(tries) {
       const backoff = Math.min(tries * BACKOFF_STEP, PAUSES.account);
-      task.timer = setTimeout(async () => {
-        await dispatch(
-          id === ACCOUNT.id ? poll() : refreshItem(kind, id),
-        ).catch(ignoreExpected);
-        if (running.get(id) === task) {
-          wait(tries + 1);
-        }
-      }, Math.max(pause, backoff));
+      const ask = () =>
+        dispatch(id === ACCOUNT.id ? poll() : refreshItem(kind, id))
+          .catch(ignoreExpected)
+          .finally(() => running.get(id) === task && wait(tries + 1));
+      task.timer = setTimeout(ask, Math.max(pause, backoff));
     }
     running.set(id, task);
     wait(0);

@@ -1,4 +1,4 @@
-import { hasEnded } from '../../../core/rules/index.js';
+import { hasEnded } from '../../../core/rules/stages.js';
 
 // How far the money has gone by steps that are never undone.
 function progressOf({ kind, stage, status, refund, paidAt }) {

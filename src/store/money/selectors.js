@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { hasEnded } from '../../../core/rules/index.js';
+import { hasEnded } from '../../../core/rules/stages.js';
 import { isOpen } from './records.js';
 
 /**

@@ -1,38 +1,13 @@
 import { selectOnline } from '../device';
-import * as follower from '../money/index.js';
-import { fetchAccount, followingChanged, poll } from '../money/index.js';
+import { followingChanged, poll } from '../money/index.js';
 import { selectOnboarded } from '../settings';
 import { LIVE, serverApi } from './api';
-import { serviceFetched, signedIn } from './session';
+import { serviceFetched } from './session';
+import { sendSignOuts } from './signOut';
 
 const PROBE_EVERY_MS = 5000;
 
-export { fetchAccount };
-
-/** Fetches the account and every list on show. Never rejects: the Offline banner tells. */
-export const refreshServerData = () => dispatch => {
-  dispatch(serverApi.util.invalidateTags(LIVE));
-  return dispatch(fetchAccount()).catch(() => {});
-};
-
-const MOVED = {
-  ...follower,
-  payRequest: ({ id, ...choice }) =>
-    follower.payRequest({ request: { id }, ...choice }),
-  cancelPayment: ({ rechargeId }) => follower.cancelPayment(rechargeId),
-  claimAdReward: ({ ticket }) => follower.claimAdReward(ticket),
-  debit: ({ id }, tap) => follower.debitCard(id, tap),
-  check:
-    ({ id }) =>
-    async (dispatch, getState) => {
-      await dispatch(follower.refreshItem('ORDER', id));
-      return follower.selectItem(getState(), id);
-    },
-};
-
-/** For screens that have yet to move to the named thunks of store/money. */
-export const money = (flow, ...args) => MOVED[flow](...args);
-
+/** Fetches all that may have changed while the app was away. Never rejects. */
 export const catchUp =
   () =>
   async (dispatch, _getState, { server }) => {
@@ -40,29 +15,8 @@ export const catchUp =
     await Promise.allSettled([
       server.client.getService().then(reply => dispatch(serviceFetched(reply))),
       dispatch(poll()),
+      dispatch(sendSignOuts()),
     ]);
-  };
-
-export const sendCode =
-  phone =>
-  (_dispatch, _getState, { server }) =>
-    server.client.sendCode({ phone });
-
-export const signIn =
-  (phone, code) =>
-  async (dispatch, _getState, { server }) => {
-    const reply = await server.client.verifyCode({ phone, code });
-    await server.keepToken(reply.accessToken);
-    dispatch(signedIn(reply.profile));
-    dispatch(catchUp());
-  };
-
-/** Works offline too: the token is then only forgotten, and lapses on the server. */
-export const signOut =
-  () =>
-  async (_dispatch, _getState, { server }) => {
-    await server.client.signOut().catch(() => {});
-    await server.endSession({ expired: false });
   };
 
 /**

@@ -17,10 +17,7 @@ export const LIVE = ['RECHARGE', 'REQUEST', 'ORDER'];
 export const serverApi = createApi({
   reducerPath: 'server',
   baseQuery: (call, { dispatch, extra }) =>
-    (Array.isArray(call)
-      ? extra.server.client[call[0]](call[1])
-      : call(extra.server.client, dispatch)
-    ).then(
+    call(extra.server.client, dispatch).then(
       data => ({ data }),
       error => ({ error: plainError(error) }),
     ),
@@ -35,12 +32,14 @@ export const pagedList = fetchPage => ({
     initialPageParam: '',
     getNextPageParam: page => page.next,
   },
-  query: ({ queryArg, pageParam }) => {
-    const fields = { ...queryArg, before: pageParam || undefined };
-    return typeof fetchPage === 'string'
-      ? [fetchPage, fields]
-      : (client, dispatch) => fetchPage(client, fields, dispatch);
-  },
+  query:
+    ({ queryArg, pageParam }) =>
+    (client, dispatch) =>
+      fetchPage(
+        client,
+        { ...queryArg, before: pageParam || undefined },
+        dispatch,
+      ),
   providesTags: LIVE,
 });
 

@@ -42,6 +42,7 @@ export function connectServer(dependencies, { dispatch, getState }) {
   return {
     client,
     endSession,
+    getToken,
 
     async keepToken(accessToken) {
       token = Promise.resolve(accessToken);

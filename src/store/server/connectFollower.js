@@ -1,22 +1,16 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { cardWritten, scan } from '../cards';
+import { cardWritten, readHeldCard } from '../cards';
 import { createFollower } from '../money/follower.js';
 import { createPolling } from '../money/polling.js';
 import { accountFetched, heard } from '../money/slice.js';
 import { fetchAccount } from '../money/updates.js';
 import { serverApi } from './api';
-import { selectProfile, selectService, selectSessionExpired } from './session';
+import { selectProfile, selectSessionExpired } from './session';
 
 const userIdOf = state => selectProfile(state)?.id;
 
 const usesRewardCash = ({ rewardPart, payWith, refund }) =>
   rewardPart > 0 || [payWith, refund?.route].includes('REWARD_CASH');
-
-const readHeldCard = transceive => (dispatch, getState, dependencies) => {
-  const { cardTypes } = selectService(getState());
-  const withCard = work => work(transceive);
-  return scan({ cardTypes })(dispatch, getState, { ...dependencies, withCard });
-};
 
 /** Ties the follower to the rest of the store: the session, saved cards and lists. */
 export function connectFollower(dependencies, store) {
@@ -27,7 +21,11 @@ export function connectFollower(dependencies, store) {
       storage,
       newKey,
       now,
-      onWritten: write => store.dispatch(cardWritten(write)),
+      // The next read puts the saved card right, so a failure here stops no payment.
+      onWritten: write =>
+        store
+          .dispatch(cardWritten(write))
+          .catch(error => logError(error, 'saved card')),
       readHeldCard: transceive => store.dispatch(readHeldCard(transceive)),
       // `onHeld` tells a screen that the card has arrived, and the write may begin.
       withCard: (work, { onHeld, ...session } = {}) =>

@@ -1,4 +1,3 @@
-import { selectIncoming } from '../money/index.js';
 import { followedList, serverApi } from './api';
 
 export const { useListRechargesInfiniteQuery } = serverApi.injectEndpoints({
@@ -8,8 +7,3 @@ export const { useListRechargesInfiniteQuery } = serverApi.injectEndpoints({
     ),
   }),
 });
-
-export function selectWaitingAmount(state, number) {
-  const { ready, unsure } = selectIncoming(state, number);
-  return ready + unsure;
-}

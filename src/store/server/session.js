@@ -1,6 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { recordsOfReleased } from '../money/released.js';
-import { selectOpenOrders, selectOpenRecharges } from '../money/selectors.js';
 import { accountFetched, restored } from '../money/slice.js';
 import { persisted } from '../persistence';
 
@@ -9,16 +8,15 @@ const slice = createSlice({
   name: 'session',
   initialState: {
     profile: null,
-    requestsWaiting: 0,
     service: { sandbox: false, cardTypes: [] },
     expired: false,
   },
   reducers: {
     signedIn(state, { payload: profile }) {
-      Object.assign(state, { profile, requestsWaiting: 0, expired: false });
+      Object.assign(state, { profile, expired: false });
     },
     signedOut(state, { payload: { expired } }) {
-      Object.assign(state, { profile: null, requestsWaiting: 0, expired });
+      Object.assign(state, { profile: null, expired });
     },
     serviceFetched(state, { payload }) {
       state.service = payload;
@@ -27,10 +25,10 @@ const slice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(accountFetched, (state, { payload: { account } }) => {
-        const { profile, requestsWaiting } = account;
+        const { profile } = account;
         // A reply may outlive the session that asked for it.
         if (state.profile?.id === profile.id) {
-          Object.assign(state, { profile, requestsWaiting });
+          state.profile = profile;
         }
       })
       .addCase(restored, state => {
@@ -42,30 +40,17 @@ export const { signedIn, signedOut, serviceFetched } = slice.actions;
 
 export default persisted(slice.reducer, {
   version: 2,
-  whitelist: ['profile', 'requestsWaiting', 'service'],
+  whitelist: ['profile', 'service'],
   migrations: {
     // The follower takes `earlierRecords` over, and stores them under its own key.
     2: ({ waiting, ...session }) => ({
       ...session,
-      requestsWaiting: waiting.requestsWaiting,
       earlierRecords: recordsOfReleased(waiting),
     }),
   },
 });
 
 export const selectProfile = state => state.session.profile;
-/** How many requests wait for this user to pay or decline. */
-export const selectRequestsWaiting = state => state.session.requestsWaiting;
-export const selectWaiting = createSelector(
-  selectOpenRecharges,
-  selectOpenOrders,
-  selectRequestsWaiting,
-  (recharges, orders, requestsWaiting) => ({
-    recharges,
-    orders,
-    requestsWaiting,
-  }),
-);
 export const selectService = state => state.session.service;
 /** True once a 401 has ended the session, until the next sign-in. */
 export const selectSessionExpired = state => state.session.expired;
