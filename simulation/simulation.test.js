@@ -69,6 +69,12 @@ describe('within the runs that CI makes', () => {
     });
   }
 
+  it('catches no-reply-means-failed, by what is said alone', async () => {
+    const { falseStatements, won } = await firstBroken('no-reply-means-failed');
+    assert.ok(falseStatements > 0);
+    assert.equal(won.lost + won.doubled, 0);
+  });
+
   it('exits 1 and prints the seed of a broken run', async () => {
     const mutant = 'loaded-if-balance-rose';
     const { seed } = await firstBroken(mutant);

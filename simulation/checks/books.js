@@ -48,5 +48,9 @@ export async function readBooks(db, cards) {
         subjectId: attemptsAt(write.terminal)[0]?.subjectId,
       })),
   );
+  // Not if it was given up and then found charged: that refund is claimed in the same step.
+  const refundsOf = indexBy(books.refunds, 'id');
+  books.wasPaid = ({ id, paidAt }) =>
+    Boolean(paidAt) && Number(refundsOf(id)[0]?.createdAt) !== Number(paidAt);
   return books;
 }

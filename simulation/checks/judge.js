@@ -65,15 +65,10 @@ function judgeRewardCash({ users, rewards }, { broke }) {
   }
 }
 
-function judgeRequests({ requests, recharges }, { broke }) {
+function judgeRequests({ requests, recharges, wasPaid }, { broke }) {
   const rechargesOf = indexBy(recharges, 'requestId');
-  for (const { id, status, paidAt, rechargeId } of requests) {
-    // A payment that was given up, found charged and refunded never paid the request.
-    const paid = rechargesOf(id).filter(
-      recharge =>
-        recharge.paidAt &&
-        (!recharge.refundReason || (paidAt && recharge.id === rechargeId)),
-    );
+  for (const { id, status } of requests) {
+    const paid = rechargesOf(id).filter(wasPaid);
     const isInStep = paid[0]
       ? status === REQUEST_FOLLOWS[paid[0].status]
       : !['PAID', 'LOADED'].includes(status);

@@ -15,9 +15,9 @@ export function checkShownWrite(world, shown) {
 /** Returns the won that were taken beyond the once that each wish allows. */
 export function checkIntents(world, { accounts, books }) {
   const charged = new Map([
-    ...books.payments
-      .filter(({ status }) => status === 'PAID')
-      .map(payment => [payment.id, payment.charged + payment.rewardPart]),
+    ...books.recharges
+      .filter(books.wasPaid)
+      .map(({ paymentId, amount }) => [paymentId, amount]),
     ...accounts
       .filter(({ kind, taken }) => kind === 'order' && taken > 0)
       .map(({ subject, taken }) => [subject.id, taken]),

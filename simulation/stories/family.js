@@ -12,13 +12,15 @@ const onceAPayee = goOn => async (world, child) => {
   const parent = someoneElse(world, child);
   const card = addCard(world, { balance: 0 });
   const { value: request } = await ask(world, child.phone, parent, card, 3000);
-  const saving = { ...anyChoice(world, parent, 'CREDIT_CARD'), save: true };
-  if (
-    !request ||
-    !(await payRequest(world, parent.phone, request, saving)).value
-  ) {
+  const saving = () => ({
+    ...anyChoice(world, parent, 'CREDIT_CARD'),
+    rewardPart: 0,
+    save: true,
+  });
+  if (!request) {
     return;
   }
+  await payRequest(world, parent.phone, request, saving(), saving(), saving());
   await scan(child.phone, card);
   const { value: [payees, saved] = [] } = await parent.phone.act(({ client }) =>
     Promise.all([client.listPayees(), client.listSavedMethods()]),

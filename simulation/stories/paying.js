@@ -34,7 +34,7 @@ export function anyChoice(
   const isOwnLine = details?.phone && details === rows[0].details;
   return {
     method,
-    rewardPart: random.pick([0, 0, 0, 500, 1000]),
+    rewardPart: random.pick([0, 0, 0, 0, 0, 0, 500, 1000]),
     details: isOwnLine ? { ...details, phone: person.number } : details,
     save: random.chance(0.2),
   };
@@ -98,9 +98,9 @@ const onScreen = (id, thunk) => async app => {
 /**
  * One wish to pay, pursued as a person would: they try again, by any method,
  * until the app says that it is paid. `pay(choice, failed)` gives each try's thunk.
- * Resolves to the Item, if it went through.
+ * `choices` are the first ways tried. Resolves to the Item, if it went through.
  */
-function pursue(world, phone, pay, firstChoice) {
+function pursue(world, phone, pay, choices = []) {
   const { random } = world;
 
   function press({ run }, thunk) {
@@ -140,8 +140,7 @@ function pursue(world, phone, pay, firstChoice) {
     phone.intent = random.uuid();
     let failed;
     for (let tries = 0; tries < MAX_TRIES; tries++) {
-      const choice =
-        (tries === 0 && firstChoice) || anyChoice(world, phone.person);
+      const choice = choices[tries] ?? anyChoice(world, phone.person);
       const { value, error } = await tryOnce(act, choice, failed);
       const isEarlier = error?.code === 'EARLIER_PAYMENT_MADE' && tries > 0;
       if (isEarlier || error?.hasLetGo || REFUSED_FOR_GOOD.test(error?.code)) {
@@ -158,25 +157,25 @@ function pursue(world, phone, pay, firstChoice) {
 }
 
 /** Resolves to `{recharge}` if it was paid, and `{error}` if it was refused for good. */
-export async function payRecharge(world, phone, card, amount, firstChoice) {
+export async function payRecharge(world, phone, card, amount, ...choices) {
   const pay = (choice, retryOf) =>
     money.payRecharge({ card: described(card), amount, retryOf, ...choice });
-  const { value, error } = await pursue(world, phone, pay, firstChoice);
+  const { value, error } = await pursue(world, phone, pay, choices);
   return { recharge: value, error };
 }
 
 /** The payer opens the request, and pays it. */
-export async function payRequest(world, phone, { id }, firstChoice) {
+export async function payRequest(world, phone, { id }, ...choices) {
   const opening = money.updateRequest(client => client.getRequest({ id }));
   const { value: request } = await phone.run(opening);
   const pay = choice => money.payRequest({ request, ...choice });
-  return request ? pursue(world, phone, pay, firstChoice) : {};
+  return request ? pursue(world, phone, pay, choices) : {};
 }
 
-export const sendRecharge = (world, phone, payee, firstChoice) => {
+export const sendRecharge = (world, phone, payee, ...choices) => {
   const amount = anyAmount(world);
   const pay = choice => money.sendRecharge({ payee, amount, ...choice });
-  return pursue(world, phone, pay, firstChoice);
+  return pursue(world, phone, pay, choices);
 };
 
 export async function buyVoucher(world, phone, fields) {

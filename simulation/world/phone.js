@@ -102,8 +102,9 @@ export function createPhone(world, server, person, name) {
     if (!opened.isInFront) {
       opened.isInFront = true;
       opened.run(followingChanged(true));
-      // Home catches up as it opens, and a person does not always wait for that.
-      const catchingUp = opened.run(poll()).catch(world.failed);
+      // Home catches up as it opens. A person does not always pass it, or wait for that.
+      const catchingUp =
+        random.chance(0.4) && opened.run(poll()).catch(world.failed);
       await (random.chance(0.5) && catchingUp);
     }
     return work(opened);
