@@ -26,7 +26,9 @@ const RECEIVED = { name: 'REQUESTS_RECEIVED', limit: 20 };
 async function textPayer(ctx, trx, { request, requester }, name) {
   const { payerPhone: phone } = request;
   const payer = await payerOf(trx, request, requester);
-  if (payer.id && (await hasBlocked(ctx, trx, payer, requester.phone))) {
+  const isBlocked =
+    payer.id && (await hasBlocked(ctx, trx, payer, requester.phone));
+  if (!phone || isBlocked) {
     throw new Refusal('PAYER_UNAVAILABLE');
   }
   await spendQuota(ctx, trx, SENT, requester.phone);

@@ -48,6 +48,26 @@ describe("a request's stage", () => {
     assert.match((await server.texts(teen.phone))[0], /The payer cancelled/);
   });
 
+  it('is UNPAID again after a cancelled payment turns out to have been charged', async t => {
+    const { teen, parent, pay, seenByBoth } = await asked();
+    const { gateway } = server.ctx.providers;
+    const outages = ['charge', 'refund'].map(name =>
+      replace(t, gateway, name, async (real, order) => {
+        await (name === 'charge' && real(order));
+        throw new Error('timed out');
+      }),
+    );
+    const { payment } = await pay();
+    await parent.post(`/payments/${payment.id}/cancel`);
+    outages.forEach(outage => outage.mock.restore());
+    await server.advance(HOUR);
+
+    assert.equal(await server.booked(payment.id), 'REFUNDED 10000');
+    assert.deepEqual(await seenByBoth('stage'), both('UNPAID null'));
+    assert.doesNotMatch((await server.texts(teen.phone)).join(), /paid|refund/);
+    assert.equal((await pay()).stage, 'READY');
+  });
+
   it('changes only by a legal move', async () => {
     const { request, seenByBoth } = await asked();
     await assert.rejects(

@@ -208,19 +208,25 @@ export async function listRequests(ctx, viewer, { box, before }) {
 /** The viewer's requests, sent or received, that have not ended. Oldest first. */
 export async function listOpenRequests(ctx, viewer) {
   const { user } = viewer;
-  const rows = await selectRequests(ctx.db, user)
+  // Asked at every poll, and most people have none: the joins wait until some are found.
+  const open = await ctx.db
+    .selectFrom('requests')
+    .select(['id', 'status', 'paying', 'expiresAt'])
     .where(isOpen)
     .where(eb =>
       eb('requesterId', '=', user.id).or('payerPhone', '=', user.phone),
     )
+    .execute();
+  const ids = open.filter(row => !hasLapsed(ctx, row)).map(row => row.id);
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await selectRequests(ctx.db, user)
+    .where('requests.id', 'in', ids)
     .orderBy('requests.seq')
     .limit(OPEN_LIMIT)
     .execute();
-  return presentAll(
-    ctx,
-    viewer,
-    rows.filter(row => !hasLapsed(ctx, row)),
-  );
+  return presentAll(ctx, viewer, rows);
 }
 
 export async function hasOpenRequest(ctx, db, requester, cardNumber) {

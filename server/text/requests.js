@@ -30,35 +30,35 @@ export const en = {
   },
   texts: {
     request:
-      '[Transit Card] {{requester}} asks you to pay for a {{amount, won}} transit card recharge. {{link}}',
+      '[Transit Card Balance] {{requester}} asks you to pay for a {{amount, won}} transit card recharge. {{link}}',
     reminder:
-      '[Transit Card] {{requester}} is still waiting for a {{amount, won}} transit card recharge. {{link}}',
+      '[Transit Card Balance] {{requester}} is still waiting for a {{amount, won}} transit card recharge. {{link}}',
     allowanceFailed:
-      '[Transit Card] Your saved method did not pay the {{amount, won}} that {{requester}} asked for. You can pay it here. {{link}}',
+      '[Transit Card Balance] Your saved method did not pay the {{amount, won}} that {{requester}} asked for. You can pay it here. {{link}}',
     requestDeclined:
-      '[Transit Card] Your {{amount, won}} request was declined.',
+      '[Transit Card Balance] Your {{amount, won}} request was declined.',
     youDeclined:
-      '[Transit Card] You declined the {{amount, won}} request from {{requester}}.',
+      '[Transit Card Balance] You declined the {{amount, won}} request from {{requester}}.',
     requestWithdrawn:
-      '[Transit Card] {{requester}} has withdrawn the {{amount, won}} request. You do not need to pay it.',
+      '[Transit Card Balance] {{requester}} has withdrawn the {{amount, won}} request. You do not need to pay it.',
     requestExpired:
-      '[Transit Card] Your {{amount, won}} request was not paid within 72 hours, and has expired.',
+      '[Transit Card Balance] Your {{amount, won}} request was not paid within 72 hours, and has expired.',
     requestClosed:
-      '[Transit Card] Your {{amount, won}} request was closed, because the person you asked deleted their account.',
-    requestPaid: `[Transit Card] Your {{amount, won}} request was paid. Hold your card to your phone by ${DEADLINE} KST to load it.`,
-    youPaid: `[Transit Card] You paid {{amount, won}} for {{who}}. If it is not loaded by ${DEADLINE} KST, you get it back. {{link}}`,
-    rechargeSent: `[Transit Card] {{payer}} sent {{amount, won}} for your card ending {{card}}. Hold it to your phone by ${DEADLINE} KST to load it.`,
-    allowanceUsed: `[Transit Card] Your allowance paid {{amount, won}} for {{who}}. That left {{left, won}} for ${MONTH}.`,
+      '[Transit Card Balance] Your {{amount, won}} request was closed, because the person you asked deleted their account.',
+    requestPaid: `[Transit Card Balance] Your {{amount, won}} request was paid. Hold your card to your phone by ${DEADLINE} KST to load it.`,
+    youPaid: `[Transit Card Balance] You paid {{amount, won}} for {{who}}. If it is not loaded by ${DEADLINE} KST, you get it back. {{link}}`,
+    rechargeSent: `[Transit Card Balance] {{payer}} sent {{amount, won}} for your card ending {{card}}. Hold it to your phone by ${DEADLINE} KST to load it.`,
+    allowanceUsed: `[Transit Card Balance] Your allowance paid {{amount, won}} for {{who}}. That left {{left, won}} for ${MONTH}.`,
     allowanceLastUsed:
-      '[Transit Card] Your allowance paid {{amount, won}} for {{who}}. That payment began before the allowance ended.',
+      '[Transit Card Balance] Your allowance paid {{amount, won}} for {{who}}. That payment began before the allowance ended.',
     loadedForThem:
-      '[Transit Card] The {{amount, won}} you paid for {{who}} was loaded on the card ending {{card}}.',
+      '[Transit Card Balance] The {{amount, won}} you paid for {{who}} was loaded on the card ending {{card}}.',
     notLoadedInTime:
-      '[Transit Card] {{amount, won}} for your card ending {{card}} was not loaded in time, so the payer was refunded.',
+      '[Transit Card Balance] {{amount, won}} for your card ending {{card}} was not loaded in time, so the payer was refunded.',
     cancelledByPayer:
-      '[Transit Card] The payer cancelled {{amount, won}} for your card ending {{card}}, and was refunded.',
+      '[Transit Card Balance] The payer cancelled {{amount, won}} for your card ending {{card}}, and was refunded.',
     returnedToPayer:
-      '[Transit Card] {{amount, won}} for your card ending {{card}} was refunded to the payer.',
+      '[Transit Card Balance] {{amount, won}} for your card ending {{card}} was refunded to the payer.',
   },
 };
 

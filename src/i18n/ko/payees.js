@@ -18,7 +18,7 @@ export default {
   send: {
     short: '보내기',
     next: '다음',
-    to: '{{who}} 님에게 교통비 보내기',
+    to: '{{who}}에게 교통비 보내기',
     title: '교통비 보내기',
     terms:
       '상대방이 문자를 받고 휴대폰에 카드를 대면 충전돼요. 하루 안에 충전하지 않으면 환불해 드려요.',
@@ -38,13 +38,13 @@ export default {
     left: '이번 달 {{left, won}} 남음',
     used: '{{monthlyLimit, won}} 중 {{used, won}} 사용',
     short: '용돈 {{left, won}} 남음',
-    from: '{{who}} 님이 주는 교통비 용돈',
+    from: '{{who}}에게 받는 교통비 용돈',
     paidFrom: '결제 수단: {{label}}',
     none: '정해 둔 용돈 없음',
     limit: '월 한도',
     usedHint: '이번 달에 {{used, won}}을 썼어요.',
     terms:
-      '{{who}} 님이 이 카드로 요청하면 한도 안에서 바로 결제하고, 그때마다 문자로 알려 드려요. 한도는 매월 1일에 새로 시작해요. 로그아웃하거나 결제 수단을 삭제하면 용돈도 중단돼요.',
+      '이 카드로 오는 {{who}}의 요청은 한도 안에서 바로 결제하고, 그때마다 문자로 알려 드려요. 한도는 매월 1일에 새로 시작해요. 로그아웃하거나 결제 수단을 삭제하면 용돈도 중단돼요.',
     unlock: '매월 {{monthlyLimit, won}}까지 자동 결제',
     save: '용돈 저장',
     saved: '용돈을 저장했어요',
@@ -53,7 +53,7 @@ export default {
     stop: {
       label: '중단',
       title: '용돈을 중단할까요?',
-      message: '이제 {{who}} 님의 요청은 직접 결제해야 해요.',
+      message: '이제 {{who}}의 요청은 직접 결제해야 해요.',
       confirm: '중단하기',
       done: '용돈을 중단했어요',
     },

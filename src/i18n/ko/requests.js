@@ -23,7 +23,7 @@ export default {
   },
   formerUser: '탈퇴한 회원',
   verified: '인증된\u00a0번호',
-  ownName: '직접 적은 이름: “{{name}}”',
+  ownName: '상대가 적은 이름: “{{name}}”',
   badges: {
     UNPAID: '대기 중',
     NEEDS_USER: '결제 중',
@@ -204,24 +204,24 @@ export default {
   },
   banner: {
     received: {
-      one: '{{who}} 님이 {{amount, won}} 충전을 부탁했어요',
+      one: '{{who}}에게서 {{amount, won}} 충전 요청이 왔어요',
       many: '내 결제를 기다리는 요청이 {{number}}건 있어요',
     },
     sent: {
-      one: '{{who}} 님의 {{amount, won}} 결제를 기다리고 있어요',
+      one: '{{who}}에게 요청한 {{amount, won}}이 아직 결제 전이에요',
       many: '보낸 요청 {{number}}건이 아직 결제 전이에요',
     },
     view: '요청 보기',
   },
   quick: {
     allowance: '용돈으로 {{amount, won}} 충전',
-    again: '{{who}} 님에게 {{amount, won}} 다시 요청',
+    again: '{{who}}에게 {{amount, won}} 다시 요청',
   },
   actions: {
     decline: {
       label: '거절',
       title: '요청을 거절할까요?',
-      message: '{{who}} 님에게 문자로 알려 드려요.',
+      message: '{{who}}에게 문자로 알려 드려요.',
       confirm: '거절하기',
       done: '요청을 거절했어요',
     },
@@ -229,7 +229,7 @@ export default {
       label: '이 번호 차단',
       title: '이 번호를 차단할까요?',
       message:
-        '{{who}} 님의 요청을 더는 받지 않아요. 대기 중인 요청은 거절되고, 용돈도 중단돼요.',
+        '{{who}}의 요청을 더는 받지 않아요. 대기 중인 요청은 거절되고, 용돈도 중단돼요.',
       confirm: '차단하기',
       done: '번호를 차단했어요',
     },
@@ -237,14 +237,14 @@ export default {
     withdraw: {
       label: '요청 취소',
       title: '요청을 취소할까요?',
-      message: '취소하면 {{who}} 님이 결제할 수 없어요.',
+      message: '취소하면 {{who}}에게 보낸 링크로 결제할 수 없어요.',
       confirm: '취소하기',
       done: '요청을 취소했어요',
     },
     remind: {
       label: '다시 알리기',
       title: '한 번 더 알릴까요?',
-      message: '{{who}} 님에게 링크를 다시 보내요. 한 번만 보낼 수 있어요.',
+      message: '{{who}}에게 링크를 다시 보내요. 한 번만 보낼 수 있어요.',
       confirm: '보내기',
       done: '문자를 다시 보내고 있어요',
     },

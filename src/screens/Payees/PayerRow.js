@@ -26,7 +26,12 @@ export default function PayerRow({ payer }) {
     <Panel testID="payer-row" style={styles.panel}>
       <Person {...person} />
       {payer.allowance ? (
-        <AllowanceMeter allowance={payer.allowance} />
+        <View>
+          <Text variant="label" color={colors.goldText}>
+            {t('payees.allowance.title')}
+          </Text>
+          <AllowanceMeter allowance={payer.allowance} />
+        </View>
       ) : (
         <Text color={colors.textSoft}>{t('payees.allowance.none')}</Text>
       )}
