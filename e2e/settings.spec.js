@@ -1,4 +1,5 @@
 import {
+  asThisAccount,
   completeSignIn,
   payWithoutLoading,
   scanCard,
@@ -113,7 +114,9 @@ test('signing out names the money that waits, can erase the cards, and waits for
   await addItem(phone, { name: 'MY-COUPON' });
   await payWithoutLoading(phone, sandbox, card, 30000);
   await phone.restart();
-  await phone.page.route('**/auth/sign-out', () => {});
+  const account = await asThisAccount(phone, sandbox);
+  let isHung = true;
+  await phone.page.route('**/auth/**', route => isHung || route.continue());
 
   await button(phone, 'Settings').click();
   await button(phone, 'Sign out').click();
@@ -125,9 +128,14 @@ test('signing out names the money that waits, can erase the cards, and waits for
   await answerDialog(phone, 'Erase');
 
   await expect(phone.app.getByText('Guest')).toBeVisible({ timeout: 10000 });
-  await expect(phone.app.getByText('The server did not confirm')).toBeVisible();
   const traces = `${card.number}|${number.slice(1)}|MY-COUPON|token`;
   await expect.poll(() => stored(phone)).not.toMatch(new RegExp(traces));
+
+  const status = async () => (await account.send('GET', '/account')).statusCode;
+  expect(await status()).toBe(200);
+  isHung = false;
+  await phone.restart();
+  await expect.poll(status).toBe(401);
 });
 
 test('a name is saved, and one that is too long is refused', async ({

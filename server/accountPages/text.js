@@ -30,7 +30,7 @@ export const deletion = site(
     header: 'Delete account',
     entry: {
       title: 'Delete your account',
-      text: 'Confirm the number of your Transit Card Balance account. You then see what deleting it takes, before anything is deleted.',
+      text: 'Confirm the number of your Transit Card Balance account. Nothing is deleted until you have seen what you would lose.',
       band: "The account's number",
       send: 'Text me a code',
       verify: 'Continue',
@@ -88,7 +88,7 @@ export const deletion = site(
       issuing: amount =>
         `결제한 교환권 ${amount}어치가 아직 발급 중이에요. 발급되면 번호를 문자로 보내 드려요.`,
       always: [
-        '지갑, 저장한 결제 수단, 자동 결제 한도가 삭제돼요.',
+        '지갑, 저장한 결제 수단, 교통비 용돈 설정이 삭제돼요.',
         '로그인한 휴대폰의 카드와 이용 내역은 다음에 인터넷에 연결될 때 지워져요.',
         '이미 충전된 카드 잔액과 보낸 선물은 그대로 쓸 수 있어요.',
         '결제 기록은 이름과 번호를 지운 채로 보관해요.',

@@ -1,7 +1,8 @@
 import { endSessionsOfDeleted } from '../auth/sessions.js';
+import { involves } from '../db/involves.js';
 import { statusIn, updateById } from '../db/queries.js';
 import { cancelTextsTo } from '../messages/outbox.js';
-import { erasePaymentLabels, involves } from '../payments/labels.js';
+import { erasePaymentLabels } from '../payments/labels.js';
 import { endPayOnBehalf } from '../requests/erase.js';
 import { forgetOrdersOf } from '../shop/forget.js';
 import { encryptAttemptsOf } from '../taps/references.js';

@@ -1,6 +1,6 @@
+import { involves } from '../db/involves.js';
 import { statusIn } from '../db/queries.js';
 import { integer, object } from '../http/schemas.js';
-import { involves } from '../payments/labels.js';
 import { countWaiting } from '../requests/view.js';
 
 export const stakesSchema = object({

@@ -24,5 +24,3 @@ export const erasePaymentLabels = (trx, userId) =>
       eb.selectFrom('recharges').select('id').where(involves(userId)),
     )
     .execute();
-
-export { involves };

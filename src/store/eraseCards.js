@@ -1,10 +1,7 @@
-import { forgetCard, selectCards } from './cards';
+import { forgetAllCards } from './cards';
 
 /** Erases every card, with its rides and any statement left from sharing. Rejects if one stays. */
 export const eraseCards =
   () =>
-  (dispatch, getState, { clearSharedFiles }) =>
-    Promise.all([
-      ...selectCards(getState()).map(card => dispatch(forgetCard(card.number))),
-      clearSharedFiles(),
-    ]);
+  (dispatch, _getState, { clearSharedFiles }) =>
+    Promise.all([dispatch(forgetAllCards()), clearSharedFiles()]);

@@ -5,7 +5,7 @@ import { accountErased } from './erasure.js';
 // `items` is the server's last word, null before the first. `edits` came since.
 const NO_COPY = { items: null, edits: [] };
 
-// One copy per account, kept through sign-out so that unsent edits are not lost.
+// One copy per account. Its unsent edits are kept through sign-out.
 // Plain Node imports this file, to test it against the real server.
 const slice = createSlice({
   name: 'wallet',
@@ -30,7 +30,11 @@ const slice = createSlice({
       state.syncError = payload;
     },
     syncedItemsDropped({ copies }, { payload: userId }) {
-      copies[userId] = { ...(copies[userId] ?? NO_COPY), items: null };
+      if (copies[userId]?.edits.length > 0) {
+        copies[userId].items = null;
+      } else {
+        delete copies[userId];
+      }
     },
   },
   extraReducers: builder =>

@@ -4,6 +4,7 @@ export default {
   sendCode: 'POST /auth/otp',
   verifyCode: 'POST /auth/verify',
   signOut: 'POST /auth/sign-out',
+  endSession: 'DELETE /auth/sessions/:id',
   getAccount: 'GET /account',
   updateProfile: 'PATCH /account',
   giveConsent: 'POST /account/consent',

@@ -32,7 +32,7 @@ export default {
     methodsEnd:
       'Any payment method saved on this phone is removed, and its allowances stop.',
     offline:
-      'You are offline, so only this phone is signed out. Any allowance goes on until you sign in and stop it.',
+      'Once the app is back online, any payment method saved on this phone is removed, and its allowances stop.',
     cardsStay:
       'Cards and their rides stay on this phone, for anyone who opens the app. Erase them if you are handing it on.',
     waiting: {
@@ -56,7 +56,6 @@ export default {
     },
     notErased: 'The cards could not be erased, so you are still signed in.',
     done: 'Signed out',
-    doneHereOnly: 'Signed out on this phone. The server did not confirm it.',
   },
   deletion: {
     title: 'Delete account',

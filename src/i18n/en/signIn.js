@@ -23,8 +23,7 @@ export default {
     lead: 'We text them a link. Once they agree, you can recharge, ask and shop.',
     phone: 'Guardian’s mobile number',
     ask: 'Send the link',
-    wrongAge:
-      'Chose the wrong age? Sign out and in again. If this account is new, delete it in Settings first.',
+    wrongAge: 'Chose the wrong age? Support’s common questions say what to do.',
     refused: 'They did not agree. You can ask again.',
     waiting: 'Waiting for their answer',
     linkTo: 'Their link goes by text to',

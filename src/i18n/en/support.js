@@ -60,6 +60,11 @@ export default {
       answer:
         'Register the rider’s date of birth with the card’s issuer; the app cannot do it. For T-money, show the card and an ID at a convenience store or a subway station’s information centre, or register on the T-money website. An unregistered card is charged the adult fare.',
     },
+    wrongAge: {
+      question: 'I chose the wrong age when signing in',
+      answer:
+        'If this account gave the right age before, sign out and in again. Otherwise delete it in Settings and sign up anew.',
+    },
     rewards: {
       question: 'How does reward cash work?',
       answer:

@@ -71,6 +71,12 @@ export default function Settings({ navigation }) {
             label={t('payment.saved.title')}
             onPress={() => open('SavedMethods')}
           />
+          <Row
+            opens
+            icon="cancel"
+            label={t('requests.blocked.title')}
+            onPress={() => open('Blocked')}
+          />
           <SignOutRow />
           <Row
             opens

@@ -4,8 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, confirm, Notice, Sheet, Text, toast } from '../../components';
 import { selectCards } from '../../store/cards';
 import { selectOnline } from '../../store/device';
+import { eraseCards } from '../../store/eraseCards';
 import { selectMoneyWaiting } from '../../store/money/index.js';
-import { eraseCardsAndWallet, signOut } from '../../store/server/signIn';
+import { signOut } from '../../store/server/signOut';
 import { selectUnsentEdits } from '../../store/wallet';
 import { Row } from './Group';
 
@@ -18,11 +19,8 @@ export default function SignOutRow() {
 
   async function leave() {
     setAsking(false);
-    const isConfirmed = await dispatch(signOut());
-    toast(
-      t(isConfirmed ? 'done' : 'doneHereOnly'),
-      isConfirmed ? 'success' : 'error',
-    );
+    await dispatch(signOut());
+    toast(t('done'));
   }
 
   async function eraseAndLeave() {
@@ -32,7 +30,7 @@ export default function SignOutRow() {
       ...t('erase', { returnObjects: true, cards }),
     });
     if (confirmed) {
-      await dispatch(eraseCardsAndWallet()).then(leave, () =>
+      await dispatch(eraseCards()).then(leave, () =>
         toast(t('notErased'), 'error'),
       );
     }

@@ -24,7 +24,7 @@ const erasing = new Mutex();
 /** Erases a deleted account from this phone. Never rejects. */
 export const eraseAccount =
   () =>
-  (dispatch, getState, { server, logError }) =>
+  (dispatch, getState, { server, disk, logError }) =>
     erasing.runExclusive(async () => {
       const profile = selectProfile(getState());
       if (!profile) {
@@ -37,6 +37,8 @@ export const eraseAccount =
         ...(await Promise.allSettled([
           server.endSession({ expired: false }),
           dispatch(eraseMoney(profile.id)),
+          // Damaged data may be this account's, and cannot be told apart.
+          disk.discardCorrupt(),
         ])),
       );
       const failures = results.filter(({ status }) => status === 'rejected');

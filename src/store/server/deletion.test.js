@@ -64,6 +64,14 @@ test('a phone that hears of a deletion made elsewhere erases it too', async () =
   expect(app.select(selectSessionExpired)).toBe(false);
 });
 
+test('deletion also takes what was damaged', async () => {
+  const { storage } = await usedPhone();
+  storage.items.set('slice:wallet', '{"copies":"MINE');
+  const app = await startApp(storage, { clearToken: async () => {} });
+  await app.run(deleteAccount());
+  expect(everything(app)).not.toContain('MINE');
+});
+
 test('a deletion that the server did not confirm erases nothing', async () => {
   const app = await usedPhone({ deleteAccount: { fail: true } });
 

@@ -1,12 +1,7 @@
-import pTimeout from 'p-timeout';
-import { eraseCards } from '../eraseCards';
 import { fetchAccount } from '../money/index.js';
-import { syncedItemsDropped } from '../walletCopies';
 import { catchUp } from './account';
 import { serverApi } from './api';
 import { selectProfile, signedIn } from './session';
-
-const SIGN_OUT_WAIT_MS = 1500;
 
 export const sendCode =
   phone =>
@@ -22,31 +17,6 @@ export const signIn =
     dispatch(signedIn(reply.profile));
     dispatch(catchUp());
   };
-
-/**
- * Ends the session on this phone at once. Resolves to whether the server soon
- * confirmed; if it never hears, the token lapses there.
- */
-export const signOut =
-  () =>
-  async (_dispatch, _getState, { server }) => {
-    const telling = server.client.signOut();
-    const confirmed = pTimeout(telling, {
-      milliseconds: SIGN_OUT_WAIT_MS,
-    }).then(
-      () => true,
-      error => error.code === 'SIGNED_OUT',
-    );
-    await server.endSession({ expired: false });
-    return confirmed;
-  };
-
-/** For a phone that is handed on. What the server has yet to hear of stays. */
-export const eraseCardsAndWallet = () => async (dispatch, getState) => {
-  const { id } = selectProfile(getState());
-  await dispatch(eraseCards());
-  dispatch(syncedItemsDropped(id));
-};
 
 /** A profile that was stored before consent was asked for has none, until it is fetched. */
 export const selectAwaitsConsent = state =>
@@ -90,3 +60,5 @@ export const askGuardian =
       guardianApi.util.upsertQueryData('guardian', undefined, reply),
     );
   };
+
+export { signOut } from './signOut';

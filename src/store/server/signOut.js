@@ -1,7 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { createSlice } from '@reduxjs/toolkit';
-import { eraseCards } from '../eraseCards';
 import { persisted } from '../persistence';
 import { syncedItemsDropped } from '../walletCopies';
 import { selectProfile } from './session';
@@ -42,18 +41,13 @@ export const sendSignOuts =
 /** Ends the session on this phone at once, and waits for no server. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { server }) => {
+  async (dispatch, getState, { server }) => {
+    const { id } = selectProfile(getState());
     const token = await server.getToken();
     if (token) {
       dispatch(signOutQueued(bytesToHex(sha256(token))));
     }
     await server.endSession({ expired: false });
+    dispatch(syncedItemsDropped(id));
     dispatch(sendSignOuts());
   };
-
-/** For a phone that is handed on. What the server has yet to hear of stays. */
-export const eraseCardsAndWallet = () => async (dispatch, getState) => {
-  const { id } = selectProfile(getState());
-  await dispatch(eraseCards());
-  dispatch(syncedItemsDropped(id));
-};
