@@ -37,12 +37,12 @@ describe.each([
     [
       'a field is gone',
       'CORRUPT',
-      rewrite(text => text.replace(/"(ids|rides)"/, '"x"')),
+      rewrite(text => text.replace(/"(ids|reads)"/, '"x"')),
     ],
     [
       'it is newer',
       'NEWER',
-      rewrite(text => text.replace(/(version\\?":)1/, '$199')),
+      rewrite(text => text.replace(/(version\\?":)\d+/, '$199')),
     ],
   ])(
     'because %s, it is told and never overwritten',

@@ -4,7 +4,7 @@ import { selectOnline } from '../device';
 import { selectCardWork } from '../money/selectors.js';
 import { fetchAccount } from '../money/updates.js';
 import { finishHeldCard } from '../money/writes.js';
-import { selectProfile, selectService } from './session';
+import { selectProfile } from './session';
 
 // The longest that a read card is kept waiting for news of a load.
 const ACCOUNT_WAIT = { milliseconds: 1200, message: false };
@@ -50,7 +50,6 @@ export const scanAndFinish =
     const { number } = await dispatch(
       scan({
         ...options,
-        cardTypes: selectService(getState()).cardTypes,
         whileHeld,
         onBalance(card) {
           onBalance?.(card);
