@@ -24,3 +24,13 @@ export const scrollToRow = (list, rowId, count) =>
       return list.getByTestId(rowId).count();
     })
     .toBe(count);
+
+/** Puts a simulated card of the test's own in the tray, as it is now. */
+export const copyToTray = ({ page }, card) =>
+  page.evaluate(
+    entry => window.workbench.cards.copyIn(entry),
+    JSON.stringify({ name: 'Test card', card }),
+  );
+
+export const openRides = ({ app }) =>
+  app.getByRole('tab', { name: /Rides|승하차/ }).click();

@@ -20,6 +20,7 @@ export const colors = {
   success: '#166534',
   error: '#B91C1C',
   pending: '#92400E',
+  pendingOnDark: '#FDBA74',
 
   line: 'rgba(245, 158, 11, 0.3)',
   rule: '#E5E7EB',
@@ -65,6 +66,16 @@ export const cardColors = {
   UPASS: { from: '#6B4A9E', to: '#2E1F4D', accent: '#E5D4F7' },
   OTHER: { from: '#63605C', to: '#2E2E2E', accent: '#F5E7C6' },
 };
+
+export const stickerColors = [
+  '#FDE047',
+  '#86EFAC',
+  '#7DD3FC',
+  '#F9A8D4',
+  '#FDBA74',
+  '#C4B5FD',
+  '#FFFFFF',
+];
 
 // The shop's pictures, by category: a ticket's two ends, and its backdrop.
 export const productColors = {

@@ -1,12 +1,5 @@
 import { maskCardNumber } from '../../core/rules/index.js';
-import { won } from '../i18n';
-import i18n from '../i18n';
-
-// Less than two adult base fares in Seoul.
-const LOW_BALANCE = 3100;
-
-export const isLow = card =>
-  card.lastBalance !== null && card.lastBalance < LOW_BALANCE;
+import i18n, { won } from '../i18n';
 
 export const cardTypeName = type =>
   i18n.t([`rules.cardTypes.${type}`, 'rules.cardTypes.OTHER']);

@@ -9,27 +9,40 @@ function partsOf(date) {
   return { year, day, month: say('months').split(' ')[month - 1] };
 }
 
-/** 'YYYY-MM' → "Jan" */
-export const formatMonth = month => partsOf(month).month;
-
 /** 'YYYY-MM' or 'YYYY-MM-DD' → "Jan 2027" */
 export const formatMonthOfYear = date => say('monthOfYear', partsOf(date));
 
 /** An instant or 'YYYY-MM-DD' → "Jan 6, 2027" */
 export const formatDate = date => say('dayOfYear', partsOf(seoulDay(date)));
 
-/** "Today", "Yesterday", "Jan 4", and with its year before this one. */
-export function formatDay(instant, now = new Date()) {
+/** "Jan 4", with its year before this one. */
+export function formatShortDate(instant, now = new Date()) {
   const day = seoulDay(instant);
-  const today = seoulDay(now);
-  if (day === today) {
+  const thisYear = day.slice(0, 4) === seoulDay(now).slice(0, 4);
+  return say(thisYear ? 'day' : 'dayOfYear', partsOf(day));
+}
+
+function nearDayName(instant, now) {
+  const day = seoulDay(instant);
+  if (day === seoulDay(now)) {
     return say('today');
   }
-  if (day === seoulDay(after(now, -DAY))) {
-    return say('yesterday');
-  }
-  const thisYear = day.slice(0, 4) === today.slice(0, 4);
-  return say(thisYear ? 'day' : 'dayOfYear', partsOf(day));
+  return day === seoulDay(after(now, -DAY)) ? say('yesterday') : null;
+}
+
+/** "Today", "Yesterday", or else the short date. */
+export const formatDay = (instant, now = new Date()) =>
+  nearDayName(instant, now) ?? formatShortDate(instant, now);
+
+/** "Today · Thu, Jan 7" or "Mon, Jan 4". */
+export function formatDayHeading(instant, now = new Date()) {
+  const weekday =
+    say('weekdays').split(' ')[new Date(seoulDay(instant)).getUTCDay()];
+  const date = say('withWeekday', {
+    weekday,
+    date: formatShortDate(instant, now),
+  });
+  return [nearDayName(instant, now), date].filter(Boolean).join(' · ');
 }
 
 export const formatDateTime = (instant, now) =>

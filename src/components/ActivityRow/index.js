@@ -6,13 +6,14 @@ import Panel from '../Panel';
 import Text from '../Text';
 
 /**
- * Title and amount over subtitle and note, beside an icon. `badge` is a node
- * that ends the second line, and `children` continue beneath the row.
+ * Title and amount over subtitle and note, beside an icon. `detail` follows the title,
+ * `badge` is a node that ends the last line, and `children` continue beneath the row.
  */
 export default function ActivityRow({
   icon,
   tone,
   title,
+  detail,
   subtitle,
   amount,
   amountColor = colors.text,
@@ -38,6 +39,7 @@ export default function ActivityRow({
               </Text>
             ) : null}
           </View>
+          <Caption>{detail}</Caption>
           <View style={[line, !stacked && styles.wrap]}>
             <Caption>{subtitle}</Caption>
             <Caption>{note}</Caption>

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, {
   ClipPath,
   Defs,
@@ -9,14 +9,18 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { cardColors, colors } from '../../constants';
+import { cardColors, colors, radius, stickerColors } from '../../constants';
+import Text from '../Text';
 import { MOTIFS } from './motifs';
 
 const OUTLINE = { width: 86, height: 54, rx: 7 };
 const CHIP_LINES = 'M9 14.5h13M15.5 9v11';
 
-/** A drawing of a card of this `type`. Decoration: name the card beside it. */
-export default function CardFace({ type, width = 64, style }) {
+/**
+ * A drawing of a card of this `type`. Given its `number`, a sticker sets it apart
+ * from others of the type. Decoration: name the card beside it.
+ */
+export default function CardFace({ type, number, width = 64, style }) {
   const id = useId().replace(/\W/g, '');
   const { from, to, accent } = cardColors[type] ?? cardColors.OTHER;
   const { faint, bold } = MOTIFS[type] ?? MOTIFS.OTHER;
@@ -48,6 +52,28 @@ export default function CardFace({ type, width = 64, style }) {
         <Rect x={9} y={9} width={13} height={11} rx={2.5} fill={colors.gold} />
         <Path d={CHIP_LINES} stroke={to} strokeWidth={0.6} opacity={0.5} />
       </Svg>
+      {number && <Sticker digits={number.slice(-4)} />}
     </View>
   );
 }
+
+function Sticker({ digits }) {
+  const backgroundColor = stickerColors[digits % stickerColors.length];
+  return (
+    <View style={[styles.sticker, { backgroundColor }]}>
+      <Text variant="label" color={colors.navy} maxFontSizeMultiplier={1}>
+        {digits}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sticker: {
+    position: 'absolute',
+    left: '8%',
+    bottom: '12%',
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+  },
+});

@@ -8,9 +8,17 @@ import Text from '../Text';
 
 /**
  * `children` extend the navy panel downwards. `flush` squares its corners for
- * a TabBar to follow. `onBack={null}` hides the back button.
+ * a TabBar to follow. `onBack={null}` hides the back button. `middle` is a node
+ * that takes the title's place.
  */
-export default function Header({ title, action, onBack, flush, children }) {
+export default function Header({
+  title,
+  middle,
+  action,
+  onBack,
+  flush,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -27,17 +35,19 @@ export default function Header({ title, action, onBack, flush, children }) {
             />
           )}
         </View>
-        <Text
-          center
-          role="heading"
-          variant="heading"
-          color={colors.white}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        {middle ?? (
+          <Text
+            center
+            role="heading"
+            variant="heading"
+            color={colors.white}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         <View style={styles.side}>
           {action && <IconButton kind="glass" {...action} />}
         </View>

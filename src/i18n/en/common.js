@@ -77,6 +77,8 @@ export default {
   },
   dates: {
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+    withWeekday: '{{weekday}}, {{date}}',
     today: 'Today',
     yesterday: 'Yesterday',
     day: '{{month}} {{day}}',

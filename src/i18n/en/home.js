@@ -24,7 +24,7 @@ export default {
   signIn: 'Sign in',
   signInHint: 'Earn reward cash',
   recent: 'Recent activity',
-  noActivity: 'Fares and recharges show here once you check a card.',
+  rechargeCard: 'Recharge {{card}}',
   seeAll: 'See all',
   bar: {
     Home: 'Home',

@@ -80,6 +80,8 @@ export default {
   },
   dates: {
     months: '1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월',
+    weekdays: '일 월 화 수 목 금 토',
+    withWeekday: '{{date}} {{weekday}}요일',
     today: '오늘',
     yesterday: '어제',
     day: '{{month}} {{day}}일',

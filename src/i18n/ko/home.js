@@ -24,7 +24,7 @@ export default {
   signIn: '로그인',
   signInHint: '적립금 모으기',
   recent: '최근 이용 내역',
-  noActivity: '카드를 조회하면 요금과 충전 내역이 여기에 보여요.',
+  rechargeCard: '{{card}} 충전',
   seeAll: '전체 보기',
   bar: { Home: '홈', Cards: '내 카드', Recharges: '내역', Settings: '설정' },
 };

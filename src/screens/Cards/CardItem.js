@@ -6,6 +6,7 @@ import {
   CardFace,
   Icon,
   IconButton,
+  StatusBadge,
   Text,
   Touchable,
 } from '../../components';
@@ -40,7 +41,15 @@ export default function CardItem({ card, onOpen, onRename, onForget }) {
       testID="saved-card"
     >
       <Touchable onPress={onOpen} style={styles.row}>
-        <CardFace type={card.type} width={84} />
+        <View style={styles.face}>
+          <CardFace type={card.type} number={card.number} width={88} />
+          {card.fareClass && (
+            <StatusBadge
+              tone={card.fareClass === 'ADULT' ? 'neutral' : 'success'}
+              label={t(`cards.fareClasses.${card.fareClass}`)}
+            />
+          )}
+        </View>
         <View style={styles.words}>
           {card.nickname ? (
             <Text variant="strong" maxFontSizeMultiplier={1.5}>
@@ -64,5 +73,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     paddingRight: space.md,
   },
+  face: { alignItems: 'center', gap: 6 },
   words: { flex: 1, marginLeft: 14 },
 });

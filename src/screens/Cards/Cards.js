@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   confirm,
+  LinkRow,
   List,
   Screen,
   StateView,
@@ -69,6 +70,14 @@ export default function Cards({ navigation }) {
             onForget={() => forget(card)}
           />
         )}
+        ListFooterComponent={
+          <LinkRow
+            icon="content-save-outline"
+            label={t('cards.backup.title')}
+            hint={t('cards.backup.hint')}
+            onPress={() => navigation.navigate('CardBackup')}
+          />
+        }
         ListEmptyComponent={
           <StateView
             icon="credit-card-multiple-outline"

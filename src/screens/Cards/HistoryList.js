@@ -1,127 +1,102 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HISTORY_LIMIT, isLow } from '../../../core/card/index.js';
-import { List, Notice, StateView, StorageNotice, Text } from '../../components';
+import { journeyRows, transactionRows } from '../../../core/card/index.js';
+import { List, StateView, StorageNotice, Text } from '../../components';
 import { colors, space } from '../../constants';
-import { withBalanceAmong, withTapAmong } from '../../utils/fares';
-import RepeatRecharge from '../Payment/RepeatRecharge';
-import QuickAsk from '../Requests/QuickAsk';
-import RideRow from './RideRow';
-import Spending from './Spending';
+import DayHeading, { withDayHeadings } from './DayHeading';
+import HistoryPending from './HistoryPending';
+import HoleRow from './HoleRow';
+import JourneyRow from './JourneyRow';
 import TransactionRow from './TransactionRow';
 
 const LISTS = {
-  txns: {
-    Row: TransactionRow,
-    emptyIcon: 'swap-vertical',
-    completer: history => withTapAmong(history.rides),
-  },
+  txns: { rowsOf: transactionRows, emptyIcon: 'swap-vertical' },
   rides: {
-    Row: RideRow,
+    rowsOf: history => withDayHeadings(journeyRows(history)),
     emptyIcon: 'train-bus',
-    completer: history => withBalanceAmong(history.txns),
   },
 };
-const FOLD_AFTER = 40;
-// Folding lengthens the list's window. With less than this left to scroll, the
-// list would spring back to its top and unfold again.
-const ROOM_TO_FOLD = 320;
+const ROWS = {
+  DAY: DayHeading,
+  HOLE: HoleRow,
+  JOURNEY: JourneyRow,
+  PAYMENT: TransactionRow,
+  RECHARGE: TransactionRow,
+};
 
-/** One tab of Card detail. `rows` is 'txns' or 'rides'. */
+/** One tab of Card detail, from useHistory. `list` is 'txns' or 'rides'; `children` head it. */
 export default function HistoryList({
-  card,
-  rows,
+  list,
   history,
+  describe,
+  loadOlder,
   failed,
-  onRetry,
-  onFold,
+  retry,
+  children,
 }) {
   const { t } = useTranslation();
-  const folded = useRef(false);
-  useFocusEffect(useCallback(() => onFold(folded.current), [onFold]));
-
-  function follow({ nativeEvent }) {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const room = contentSize.height - layoutMeasurement.height;
-    folded.current = folded.current
-      ? contentOffset.y > 0
-      : contentOffset.y > FOLD_AFTER && room > ROOM_TO_FOLD;
-    onFold(folded.current);
-  }
-
-  const renderItem = useMemo(() => {
-    const { Row, completer } = LISTS[rows];
-    const complete = history && completer(history);
-    return ({ item }) => <Row {...complete(item)} />;
-  }, [rows, history]);
-
-  const data = history?.[rows] ?? [];
-  const limit = HISTORY_LIMIT[rows].toLocaleString('en');
-  const empty = failed ? (
-    <StateView
-      state="error"
-      title={t('cards.historyFailed.title')}
-      message={t('cards.historyFailed.message')}
-      onRetry={onRetry}
-    />
-  ) : (
-    <StateView
-      state={history === undefined ? 'loading' : 'empty'}
-      icon={LISTS[rows].emptyIcon}
-      title={t(`cards.empty.${rows}.title`)}
-      message={t(`cards.empty.${rows}.message`)}
-    />
+  const { rowsOf, emptyIcon } = LISTS[list];
+  const rows = useMemo(
+    () => (history ? rowsOf(history) : []),
+    [history, rowsOf],
   );
+  const renderItem = useCallback(
+    ({ item }) => {
+      const Row = ROWS[item.kind];
+      return <Row row={item} describe={describe} />;
+    },
+    [describe],
+  );
+
+  function ending() {
+    if (history === undefined || history?.hasOlder) {
+      return <HistoryPending failed={failed} retry={retry} />;
+    }
+    return rows.length === 0 ? (
+      <StateView
+        icon={emptyIcon}
+        title={t(`cards.empty.${list}.title`)}
+        message={t(`cards.empty.${list}.message`)}
+      />
+    ) : (
+      <Text
+        center
+        variant="caption"
+        color={colors.textSoft}
+        style={styles.advice}
+      >
+        {t('cards.readOften')}
+      </Text>
+    );
+  }
 
   return (
     <List
-      testID={`${rows}-list`}
-      data={data}
+      testID={`${list}-list`}
+      data={rows}
       renderItem={renderItem}
-      initialNumToRender={7}
-      onScroll={follow}
-      scrollEventThrottle={32}
-      ListHeaderComponent={rows === 'txns' ? <Notes card={card} /> : null}
-      ListEmptyComponent={empty}
-      ListFooterComponent={
-        data.length > 0 ? (
-          <Text
-            center
-            variant="caption"
-            color={colors.textSoft}
-            style={styles.limit}
-          >
-            {t(`cards.limit.${rows}`, { limit })}
-          </Text>
-        ) : null
+      initialNumToRender={8}
+      onEndReached={history?.hasOlder ? loadOlder : undefined}
+      onEndReachedThreshold={0.3}
+      contentContainerStyle={styles[list]}
+      ListHeaderComponent={
+        <View style={styles.notes}>
+          <StorageNotice style={!children && styles.alone} />
+          {children}
+        </View>
       }
+      ListFooterComponent={ending()}
+      ListFooterComponentStyle={styles.ending}
     />
-  );
-}
-
-function Notes({ card }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.notes}>
-      <StorageNotice />
-      {card.capability === 'READ_ONLY' && (
-        <Notice
-          icon="eye-outline"
-          title={t(
-            card.lastBalance === null ? 'cards.viewOnly' : 'cards.readOnly',
-          )}
-        />
-      )}
-      <QuickAsk card={card} low={isLow(card)} />
-      <RepeatRecharge card={card} />
-      <Spending spending={card.spending} />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  txns: { paddingTop: space.md },
+  rides: { paddingTop: 0, gap: 6 },
   notes: { gap: space.sm },
-  limit: { padding: space.md },
+  alone: { marginTop: space.md },
+  ending: { flexGrow: 1 },
+  advice: { padding: space.md },
 });

@@ -1,11 +1,11 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { parseNickname } from '../../../core/card/index.js';
 import { Button, confirmDiscard, Field, Sheet } from '../../components';
 import { cardRenamed } from '../../store/cards';
 import { cardTypeName } from '../../utils/cardWords';
 import { validateWith } from '../../utils/forms';
-import { parseNickname } from './nickname';
 
 export default function RenameSheet({ card, onClose }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function RenameSheet({ card, onClose }) {
   const { isDirty, error } = fieldState;
 
   const save = handleSubmit(({ nickname }) => {
-    dispatch(cardRenamed(card.number, parseNickname(nickname)));
+    dispatch(cardRenamed(card.number, nickname));
     onClose();
   });
 

@@ -1,16 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stopName } from '../../../core/card/index.js';
-import { won } from '../../i18n';
+import { operatorName } from '../../../core/card/index.js';
 import { ActivityRow } from '../../components';
 import { colors } from '../../constants';
+import { won } from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 import { MODE_LOOKS } from './modeLooks';
+import { balanceAfterText, joined } from './words';
 
-function TransactionRow({ kind, amount, balanceAfter, at, mode, stop }) {
+function TransactionRow({ row, describe }) {
   const { t, i18n } = useTranslation();
-  const place = stop && stopName(stop, i18n.language);
-  const fareFor = place ?? (mode && t(`cards.modes.${mode}`));
+  const { kind, charge, amount, balanceAfter, at, mode, stop, transportCode } =
+    row;
+  const { name, sign } = describe(stop);
+  const place = name ?? (mode && operatorName(transportCode, i18n.language));
   const recharge = kind === 'RECHARGE';
   return (
     <ActivityRow
@@ -18,14 +21,12 @@ function TransactionRow({ kind, amount, balanceAfter, at, mode, stop }) {
       icon={recharge ? 'plus' : 'contactless-payment'}
       tone={recharge ? 'success' : 'gold'}
       {...MODE_LOOKS[mode]}
-      title={[t(`cards.kinds.${kind}`), fareFor].filter(Boolean).join(' · ')}
+      title={joined(t(`cards.kinds.${charge ?? kind}`), place)}
+      detail={sign}
       subtitle={at ? formatDateTime(at) : t('cards.noDate')}
       amount={recharge ? `+${won(amount)}` : won(-amount)}
       amountColor={recharge ? colors.success : colors.text}
-      note={
-        balanceAfter !== null &&
-        t('cards.balanceAfter', { amount: won(balanceAfter) })
-      }
+      note={balanceAfterText(balanceAfter)}
     />
   );
 }

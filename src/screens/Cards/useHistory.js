@@ -1,24 +1,37 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadHistory, selectHistory } from '../../store/histories';
+import { useStops } from '../../hooks/useStops';
+import {
+  loadHistory,
+  loadWholeHistory,
+  selectHistory,
+} from '../../store/histories';
 
-/** A card's saved history: undefined while it loads, null when there is none. */
-export default function useHistory(number) {
+/**
+ * A card's saved `history`: undefined while it loads, null when there is none. It
+ * is only the newest part until `loadOlder` is called, unless `whole` is set.
+ * `describe` names its stops.
+ */
+export default function useHistory(number, { whole = false } = {}) {
   const dispatch = useDispatch();
   const history = useSelector(state => selectHistory(state, number));
+  const [wantsWhole, setWantsWhole] = useState(whole);
   const [failed, setFailed] = useState(false);
-  const missing = history === undefined;
-
-  const load = useCallback(() => {
-    setFailed(false);
-    dispatch(loadHistory(number)).catch(() => setFailed(true));
-  }, [dispatch, number]);
+  const missing =
+    history === undefined || (wantsWhole && Boolean(history?.hasOlder));
 
   useEffect(() => {
-    if (missing) {
-      load();
+    if (missing && !failed) {
+      const load = wantsWhole ? loadWholeHistory : loadHistory;
+      dispatch(load(number)).catch(() => setFailed(true));
     }
-  }, [missing, load]);
+  }, [dispatch, number, missing, wantsWhole, failed]);
 
-  return { history, failed: failed && missing, onRetry: load };
+  return {
+    history: whole && missing ? undefined : history,
+    describe: useStops(history?.rides).describe,
+    failed: failed && missing,
+    retry: () => setFailed(false),
+    loadOlder: () => setWantsWhole(true),
+  };
 }

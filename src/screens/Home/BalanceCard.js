@@ -4,36 +4,47 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { maskCardNumber } from '../../../core/rules/index.js';
 import { CardFace, Gradient, Icon, Text, Touchable } from '../../components';
-import { colors, gradients, radius, space } from '../../constants';
+import {
+  colors,
+  gradients,
+  radius,
+  space,
+  TOUCH_TARGET,
+} from '../../constants';
 import { selectLastCard } from '../../store/cards';
 import { selectNfc } from '../../store/device';
-import { cardName } from '../../utils/cardWords';
+import { cardLabel, cardName } from '../../utils/cardWords';
 import useLargeText from '../../utils/useLargeText';
 import Balance from '../Cards/Balance';
+import RechargeButton from '../Cards/RechargeButton';
 
 export default function BalanceCard() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const card = useSelector(selectLastCard);
   if (!card) {
     return <NoCard />;
   }
   return (
-    <Touchable
-      testID="last-card"
-      onPress={() => navigation.navigate('CardDetail', { number: card.number })}
-    >
-      <Surface>
+    <Surface>
+      <Touchable
+        testID="last-card"
+        onPress={() =>
+          navigation.navigate('CardDetail', { number: card.number })
+        }
+      >
         <View style={styles.row}>
-          <View style={styles.tag}>
-            <Text
-              variant="label"
-              color={colors.gold}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-            >
-              {cardName(card)}
-            </Text>
-          </View>
+          <CardFace type={card.type} width={34} />
+          <Text
+            variant="strong"
+            color={colors.gold}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.name}
+          >
+            {cardName(card)}
+          </Text>
           <Text
             variant="caption"
             color={colors.textSoftOnDark}
@@ -44,12 +55,16 @@ export default function BalanceCard() {
           </Text>
           <Icon name="chevron-right" color={colors.gold} />
         </View>
-        <View style={[styles.row, styles.wrap]}>
-          <Balance card={card} />
-          <CardFace type={card.type} width={84} style={styles.face} />
-        </View>
-      </Surface>
-    </Touchable>
+        <Balance card={card} style={styles.balance}>
+          <View style={styles.roomForButton} />
+        </Balance>
+      </Touchable>
+      <RechargeButton
+        card={card}
+        aria-label={t('home.rechargeCard', { card: cardLabel(card) })}
+        style={!largeText && styles.besideBalance}
+      />
+    </Surface>
   );
 }
 
@@ -100,6 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 14,
     padding: space.lg,
+    paddingVertical: 14,
     borderRadius: 22,
     borderWidth: 1,
     borderColor: colors.goldEdge,
@@ -122,16 +138,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glass,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  wrap: { flexWrap: 'wrap' },
   words: { flex: 1, gap: space.xs },
-  tag: {
-    flexShrink: 1,
-    paddingHorizontal: 10,
-    paddingVertical: space.xs,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.goldEdge,
-  },
+  name: { flexShrink: 1 },
+  balance: { marginTop: space.sm },
+  // The button lies over the card's own press area, since buttons cannot nest.
+  roomForButton: { height: TOUCH_TARGET },
+  besideBalance: { position: 'absolute', top: 42, right: space.lg },
   number: { flexGrow: 1, flexShrink: 0 },
   face: { marginHorizontal: 2, transform: [{ rotate: '-8deg' }] },
 });

@@ -10,10 +10,10 @@ import { selectLastCard } from '../../store/cards';
 import { selectProfile } from '../../store/server/session';
 import { lastMonths } from '../../utils/spending';
 import useLargeText from '../../utils/useLargeText';
+import { sumText } from '../Cards/words';
 
 export default function Figures() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const open = useMoneyAction();
   const largeText = useLargeText();
   const profile = useSelector(selectProfile);
@@ -27,17 +27,23 @@ export default function Figures() {
         onPress={() => open('Rewards')}
         testID="reward-cash"
       />
-      {card?.spending.months.length > 0 && (
-        <Figure
-          icon="chart-bar"
-          caption={t('cards.spending.thisMonth')}
-          value={won(lastMonths(card.spending, 1)[0].total)}
-          onPress={() =>
-            navigation.navigate('CardDetail', { number: card.number })
-          }
-        />
-      )}
+      {card?.spending.months.length > 0 && <ThisMonth card={card} />}
     </View>
+  );
+}
+
+function ThisMonth({ card: { number, spending } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [{ month, total, complete }] = lastMonths(spending, 1);
+  return (
+    <Figure
+      icon="chart-bar"
+      caption={t('cards.spending.thisMonth')}
+      value={sumText(total, complete)}
+      onPress={() => navigation.navigate('CardMonth', { number, month })}
+      testID="this-month"
+    />
   );
 }
 
@@ -49,26 +55,25 @@ function Figure({ icon, caption, value, ...props }) {
         <Text variant="caption" color={colors.textSoft} style={styles.words}>
           {caption}
         </Text>
+        <Icon name="chevron-right" color={colors.goldText} size={16} />
       </View>
-      <View style={[styles.row, styles.line]}>
-        <Text variant="title" color={colors.navy} style={styles.words}>
-          {value}
-        </Text>
-        <Icon name="chevron-right" color={colors.goldText} size={20} />
-      </View>
+      <Text variant="heading" color={colors.navy}>
+        {value}
+      </Text>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: space.md },
+  figures: { gap: 10 },
   row: { flexDirection: 'row' },
   figure: {
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '46%',
-    gap: 2,
-    paddingRight: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
     backgroundColor: colors.card,
   },
   line: { alignItems: 'center', gap: space.xs },

@@ -2,15 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { Gradient, Icon, Text, Touchable } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
 import useMoneyAction from '../../hooks/useMoneyAction';
+import { selectLastCard } from '../../store/cards';
+import { selectProfile } from '../../store/server/session';
 
 /** Drawn on Home only: its other items push screens. */
 export default function FloatingBar({ onLayout }) {
   const { navigate } = useNavigation();
   const open = useMoneyAction();
   const { bottom } = useSafeAreaInsets();
+  const guestCard = useSelector(state =>
+    selectProfile(state) ? null : selectLastCard(state),
+  );
+  // A guest has no recharges to list, but their rides are on the phone.
+  const openHistory = () =>
+    guestCard
+      ? navigate('CardDetail', { number: guestCard.number })
+      : open('Recharges');
   return (
     <View
       onLayout={onLayout}
@@ -28,7 +39,11 @@ export default function FloatingBar({ onLayout }) {
           icon="credit-card-multiple-outline"
           onOpen={navigate}
         />
-        <Item name="Recharges" icon="receipt-text-outline" onOpen={open} />
+        <Item
+          name="Recharges"
+          icon="receipt-text-outline"
+          onOpen={openHistory}
+        />
         <Item name="Settings" icon="cog-outline" onOpen={navigate} />
       </View>
     </View>

@@ -47,7 +47,7 @@ export function ScanTile() {
     >
       <Gradient colors={gradients.gold} direction="across" style={styles.scan}>
         <View style={styles.scanWell}>
-          <Icon name="cellphone-nfc" color={colors.gold} size={26} />
+          <Icon name="cellphone-nfc" color={colors.gold} size={24} />
         </View>
         <View style={styles.words}>
           <Text variant="heading" color={colors.navy}>
@@ -75,7 +75,7 @@ function Tile({ name, icon, badge, onOpen }) {
       style={[styles.tile, largeText && styles.wideTile]}
     >
       <View>
-        <IconWell icon={icon} size={46} />
+        <IconWell icon={icon} size={40} />
         {badge ? (
           <Text
             center
@@ -100,14 +100,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: 14,
+    paddingVertical: 9,
+    paddingHorizontal: space.md,
     borderRadius: radius.row,
     borderWidth: 1,
     borderColor: colors.gold,
   },
   scanWell: {
-    width: 46,
-    height: 46,
+    width: 42,
+    height: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
@@ -115,7 +116,12 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
-  tile: { width: '25%', alignItems: 'center', gap: 6, paddingVertical: 10 },
+  tile: {
+    width: '25%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 6,
+  },
   wideTile: { width: '50%' },
   badge: {
     position: 'absolute',

@@ -1,3 +1,0 @@
-import { parseWords } from '../../../core/rules/index.js';
-
-export const parseNickname = input => parseWords(input, 20);
