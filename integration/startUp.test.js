@@ -92,6 +92,14 @@ it('counts callers behind the proxy apart, and turns off each listed method', as
   }
 });
 
+it('warns when the proxy is not the one that TRUST_PROXY names', async () => {
+  assert.doesNotMatch(service.log(), /TRUST_PROXY/);
+  await service.restart({ TRUST_PROXY: '192.0.2.1' });
+  const headers = { 'x-forwarded-for': '192.0.2.2' };
+  await overHttp(service.url)({ method: 'GET', url: '/health', headers });
+  await eventually(() => assert.match(service.log(), /TRUST_PROXY/));
+});
+
 /** A relay to the database. `silence` makes its open connections drop everything, as a failover can. */
 async function relayTo(t, databaseUrl) {
   const url = new URL(databaseUrl);

@@ -11,6 +11,7 @@ import { authenticate } from './auth/authenticate.js';
 import { networkOf } from './auth/network.js';
 import signInRoutes from './auth/routes.js';
 import { limitNesting } from './http/nesting.js';
+import { warnOfUntrustedProxy } from './http/proxy.js';
 import { sendRefusal } from './http/refusals.js';
 import { boolean, object, refusal, string } from './http/schemas.js';
 import keyRoutes from './idempotency/routes.js';
@@ -106,6 +107,7 @@ export async function buildApp(ctx) {
     keyGenerator: ({ ip }) => networkOf(ip),
     errorResponseBuilder: () => new Refusal('TOO_MANY_CALLS'),
   });
+  app.addHook('onRequest', warnOfUntrustedProxy());
   app.addHook('onRequest', app.rateLimit());
   app.addHook('preValidation', limitNesting);
 

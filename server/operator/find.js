@@ -6,6 +6,7 @@ import {
   rechargeStage,
   tryRule,
 } from '../../core/rules/index.js';
+import { involves } from '../db/involves.js';
 import { anyOf } from '../db/queries.js';
 import { idIn } from './ids.js';
 
@@ -43,11 +44,7 @@ function* searchesFor(db, text) {
 async function readMoney(db, userId) {
   const all = table => db.selectFrom(table).selectAll();
   const recharges = await all('recharges')
-    .where(eb =>
-      eb('userId', '=', userId).or(
-        eb('payerId', '=', userId).and('payerId', '<>', eb.ref('userId')),
-      ),
-    )
+    .where(involves(userId))
     .orderBy('seq')
     .execute();
   const orders = await all('orders')

@@ -4,6 +4,7 @@ const HIDDEN = '[hidden]';
 const MAX_READ = 2000;
 const MAX_LENGTH = 300;
 const MAX_CAUSES = 4;
+const PUBLIC_FIELDS = ['type', 'method', 'language', 'operation', 'productId'];
 
 // What a provider may quote that we did not send it, or sent in another form.
 const PRIVATE = [
@@ -23,7 +24,9 @@ const PRIVATE = [
 const stringsIn = value =>
   typeof value === 'string'
     ? [value]
-    : Object.values(value ?? {}).flatMap(stringsIn);
+    : Object.entries(value ?? {}).flatMap(([field, inner]) =>
+        PUBLIC_FIELDS.includes(field) ? [] : stringsIn(inner),
+      );
 
 const asWholeWord = text =>
   new RegExp(`(?<![a-z\\d])${text.replace(/\W/g, '\\$&')}(?![a-z\\d])`, 'gi');
@@ -42,7 +45,7 @@ function describe(error, depth = 1) {
 /** Why a provider's call failed, without anything in `sent` or shaped like a number or a key. */
 export function causeOf(error, sent) {
   const quoted = stringsIn(sent)
-    .filter(Boolean)
+    .filter(text => text && text.length <= MAX_READ)
     .flatMap(text => [
       text,
       JSON.stringify(text).slice(1, -1),

@@ -7,11 +7,15 @@ const causeOfMessage = (message, sent) => causeOf(new Error(message), sent);
 it('keeps what an operator needs', () => {
   for (const message of [
     '401 bad API key',
+    'LMS is not enabled',
     '503 Service Unavailable',
     'INVALID_AUTHORIZATION_HEADER_FORMAT',
     '발신번호가 등록되지 않았습니다',
   ]) {
-    assert.equal(causeOfMessage(message, { to: '+821012345678' }), message);
+    assert.equal(
+      causeOfMessage(message, { to: '+821012345678', type: 'LMS' }),
+      message,
+    );
   }
   const cause = Object.assign(new Error('no route'), { code: 'EHOSTUNREACH' });
   assert.equal(
@@ -60,5 +64,6 @@ it('hides numbers, addresses and keys in any form', () => {
 });
 
 it('gives one short line for a whole page', () => {
-  assert.match(causeOfMessage('<p>Down</p>\n'.repeat(100000)), /^.{300}$/);
+  const page = '<p>Down</p>\n'.repeat(100000);
+  assert.match(causeOfMessage(page, { body: page }), /^.{300}$/);
 });
