@@ -131,6 +131,10 @@ it('says all that it said of each row, profile and wallet, and gives each its st
     if (said.row.refund) {
       says.row.refundAt = said.row.refundAt;
     }
+    // The first release did not tell the customer that this one was a case.
+    if (name === 'recharges: torn for days') {
+      said.row.withOperator = true;
+    }
     assert.deepEqual({ name, ...fieldsOf(said, says) }, { name, ...said });
   }
   await checkStages(0);
@@ -171,6 +175,17 @@ it('remembers keys, daily counts and blocks', async () => {
 
   const { user, payer, card } = story('requests: blocked');
   assert.equal((await ask(user, payer, card)).code, 'PAYER_UNAVAILABLE');
+});
+
+it('finds payees in paid requests, and lists earlier blocks', async () => {
+  const listed = async (name, url) => {
+    const { said, payer } = story(name);
+    const { items } = await callers.holderOf(payer.token).get(url);
+    return items.map(({ phone }) => phone === said.profile.phone);
+  };
+  assert.deepEqual(await listed('requests: loaded', '/payees'), [true]);
+  assert.deepEqual(await listed('requests: sent', '/payees'), []);
+  assert.deepEqual(await listed('requests: blocked', '/blocks'), [true]);
 });
 
 it('carries every row to its end, with no won lost or doubled', async () => {
