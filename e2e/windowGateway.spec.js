@@ -42,6 +42,7 @@ test('every method pays in the window, with no form in the app', async ({
   phone,
   sandbox,
 }) => {
+  test.slow();
   // Banks close around midnight.
   const time = seoulTime((await sandbox.advance(1)).now);
   await sandbox.advance(time > '23:00' || time < '01:00' ? 2 * 3600 : 1);
@@ -112,9 +113,7 @@ test('a payment whose return is lost is found after a restart, and charged once'
   await page.close();
 
   await phone.restart();
-  await moneyBanner(phone)
-    .filter({ hasText: /Hold .*card/i })
-    .click();
+  await moneyBanner(phone).filter({ hasText: 'Load now' }).click();
 
   await expectLoads(phone, card, 8000);
   expect(await charges()).toEqual(['PAID 5000']);

@@ -13,7 +13,7 @@ const NFC = [
 const UNLOCK = [
   ['pass', 'Pass'],
   ['cancel', 'Cancel'],
-  ['none', 'No lock'],
+  ['none', 'None'],
 ];
 const ANSWERS = [
   ['granted', 'Allow'],

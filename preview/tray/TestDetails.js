@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PAYMENT_METHODS } from '../../core/rules/paymentMethods.js';
 import words from '../../core/text/en';
 import CopyButton from './CopyButton';
 
@@ -28,11 +29,14 @@ export default function TestDetails({ samples }) {
         </select>
       </label>
       <dl className="details">
-        {Object.entries(details).map(([field, value]) => (
+        {PAYMENT_METHODS[method].fields.map(({ name: field }) => (
           <div key={field}>
             <dt>{words.fields[method][field]}</dt>
             <dd>
-              <CopyButton label={words.fields[method][field]} value={value} />
+              <CopyButton
+                label={words.fields[method][field]}
+                value={details[field]}
+              />
             </dd>
           </div>
         ))}

@@ -16,13 +16,15 @@ import { colors, radius, space } from '../../constants';
 import { refusalText, validateWith } from '../../utils/forms';
 import { afterTyping, isPastMending } from './entry';
 
-/** One `field` of the table of payment methods. `next` names the one after it. */
+/** One `field` of the table of payment methods. `onFull` means that it is right and whole. */
 export default function DetailField({
   form,
   method,
   field: rule,
-  next,
-  onSubmit,
+  isLast,
+  inputRef,
+  onFull,
+  onNext,
   style,
 }) {
   const { t } = useTranslation();
@@ -43,32 +45,36 @@ export default function DetailField({
     error: atOnce || fieldState.error?.message,
     testID: `detail-${rule.name}`,
     style,
+    ref(input) {
+      field.ref(input);
+      inputRef(input);
+    },
     onChange(typed) {
       const shown = groupAsTyped(rule.layout, text, typed);
       form.clearErrors(name);
       field.onChange(shown);
-      const isDone =
-        isFullyTyped(rule.layout, shown) && !tryRule(rule.parse, shown).refusal;
-      if (isDone && next && !form.getValues(next)) {
-        form.setFocus(next);
+      if (
+        isFullyTyped(rule.layout, shown) &&
+        !tryRule(rule.parse, shown).refusal
+      ) {
+        onFull();
       }
     },
   };
 
   if (rule.choices) {
-    return <ChoiceField {...shared} ref={field.ref} choices={rule.choices} />;
+    return <ChoiceField {...shared} choices={rule.choices} />;
   }
   return (
     <Field
       {...shared}
-      ref={field.ref}
       inputMode={rule.keypad}
       secureTextEntry={rule.secret}
       autoComplete={rule.autoComplete ?? 'off'}
       autoCapitalize={rule.secret ? 'none' : 'characters'}
       autoCorrect={false}
       placeholder={rule.placeholder}
-      returnKeyType={next ? 'next' : 'done'}
+      returnKeyType={isLast ? 'done' : 'next'}
       submitBehavior="submit"
       suffix={
         !refusal && (
@@ -80,7 +86,7 @@ export default function DetailField({
           />
         )
       }
-      onSubmitEditing={next ? () => form.setFocus(next) : onSubmit}
+      onSubmitEditing={onNext}
       onBlur={() => {
         // The focus may move on before the last key has been drawn.
         const latest = form.getValues(name);
