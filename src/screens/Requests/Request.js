@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { formatPhone } from '../../../core/rules/index.js';
 import { Screen, StateView } from '../../components';
 import { useRequest } from '../../hooks/useFollowed';
-import { signOut } from '../../store/server/signIn';
+import { signOut } from '../../store/server/signOut';
 import { useRequestRechargeQuery } from '../../store/server/requests';
 import { selectProfile } from '../../store/server/session';
 import RechargeReceipt from '../Recharge/RechargeReceipt';
