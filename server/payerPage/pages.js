@@ -27,8 +27,8 @@ export async function catchUp(ctx, visit, id) {
 }
 
 function payingPage(ctx, { w }, request, { ask }) {
-  const { waitingFor, expiresAt } = request.payment;
-  const step = request.stage === 'NEEDS_USER' ? waitingFor : request.stage;
+  const { stage, waitingFor, expiresAt } = request.payment;
+  const step = stage === 'NEEDS_USER' ? waitingFor : stage;
   const error = ask === 'wholeCode' ? w.wholeCode : lastRefusal(request);
   return {
     view: 'paying',

@@ -114,10 +114,6 @@ dd {
   font-weight: 700;
   text-align: right;
 }
-.total dd {
-  color: var(--navy);
-  font-size: 1.25rem;
-}
 summary {
   padding: 12px 0;
   color: var(--textSoft);

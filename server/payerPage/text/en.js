@@ -62,7 +62,6 @@ export default {
     useAll: 'Use all',
   },
   pay: {
-    summary: 'Summary',
     button: amount => `Pay ${amount}`,
     withReward: amount => `Pay ${amount} in reward cash`,
     another: 'Change',

@@ -62,7 +62,6 @@ export default {
     useAll: '전액 사용',
   },
   pay: {
-    summary: '결제 내용',
     button: amount => `${amount} 결제하기`,
     withReward: amount => `적립금 ${amount} 결제하기`,
     another: '변경',

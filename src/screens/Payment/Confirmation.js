@@ -2,20 +2,38 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { won } from '../../i18n';
-import { DetailRows, OfflineBanner, Panel, SlideToPay } from '../../components';
+import {
+  DetailRows,
+  Notice,
+  OfflineBanner,
+  Panel,
+  SlideToPay,
+  Text,
+} from '../../components';
 import { colors, space } from '../../constants';
+import { formatDateTime } from '../../utils/dates';
 import askToUnlock from './askToUnlock';
-import RefundNote from './RefundNote';
 import Total from './Total';
 
 /** The charge and what it buys. */
 export default function Confirmation({ amount, summary = [], choice }) {
   const { t } = useTranslation();
   const { charged, rewardPart, label, offer } = choice;
+  // Given only when it is sooner than usual.
+  const refundAt = offer?.refundAt;
   return (
     <>
       <OfflineBanner />
       <Total charged={charged} detail={label} />
+      {refundAt && (
+        <Notice
+          tone="pending"
+          message={t('rules.refundTime.early', {
+            when: formatDateTime(refundAt),
+          })}
+          testID="early-refund"
+        />
+      )}
       <Panel style={styles.rows}>
         <DetailRows
           rows={[
@@ -32,7 +50,11 @@ export default function Confirmation({ amount, summary = [], choice }) {
           ]}
         />
       </Panel>
-      <RefundNote refundAt={offer?.refundAt} />
+      {!refundAt && (
+        <Text center variant="caption" color={colors.textSoft}>
+          {t('rules.refundTime.usual')}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { won } from '../../i18n';
-import { Icon, Panel, Text } from '../../components';
+import { Icon, Panel, RowLabel } from '../../components';
 import { colors, space } from '../../constants';
 import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectOnline } from '../../store/device';
@@ -13,44 +13,34 @@ import useSavedMethods from './useSavedMethods';
 
 /**
  * Offers this card's last recharge again, unless it would not fit, or money is still
- * on its way to the card. `dark` is for a navy or black ground.
+ * on its way to the card.
  */
-export default function RepeatRecharge({ card, ...look }) {
+export default function RepeatRecharge({ card }) {
   const signedIn = useSelector(state => Boolean(selectProfile(state)));
   const amount = useSelector(state => selectLastAmountOf(state, card));
   const { order, incoming } = useOrder(card?.number, amount);
   const isAwaited = incoming.ready + incoming.unsure > 0;
-  return signedIn && order && !isAwaited ? (
-    <Offer {...order} {...look} />
-  ) : null;
+  return signedIn && order && !isAwaited ? <Offer {...order} /> : null;
 }
 
-function Offer({ card, amount, dark, style }) {
+function Offer({ card, amount }) {
   const { t } = useTranslation();
   const open = useMoneyAction();
   const online = useSelector(selectOnline);
   const { usual, lastMethod } = useSavedMethods();
-  const accent = dark ? colors.gold : colors.goldText;
   return (
     <Panel
       testID="repeat-recharge"
       disabled={!online}
       onPress={() => open('Recharge', { number: card.number, repeat: true })}
-      style={[styles.row, dark && styles.dark, style]}
+      style={styles.row}
     >
-      <Icon name="repeat" color={accent} />
-      <View style={styles.words}>
-        <Text variant="strong" color={dark ? colors.white : colors.text}>
-          {t('payment.repeat', { amount: won(amount) })}
-        </Text>
-        <Text
-          variant="caption"
-          color={dark ? colors.textSoftOnDark : colors.textSoft}
-        >
-          {usual?.label ?? t(`rules.methods.${lastMethod}`)}
-        </Text>
-      </View>
-      <Icon name="chevron-right" color={accent} />
+      <Icon name="repeat" color={colors.goldText} />
+      <RowLabel
+        label={t('payment.repeat', { amount: won(amount) })}
+        hint={usual?.label ?? t(`rules.methods.${lastMethod}`)}
+      />
+      <Icon name="chevron-right" color={colors.goldText} />
     </Panel>
   );
 }
@@ -63,6 +53,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  dark: { borderColor: colors.goldEdge, backgroundColor: colors.glass },
-  words: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export const blamesMethod = error =>
 export default function Trouble({ error, onOtherMethod }) {
   const { t } = useTranslation();
   if (error.earlierId) {
-    return <EarlierPayment id={error.earlierId} />;
+    return <EarlierPayment id={error.earlierId} code={error.code} />;
   }
   const cancelled = error.code === 'PAYMENT_CANCELLED';
   return (
