@@ -49,6 +49,12 @@ export default function Settings({ navigation }) {
       </Group>
       <Group title={t('settings.groups.app')}>
         <LanguageRow />
+        <Row
+          opens
+          icon="content-save-outline"
+          label={t('cards.backup.title')}
+          onPress={() => navigation.navigate('CardBackup')}
+        />
         <LogsRow />
         <Row
           opens

@@ -60,5 +60,3 @@ export const askGuardian =
       guardianApi.util.upsertQueryData('guardian', undefined, reply),
     );
   };
-
-export { signOut } from './signOut';
