@@ -12,6 +12,7 @@ import { expireRequests } from './requests/end.js';
 import { advanceOrders, dropExpiredVouchers } from './shop/fulfil.js';
 
 const PAUSE_MS = 1000;
+const BATCH_WAIT_MS = 500;
 /** How many rows of one job a process may have waiting on a provider. */
 export const MAX_IN_FLIGHT = 200;
 const EXPIRING_TABLES = [
@@ -119,7 +120,7 @@ function concurrentRound(ctx, job, signal) {
         more = rows.length === limit;
         await runBatch(rows);
       });
-      await pTimeout(batch, { milliseconds: PAUSE_MS, message: false });
+      await pTimeout(batch, { milliseconds: BATCH_WAIT_MS, message: false });
     }
   };
 }
