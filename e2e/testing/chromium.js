@@ -12,7 +12,12 @@ export function chromiumLaunchOptions() {
   }
   return {
     executablePath,
-    // No host but this machine resolves.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    args: [
+      // No host but this machine resolves.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      // Emulating a GPU is slower than drawing without one.
+      '--disable-gpu',
+      '--disable-software-rasterizer',
+    ],
   };
 }

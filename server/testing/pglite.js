@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import writeFileAtomic from 'write-file-atomic';
@@ -29,3 +31,10 @@ async function emptyDataDir() {
  */
 export const openEmptyPglite = async dataDir =>
   PGlite.create({ dataDir, loadDataDir: await emptyDataDir() });
+
+/** A temporary DATA_DIR that already holds an empty database. */
+export async function newDataDir() {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'transit-data-'));
+  await (await openEmptyPglite(path.join(dataDir, 'postgres'))).close();
+  return dataDir;
+}
