@@ -74,10 +74,19 @@ export const MUTANTS = {
   },
 
   // The books still balance under this one, so only the check of what is said can catch it.
-  'no-reply-means-failed': {
-    showing: items =>
-      items.map(item =>
-        item.unanswered === 'PAYMENT' ? { ...item, stage: 'FAILED' } : item,
-      ),
+  'paid-means-ready': {
+    client(client) {
+      const byStatus = recharge =>
+        recharge.status === 'PAID' ? { ...recharge, stage: 'READY' } : recharge;
+      return {
+        ...client,
+        getRecharge: fields => client.getRecharge(fields).then(byStatus),
+        cancelRecharge: fields => client.cancelRecharge(fields).then(byStatus),
+        async getAccount() {
+          const account = await client.getAccount();
+          return { ...account, recharges: account.recharges.map(byStatus) };
+        },
+      };
+    },
   },
 };

@@ -69,8 +69,8 @@ describe('within the runs that CI makes', () => {
     });
   }
 
-  it('catches no-reply-means-failed, by what is said alone', async () => {
-    const { falseStatements, won } = await firstBroken('no-reply-means-failed');
+  it('catches paid-means-ready, by what is said alone', async () => {
+    const { falseStatements, won } = await firstBroken('paid-means-ready');
     assert.ok(falseStatements > 0);
     assert.equal(won.lost + won.doubled, 0);
   });

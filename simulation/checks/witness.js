@@ -73,9 +73,8 @@ export function createWitness(world, phoneName) {
   }
 
   function judgeScreens(state) {
-    const showing = world.mutant.showing ?? (items => items);
-    showing(selectItems(state)).forEach(judgeStage);
-    const notices = showing(selectNotices(state));
+    selectItems(state).forEach(judgeStage);
+    const notices = selectNotices(state);
     for (const [id, key] of known.moving) {
       if (!notices.some(item => item.id === id || item.id === key)) {
         world.saidFalsely(
