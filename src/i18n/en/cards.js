@@ -69,7 +69,7 @@ export default {
     other: 'Other spending',
     unseen: 'Spent, details not seen',
     recharged: 'Recharges',
-    noneSeen: 'None seen',
+    noneKnown: 'None confirmed',
     empty: 'No records for this month',
     unplaced: {
       title: 'Not counted',
@@ -144,7 +144,7 @@ export default {
     },
   },
   readOften:
-    'A card holds only about its last 20 records. Read it every day or two, and this phone keeps them all.',
+    'A card holds only about its last 20 records, so read it often. This phone keeps all that it has read.',
   historyFailed: {
     title: 'The history could not be opened',
     message: 'It has not been erased.',

@@ -66,7 +66,7 @@ export default {
     other: '그 밖의 결제',
     unseen: '사용처를 모르는 금액',
     recharged: '충전',
-    noneSeen: '확인된 내역 없음',
+    noneKnown: '확인된 내역 없음',
     empty: '이 달에는 조회된 내역이 없어요',
     unplaced: {
       title: '합계에 넣지 않은 내역',
@@ -140,7 +140,7 @@ export default {
     },
   },
   readOften:
-    '카드에는 최근 20건 정도만 남아요. 하루 이틀에 한 번씩 조회하면 빠짐없이 보관돼요.',
+    '카드에는 최근 20건 정도만 남으니 자주 조회해 주세요. 한 번 조회한 내역은 이 휴대폰에 계속 보관돼요.',
   historyFailed: {
     title: '이용 내역을 열지 못했어요',
     message: '저장된 내역은 그대로 있어요.',

@@ -10,7 +10,7 @@ import RideLine from './RideLine';
 import { balanceAfterText, sumText, timesText } from './words';
 
 /** One total over a line for each ride. A press opens the rides in full. */
-function JourneyRow({ row: { rides, fare, whole }, describe }) {
+function JourneyRow({ row: { at, rides, fare, whole }, describe }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState(false);
   // In large text a single line has no room for two stops.
@@ -33,7 +33,9 @@ function JourneyRow({ row: { rides, fare, whole }, describe }) {
     >
       <View style={styles.heading}>
         <Text variant="amount">
-          {timesText(legs[0].boardAt, last.alightAt) ?? t('cards.noTime')}
+          {timesText(legs[0].boardAt, last.alightAt) ??
+            timesText(at, null) ??
+            t('cards.noTime')}
         </Text>
         <Text variant="caption" color={colors.textSoft} style={styles.balance}>
           {Ride === RideLine && balanceAfterText(last.balanceAfter)}

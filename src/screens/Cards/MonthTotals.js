@@ -2,20 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailRows, Gradient, Text } from '../../components';
 import { colors, gradients, radius, space } from '../../constants';
-import { won } from '../../i18n';
 import { cardLabel } from '../../utils/cardWords';
 import { formatAsOf } from '../../utils/dates';
 import { sumText } from './words';
 
+const isRecharge = line => line.kind === 'RECHARGE';
+
 export default function MonthTotals({ card, statement }) {
   const { t } = useTranslation();
-  const { total, complete, unseen, recharged } = statement;
-  const part = name => ({
+  const { total, complete, unseen, recharged, lines, unplaced } = statement;
+  // What was not seen may have been fares or anything else.
+  const splitIsExact = complete && unseen === 0;
+  const rechargesAreExact =
+    complete &&
+    !unplaced.some(isRecharge) &&
+    lines.filter(isRecharge).every(line => line.exact);
+  const part = (name, exact) => ({
     label: t(`cards.month.${name}`),
     value:
-      statement[name] > 0 || complete
-        ? won(statement[name])
-        : t('cards.month.noneSeen'),
+      statement[name] > 0 || exact
+        ? sumText(statement[name], exact)
+        : t('cards.month.noneKnown'),
   });
   return (
     <View testID="month-totals" style={styles.totals}>
@@ -33,11 +40,11 @@ export default function MonthTotals({ card, statement }) {
       <DetailRows
         style={styles.parts}
         rows={[
-          part('fares'),
-          part('other'),
-          unseen > 0 && part('unseen'),
+          part('fares', splitIsExact),
+          part('other', splitIsExact),
+          unseen > 0 && part('unseen', complete),
           {
-            ...part('recharged'),
+            ...part('recharged', rechargesAreExact),
             color: recharged > 0 ? colors.success : colors.text,
           },
         ]}

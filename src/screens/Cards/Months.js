@@ -6,21 +6,17 @@ import { seoulMonth } from '../../../core/rules/index.js';
 import { Icon, Panel, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { formatMonthOfYear } from '../../utils/dates';
-import { lastMonths } from '../../utils/spending';
 import { sumText } from './words';
 
-// A month with no spending may still hold a recharge, so recent ones are offered too.
-const QUIET_MONTHS = 3;
 const MONTH_WIDTH = 140;
 
-/** Newest first: this month, and each other one of which something is known. */
-function monthsOf(spending) {
-  const recent = lastMonths(spending, QUIET_MONTHS).filter(
-    ({ total }, index) => total !== null || index === QUIET_MONTHS - 1,
-  );
-  const months = new Set(
-    [...spending.months, ...recent].map(({ month }) => month),
-  );
+/** Newest first: this month, those with spending, and any whose only news is a recent recharge. */
+function monthsOf({ spending, recent }) {
+  const months = new Set([
+    seoulMonth(new Date()),
+    ...spending.months.map(({ month }) => month),
+    ...recent.filter(({ at }) => at).map(({ at }) => seoulMonth(at)),
+  ]);
   return [...months]
     .sort()
     .reverse()
@@ -28,14 +24,15 @@ function monthsOf(spending) {
 }
 
 /** What was spent in each month. A press opens its statement. */
-export default function Months({ card: { number, spending } }) {
+export default function Months({ card }) {
+  const { number, spending } = card;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   if (spending.months.length === 0 && spending.undated === 0) {
     return null;
   }
-  const months = monthsOf(spending);
+  const months = monthsOf(card);
   const highest = Math.max(1, ...months.map(({ total }) => total));
   const equalPart =
     (width - 2 * space.lg + space.sm) / months.length - space.sm;
@@ -106,7 +103,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
   months: { gap: space.sm, paddingHorizontal: space.lg },
   month: {
-    minWidth: 148,
     padding: space.md,
     paddingTop: 10,
     backgroundColor: colors.card,

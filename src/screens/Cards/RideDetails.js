@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { operatorName } from '../../../core/card/index.js';
 import { seoulTime } from '../../../core/rules/index.js';
 import { IconWell, StatusBadge, Text } from '../../components';
 import { colors, space } from '../../constants';
@@ -8,14 +7,20 @@ import { lineColors } from '../../constants/lineColors';
 import { won } from '../../i18n';
 import useLargeText from '../../utils/useLargeText';
 import { MODE_LOOKS } from './modeLooks';
-import { balanceAfterText, joined, stopText, surchargeOf } from './words';
+import {
+  balanceAfterText,
+  joined,
+  stopText,
+  surchargeOf,
+  transportText,
+} from './words';
 
 const TRACK_WIDTH = 28;
 
 /** All that the card says of a ride. `from` and `to` are its described stops. */
 export default function RideDetails({ ride, from, to }) {
-  const { t, i18n } = useTranslation();
-  const { mode, fare, transfers, transportCode, balanceAfter } = ride;
+  const { t } = useTranslation();
+  const { mode, fare, transfers, balanceAfter } = ride;
   const surcharge = surchargeOf(ride);
   const charges = joined(
     fare > surcharge && `${t('cards.kinds.FARE')} ${won(fare - surcharge)}`,
@@ -27,11 +32,7 @@ export default function RideDetails({ ride, from, to }) {
         <IconWell {...MODE_LOOKS[mode]} size={TRACK_WIDTH} />
         <View style={styles.spread}>
           <Text variant="strong" style={styles.words}>
-            {joined(
-              // Other operators' names already say what they run.
-              mode === 'SUBWAY' && t('cards.modes.SUBWAY'),
-              operatorName(transportCode, i18n.language),
-            )}
+            {transportText(ride)}
           </Text>
           {transfers > 0 && (
             <StatusBadge tone="success" label={t('cards.transfer')} />

@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { operatorName } from '../../../core/card/index.js';
 import { Icon, Text } from '../../components';
 import { colors, space, tones } from '../../constants';
 import { lineColors } from '../../constants/lineColors';
 import { won } from '../../i18n';
 import { MODE_LOOKS } from './modeLooks';
-import { fromTo, joined, stopText, surchargeOf, timesText } from './words';
+import {
+  fromTo,
+  joined,
+  stopText,
+  surchargeOf,
+  timesText,
+  transportText,
+} from './words';
 
 const ICON_SIZE = 16;
 
 /** A ride in brief. `from` and `to` are its described stops; `alone` is a journey's only ride. */
 export default function RideLine({ ride, from, to, alone }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { icon, tone } = MODE_LOOKS[ride.mode];
-  const operator = operatorName(ride.transportCode, i18n.language);
+  const transport = transportText(ride);
   const named = Boolean(from.name ?? to.name);
   const transfer = ride.transfers > 0;
   const surcharge = surchargeOf(ride);
@@ -25,7 +31,7 @@ export default function RideLine({ ride, from, to, alone }) {
   );
   const caption = joined(
     fromTo(from.sign, to.sign),
-    alone && named && (fromTo(from.line, to.line) || operator),
+    alone && named && (fromTo(from.line, to.line) || transport),
     alone && surcharge > 0 && t('cards.withSurcharge', { amount: surcharge }),
   );
 
@@ -46,7 +52,7 @@ export default function RideLine({ ride, from, to, alone }) {
             </>
           ) : (
             <>
-              <Stop>{operator}</Stop>
+              <Stop>{transport}</Stop>
               <Text variant="caption" color={colors.textSoft}>
                 {!alone && timesText(ride.boardAt, ride.alightAt)}
               </Text>

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { operatorName } from '../../../core/card/index.js';
 import { ActivityRow } from '../../components';
 import { won } from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 import HoleRow from './HoleRow';
 import { MODE_LOOKS } from './modeLooks';
 import TransactionRow from './TransactionRow';
-import { balanceAfterText, fromTo, joined, stopText } from './words';
+import {
+  balanceAfterText,
+  fromTo,
+  joined,
+  stopText,
+  transportText,
+} from './words';
 
 /** A line of statementOf, drawn as Card detail would draw it. */
 export default function StatementLine({ line, describe }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { kind, amount, at, balanceAfter, ride } = line;
   if (kind === 'UNSEEN') {
     return <HoleRow row={{ ...line, spent: amount }} />;
@@ -32,7 +37,7 @@ export default function StatementLine({ line, describe }) {
       title={
         from.name ?? to.name
           ? `${stopText(ride, 'board', from)} → ${stopText(ride, 'alight', to)}`
-          : operatorName(ride.transportCode, i18n.language)
+          : transportText(ride)
       }
       detail={joined(
         ride.transfers > 0 && t('cards.transfer'),

@@ -1,19 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { operatorName } from '../../../core/card/index.js';
 import { ActivityRow } from '../../components';
 import { colors } from '../../constants';
 import { won } from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 import { MODE_LOOKS } from './modeLooks';
-import { balanceAfterText, joined } from './words';
+import { balanceAfterText, joined, transportText } from './words';
 
 function TransactionRow({ row, describe }) {
-  const { t, i18n } = useTranslation();
-  const { kind, charge, amount, balanceAfter, at, mode, stop, transportCode } =
-    row;
+  const { t } = useTranslation();
+  const { kind, charge, amount, balanceAfter, at, mode, stop } = row;
   const { name, sign } = describe(stop);
-  const place = name ?? (mode && operatorName(transportCode, i18n.language));
+  const place = name ?? (mode && transportText(row));
   const recharge = kind === 'RECHARGE';
   return (
     <ActivityRow

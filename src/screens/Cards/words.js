@@ -1,3 +1,4 @@
+import { operatorName } from '../../../core/card/index.js';
 import { seoulTime } from '../../../core/rules/index.js';
 import i18n, { won } from '../../i18n';
 import { formatShortDate } from '../../utils/dates';
@@ -59,3 +60,10 @@ export function stopText(ride, end, { name, number }) {
 /** "Line 4 → Line 2", leaving out an end that is unknown or the same. */
 export const fromTo = (from, to) =>
   [...new Set([from, to])].filter(Boolean).join(' → ');
+
+/** "Subway · Korail" or "Seoul trunk bus": only a railway's name does not say what it runs. */
+export const transportText = ({ mode, transportCode }) =>
+  joined(
+    mode === 'SUBWAY' && i18n.t('cards.modes.SUBWAY'),
+    operatorName(transportCode, i18n.language),
+  );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { spendingIn } from '../../../core/card/index.js';
+import { seoulMonth } from '../../../core/rules/index.js';
 import { won } from '../../i18n';
 import { Icon, Panel, Text } from '../../components';
 import { colors, space } from '../../constants';
 import useMoneyAction from '../../hooks/useMoneyAction';
 import { selectLastCard } from '../../store/cards';
 import { selectProfile } from '../../store/server/session';
-import { lastMonths } from '../../utils/spending';
 import useLargeText from '../../utils/useLargeText';
 import { sumText } from '../Cards/words';
 
@@ -35,7 +36,8 @@ export default function Figures() {
 function ThisMonth({ card: { number, spending } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [{ month, total, complete }] = lastMonths(spending, 1);
+  const month = seoulMonth(new Date());
+  const { total, complete } = spendingIn(spending, month);
   return (
     <Figure
       icon="chart-bar"
