@@ -10,6 +10,13 @@ import { text } from './testing/recharging.js';
 
 const phoneField = phone => textbox(phone, 'Mobile number');
 
+// The sandbox's texts never fail; the server's own tests make them.
+const NOT_SENT = 'We could not send the text.';
+const refuseCodes = ({ page }, code) =>
+  page.route('**/auth/otp', route =>
+    route.fulfill({ status: 503, json: { code, message: NOT_SENT } }),
+  );
+
 test('Acceptance check 3: Recharge asks a guest to sign in, and then goes on with that card', async ({
   phone,
   sandbox,
@@ -56,7 +63,7 @@ test('a bad number or code names its cause, and a pasted text signs in', async (
   await expect(text(phone, 'Your wallet is empty')).toBeVisible();
 });
 
-test('a new code can be asked for after a minute', async ({
+test('a new code can be asked for after a minute, and one that fails says so', async ({
   phone,
   sandbox,
 }) => {
@@ -72,6 +79,13 @@ test('a new code can be asked for after a minute', async ({
   await button(phone, 'Send a new code').click();
 
   await expect.poll(() => sandbox.messages(number)).toHaveLength(2);
+
+  await expect(button(phone, /^New code in/)).toBeVisible();
+  await refuseCodes(phone, 'TEXT_NOT_SENT');
+  await phone.page.clock.fastForward(61000);
+  await button(phone, 'Send a new code').click();
+  await expect(text(phone, NOT_SENT)).toBeVisible();
+  await expect(text(phone, 'We texted')).toHaveCount(0);
 });
 
 test('no text is claimed when it failed, or when the last code is used up', async ({
@@ -85,19 +99,12 @@ test('no text is claimed when it failed, or when the last code is used up', asyn
     text(phone, 'The last code can no longer be used'),
   ).toBeVisible();
 
-  // The sandbox's texts never fail; the server's own tests make them.
-  const json = {
-    code: 'TEXT_NOT_SENT',
-    message: 'We could not send the text.',
-  };
-  await phone.page.route('**/auth/otp', route =>
-    route.fulfill({ status: 503, json }),
-  );
+  await refuseCodes(phone, 'TEXT_NOT_SENT');
   await askForCode(phone, number);
-  await expect(text(phone, json.message)).toBeVisible();
+  await expect(text(phone, NOT_SENT)).toBeVisible();
   await expect(codeField(phone)).toHaveCount(0);
 
-  json.code = 'CODE_DELAYED';
+  await refuseCodes(phone, 'CODE_DELAYED');
   await askForCode(phone, number);
   await expect(text(phone, 'We are still trying to text')).toBeVisible();
 });

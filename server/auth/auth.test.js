@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { DAY, MINUTE } from '../../core/rules/index.js';
+import { DAY, MINUTE, SECOND } from '../../core/rules/index.js';
 import { otherThan } from '../testing/callers.js';
 import { replace, times } from '../testing/steps.js';
 import { serverForThisFile } from '../testing/testServer.js';
@@ -153,6 +153,19 @@ describe('a one-time code', () => {
     assert.equal(await sending, 'TEXT_NOT_SENT');
     assert.equal((await verify(phone, code)).code, 'CODE_EXPIRED');
     assert.equal(await sendFrom('192.0.2.51', phone), 'CODES_PER_ADDRESS');
+  });
+
+  it('answers before the app gives up on a provider that hangs, and takes the code if it arrives', async t => {
+    const phone = server.newPhone();
+    const holding = holdText(t);
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    const sending = sendCode(phone);
+    const { code, deliver } = await holding;
+    t.mock.timers.tick(14 * SECOND);
+    t.mock.timers.reset();
+    assert.equal((await sending).body.code, 'CODE_DELAYED');
+    assert.ok((await verify(phone, code)).accessToken);
+    deliver();
   });
 
   it('gives the true reason for no second code within a minute', async t => {
