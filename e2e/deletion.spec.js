@@ -1,3 +1,4 @@
+import { ask } from '../server/testing/steps.js';
 import {
   asThisAccount,
   payWithoutLoading,
@@ -48,6 +49,8 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   await payWithoutLoading(phone, sandbox, card, 30000);
   await sandbox.giveRewardCash(number, 2200);
   const account = await asThisAccount(phone, sandbox);
+  const payer = { phone: sandbox.newPhoneNumber() };
+  await ask(account, payer, card, { message: 'MY-WORDS' });
   const { voucher } = await account.post('/vouchers', {
     productId: 'gimbap',
     payWith: 'REWARD_CASH',
@@ -60,7 +63,7 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   await openDeletion(phone);
   const screen = phone.app.getByTestId('delete-account');
   await expect(screen).toContainText(
-    /Reward cash₩700Wallet items1Cards and their history1Requests you sent0/,
+    /Reward cash₩700Wallet items1Cards and their history1Requests you sent1/,
   );
   await expect(screen).toContainText('₩30,000 is waiting to be loaded');
   await phone.expectAccessible();
@@ -69,8 +72,9 @@ test('deleting the account says what goes, refunds, and clears the phone', async
   await expectErased(phone, [
     card.number,
     number.slice(1),
+    payer.phone.slice(1),
     voucher.code,
-    'MY-COUPON',
+    'MY-',
   ]);
   await sandbox.advance(60);
   expect(await charges()).toEqual(['REFUNDED 30000']);
