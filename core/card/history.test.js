@@ -140,7 +140,7 @@ describe('history across scans', () => {
       repeat(round % 13, () => card.ride({ mode: 'BUS' }));
       card.topUp(10_000, Date.UTC(2026, 1, 7 * round));
       card.board();
-      const now = new Date(card.toJSON().clock);
+      const now = new Date(card.clock);
       whole = (await scan(card, { known: [whole], now })).result;
       const parts = splitHistory(
         (await scan(card, { known: [recent], now })).result,

@@ -68,6 +68,10 @@ function createCard(state) {
     get balance() {
       return state.purse === 'PREPAID' ? state.balance : null;
     },
+    /** The time of its last use, in milliseconds. */
+    get clock() {
+      return state.clock;
+    },
     enterField,
     // Each of these says whether the terminal took the card.
     board: atTerminal(board),
