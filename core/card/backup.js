@@ -14,7 +14,7 @@ import { parseNickname } from './nickname.js';
 export const MAX_BACKUP_BYTES = 30_000_000;
 
 const FORMAT = 'transit-card-backup';
-const MAX_CARDS = 200;
+const MAX_CARDS = 1000;
 const MAX_RECORDS_IN_A_READ = 200;
 
 // Built on first use, to keep it out of the app's start.
@@ -62,6 +62,7 @@ function cardsSchema() {
     hasAllLoads: v.boolean(),
     own: list(movement),
     isPending: v.optional(v.boolean()),
+    endsUncheckedPast: v.optional(v.boolean()),
   });
   const identity = {
     number: text(/^\d{16}$/),

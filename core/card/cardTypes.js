@@ -35,6 +35,7 @@ export const CARD_TYPES = [
     type: 'CASHBEE',
     aid: AIDS.CASHBEE,
     issuer: '0B',
+    balanceCommand: '905C000004',
     loadSfi: null,
     evidence: 'A published dump of a real card, whose SFI 5 is no load log',
   },

@@ -9,5 +9,3 @@ export { operatorName } from './operators.js';
 export { readCard } from './readCard.js';
 export { describeStop, stopName } from './stops.js';
 export { initialise, relay, selectPurse } from './write.js';
-
-export const HISTORY_LIMIT = { rides: 2000, txns: 4500 };

@@ -40,6 +40,8 @@ async function selectKoreanPurse(transceive, aid, config, declaredTypes) {
   return {
     ...identify(info, declaredTypes),
     ...info,
+    // From our own table only: a row that a server declares names no command.
+    balanceCommand: identify(info).balanceCommand,
     maxBalance: isWon ? info.statedMax : null,
     fci: toHex(reply),
     config,
@@ -74,7 +76,8 @@ async function guessPurse(transceive, shortcuts, declaredTypes) {
     const purse = await selectKoreanPurse(transceive, aid, null, declaredTypes);
     if (purse) {
       const shortcut = shortcuts.find(each => each.aid === aid);
-      return withBalance(transceive, purse, shortcut?.balanceCommand);
+      const command = shortcut?.balanceCommand ?? purse.balanceCommand;
+      return withBalance(transceive, purse, command);
     }
   }
   return null;

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { newCard, read, repeat, ridesOf } from './testing/cards.js';
+import {
+  editedCard,
+  newCard,
+  patch,
+  read,
+  repeat,
+  ridesOf,
+} from './testing/cards.js';
 
 const ALIGHT = { end: '01', stop: '00000290', time: '20260105083000' };
 
@@ -163,6 +170,31 @@ describe('dating money records', () => {
       );
       assert.deepEqual(wrong, []);
     }
+  });
+
+  it('dates identical fares in a log that is not full, though its first load is missing', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    repeat(6, () => card.ride({ ...BUS, alightStop: null }));
+    const withoutLoad = ({ records }) => ({
+      records: { 3: records[3], 4: records[4].slice(0, -1) },
+    });
+    const result = await read(editedCard(withoutLoad, card));
+    assert.deepEqual(dates(result), boardings(result));
+  });
+
+  it('is not shifted by taps from a region that keeps its fare elsewhere', async () => {
+    const card = newCard({ type: 'CASHBEE' });
+    repeat(12, i => card.ride({ ...BUS, transportCode: i % 3 ? 115 : 621 }));
+    const blankFare = hex =>
+      hex.slice(18, 22) === '026D' ? patch(hex, 34, '0000') : hex;
+    const edit = ({ records }) => ({
+      records: { ...records, 3: records[3].map(blankFare) },
+    });
+    const result = await read(editedCard(edit, card));
+    assert.deepEqual(
+      dates(result),
+      result.rides.map(ride => (ride.fare === null ? null : ride.boardAt)),
+    );
   });
 
   it('dates a full log by its fares alone when they vary', async () => {

@@ -5,6 +5,7 @@ import { mergeHistories } from '../../core/card/history/merge.js';
 import { declaredTypeOf } from '../../core/card/index.js';
 import { seoulDay } from '../../core/rules/dates.js';
 import {
+  CARDS_KEY,
   cardSaved,
   changingHistories,
   digestOf,
@@ -15,16 +16,22 @@ import {
 import { loadWholeHistory, saveHistory } from './histories';
 import { selectService } from './server/session';
 
+const unreadable = () =>
+  failure('HISTORY_UNREADABLE', 'Saved cards could not be read');
+
 const wholeHistory = number => dispatch =>
   dispatch(loadWholeHistory(number)).catch(() => {
-    throw failure('HISTORY_UNREADABLE', 'A saved history could not be read');
+    throw unreadable();
   });
 
 /** Resolves to the `name` and `text` of a file that holds every saved card. */
 export const makeBackup =
   () =>
-  (dispatch, getState, { now }) =>
+  (dispatch, getState, { disk, now }) =>
     changingHistories(async () => {
+      if (disk.isUnreadable(CARDS_KEY)) {
+        throw unreadable();
+      }
       const cards = await Promise.all(
         selectCards(getState()).map(async card => ({
           ...card,

@@ -47,6 +47,7 @@ import { selectService, serviceFetched } from './server/session';
  * @property {?number} digestVersion The history version that those three were worked out with.
  */
 
+export const CARDS_KEY = 'slice:cards';
 const RECENT_ROWS = 5;
 
 export const NO_DIGEST = {
@@ -243,6 +244,6 @@ export const forgetAllCards =
   (dispatch, _getState, { disk }) =>
     changingHistories(async () => {
       await dispatch(removeHistories());
-      await disk.remove('slice:cards');
+      await disk.remove(CARDS_KEY);
       dispatch(allCardsRemoved());
     });

@@ -11,9 +11,13 @@ const COST = {
   sameTime: -10,
   sameAmount: 0,
   purchase: 1,
+  unpricedTapWasFree: 1,
+  unpricedTapWithoutPayment: 1,
   tapWithoutPayment: 2, // never seen on a real card
 };
 const ROUND_PRICE = 500;
+
+const timeOf = record => Date.parse(record.at);
 
 /** A payment was made between its dated neighbours. */
 function timeLimits(times) {
@@ -29,14 +33,13 @@ function timeLimits(times) {
 }
 
 function matchCosts(payments, taps) {
-  const timeOf = record => Date.parse(record.at);
   const [paidAt, tappedAt] = [payments.map(timeOf), taps.map(timeOf)];
   const { earliest, latest } = timeLimits(paidAt);
   return (p, t) => {
     const apart = Math.abs(paidAt[p] - tappedAt[t]);
     const { amount } = payments[p];
-    // A tap counts in tens of won.
-    if (amount - (amount % 10) !== taps[t].amount) {
+    // A tap counts in tens of won, and one that gives no amount fits any.
+    if (![null, amount - (amount % 10)].includes(taps[t].amount)) {
       return apart === 0 ? COST.sameTime : Infinity;
     }
     if (apart < MINUTE) {
@@ -45,7 +48,12 @@ function matchCosts(payments, taps) {
     const isOutOfTime =
       tappedAt[t] > latest[p] + CLOCK_SKEW ||
       tappedAt[t] < earliest[p] - CLOCK_SKEW;
-    return isOutOfTime ? Infinity : COST.sameAmount;
+    if (isOutOfTime) {
+      return Infinity;
+    }
+    return amount === 0 && taps[t].amount === null
+      ? COST.unpricedTapWasFree
+      : COST.sameAmount;
   };
 }
 
@@ -76,10 +84,18 @@ function skipCosts(payments, taps, hasLostPayments) {
   return (p, t) => {
     const { amount } = taps[t];
     const hasRolledOff = hasLostPayments && p === payments.length;
-    const cannotMatch = amount === null || (amount === 0 && !logsFreeTaps);
-    return hasRolledOff || cannotMatch ? 0 : COST.tapWithoutPayment;
+    if (hasRolledOff || (amount === 0 && !logsFreeTaps)) {
+      return 0;
+    }
+    return amount === null
+      ? COST.unpricedTapWithoutPayment
+      : COST.tapWithoutPayment;
   };
 }
+
+/** A tap with no amount keeps the logs in step, but its place alone proves nothing. */
+const vouchesFor = (payment, tap) =>
+  tap.amount !== null || Math.abs(timeOf(payment) - timeOf(tap)) < MINUTE;
 
 /**
  * Both lists are newest first. Gives:
@@ -123,7 +139,9 @@ export function linkTaps(payments, taps, hasLostPayments) {
     for (const move of moves.filter(m => costBy(m, p, t) === rest[index])) {
       onBestPaths.add(cell(p + move.p, t + move.t));
       if (move.p) {
-        partners[p].add(move.t ? taps[t] : null);
+        partners[p].add(
+          move.t && vouchesFor(payments[p], taps[t]) ? taps[t] : null,
+        );
         firstOlderTap = Math.max(firstOlderTap, t + move.t);
       }
     }

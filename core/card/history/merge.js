@@ -80,13 +80,16 @@ export function withoutKnownRecords(read, { reads, cursor, closing }) {
   return isStale(sifted, read, closing.balance) ? null : sifted;
 }
 
-/** Oldest first, each with a time to order it by: its own, or that of the read before. */
+/** Oldest first, each with a time to order it by: its own, its last tap's, or that of the read before. */
 function timeline(reads) {
   let time = '';
   return reads
     .filter(read => !read.isPending)
     .reverse()
-    .map(read => ({ read, time: (time = read.at ?? time) }));
+    .map(read => ({
+      read,
+      time: (time = read.at ?? read.taps[0]?.at ?? time),
+    }));
 }
 
 /** The card's counter is surer than two phones' clocks. */
@@ -129,6 +132,7 @@ function mergeReads(ours, theirs) {
     const sifted = sift(read);
     const last = merged.at(-1);
     const isRepeat =
+      !read.endsUncheckedPast &&
       recordCount(sifted) === sifted.own.length &&
       read.balance === last?.balance &&
       [null, last.at].includes(read.at);

@@ -17,6 +17,7 @@ import { parseMoney, parseTap } from '../records.js';
  * @property {boolean} hasAllMoney No money record was lost since the read before.
  * @property {boolean} hasAllLoads The load log reached back to the read before.
  * @property {object[]} own Our own loads and debits since the read before, with their times.
+ * @property {boolean} [endsUncheckedPast] Version 1 ends here, on a card with no balances to show what it missed.
  * @property {boolean} [isPending] No read, but own writes that wait for the next one.
  */
 

@@ -10,7 +10,7 @@ import {
   timesOf,
 } from './reads.js';
 import { halfRide } from './rides.js';
-import { sumOfEntry, sumsOf } from './sums.js';
+import { sumOfEntry, sumsOf, unknownBefore } from './sums.js';
 
 /** A read's records, parsed. `unlogged` are movements that its money log no longer held. */
 function recordsOf(read, card) {
@@ -127,7 +127,8 @@ export function rowsOfRead(read, card, opening) {
   // Our own debits are known to have no tap, whatever their amount.
   const payments = money.filter(({ kind, own }) => kind === 'PAYMENT' && !own);
   const oldest = entries.at(-1);
-  const links = linkTaps(payments, taps, oldest?.kind === 'GAP');
+  const hasLostPayments = opening ? oldest?.kind === 'GAP' : !read.hasAllMoney;
+  const links = linkTaps(payments, taps, hasLostPayments);
   const cardTimes = timesOf([...payments, ...taps]);
   const span = spanOf(read, cardTimes, opening);
   enclose(entries, links, span);
@@ -138,6 +139,7 @@ export function rowsOfRead(read, card, opening) {
   const sums = [
     ...sumsOf(entries, taps, links, span),
     ...unlogged.map(sumOfEntry),
+    ...(read.endsUncheckedPast ? [unknownBefore(span.to)] : []),
   ];
 
   const [txns, holes] = [[], []];

@@ -31,6 +31,9 @@ const KINDS = { PAYMENT: 'OTHER', RECHARGE: 'RECHARGE', GAP: 'UNSEEN' };
 export const sumOfEntry = entry =>
   sumOf(entry.key, KINDS[entry.kind], entry.amount, entry, entry.exact);
 
+export const unknownBefore = to =>
+  sumOf('unchecked', 'UNSEEN', 0, { from: null, to }, false);
+
 /** Takes `fares` out of the entries that hold them, and gives what is left as one sum. */
 function remainderOf(pool, fares) {
   const gaps = pool.filter(isGap);

@@ -38,50 +38,54 @@ function misdated(taps) {
   return dated.filter(tap => !writesBcd.has(tap.transportCode));
 }
 
-/** A ride's taps, newest first. The payments at their times say how its fare was split. */
-function tapsOfRide(ride, paidAt) {
+/** A ride's taps, newest first, each with the whole fare. */
+function tapsOfRide(ride) {
   const { id, fare, ends } = ride;
   const [journey, transfers] = ride.leg.split('.').map(Number);
-  function tap(key, end, at, stop, amount) {
+  function tap(key, end, at, stop) {
     const [code = ride.transportCode, stopId = ''] = stop?.split('-') ?? [];
-    const fields = {
+    const transportCode = Number(code);
+    return {
       key,
       end,
       journey,
       transfers,
-      transportCode: Number(code),
-    };
-    return {
-      ...fields,
+      transportCode,
       journeyFare: ends === 'BOTH' ? fare : null,
-      stop: parseStop(stopId.padEnd(8, '0'), fields),
+      stop: parseStop(stopId.padEnd(8, '0'), { transportCode, end }),
       at,
-      amount: fare === null ? null : amount,
+      amount: fare,
     };
   }
-  const paidOnBoarding =
-    paidAt.get(ride.boardAt) ?? fare - (paidAt.get(ride.alightAt) ?? 0);
-  const boardFare = {
-    BOARD: fare,
-    ALIGHT: 0,
-    BOTH: Math.max(0, Math.min(fare, paidOnBoarding)),
-  }[ends];
   const alightId = ends === 'BOTH' ? `${id}-off` : id;
   return [
-    tap(alightId, 'ALIGHT', ride.alightAt, ride.alightStop, fare - boardFare),
-    tap(id, 'BOARD', ride.boardAt, ride.boardStop, boardFare),
-  ].filter(each => [each.end, 'BOTH'].includes(ends));
+    tap(alightId, 'ALIGHT', ride.alightAt, ride.alightStop),
+    tap(id, 'BOARD', ride.boardAt, ride.boardStop),
+  ].filter(({ end }) => ends === end || ends === 'BOTH');
+}
+
+/** Shares each fare between its two taps, as the payments at their times show. */
+function splitFares(tapsByRide, money) {
+  const payments = money.filter(({ kind, at }) => kind === 'PAYMENT' && at);
+  const paidAt = new Map([
+    // Busan's taps have no seconds.
+    ...payments.map(({ at, amount }) => [`${at.slice(0, 16)}:00.000Z`, amount]),
+    ...payments.map(({ at, amount }) => [at, amount]),
+  ]);
+  for (const [alighting, boarding] of tapsByRide) {
+    const fare = boarding?.amount;
+    if (fare > 0) {
+      const paid =
+        paidAt.get(boarding.at) ?? fare - (paidAt.get(alighting.at) ?? 0);
+      boarding.amount = Math.max(0, Math.min(fare, paid));
+      alighting.amount = fare - boarding.amount;
+    }
+  }
 }
 
 function recordsOf({ txns, rides = [] }, readAt) {
-  const paidAt = new Map(
-    txns
-      .filter(({ kind, at, own }) => kind === 'PAYMENT' && at && !own)
-      .map(({ at, amount }) => [at, amount]),
-  );
-  const taps = rides
-    .flatMap(ride => tapsOfRide(ride, paidAt))
-    .filter(tap => !isFiller(tap, readAt));
+  const tapsByRide = rides.map(tapsOfRide);
+  const taps = tapsByRide.flat().filter(tap => !isFiller(tap, readAt));
   const repaired = new Map();
   for (const tap of misdated(taps)) {
     repaired.set(tap.at, busanTime(busanBits(tap), readAt));
@@ -96,7 +100,28 @@ function recordsOf({ txns, rides = [] }, readAt) {
       at: !own && repaired.has(at) ? repaired.get(at) : at,
     }),
   );
+  splitFares(tapsByRide, money);
   return { money, taps };
+}
+
+/**
+ * Version 1 listed a load from the load log after a debit of ours, even if it came
+ * before. Where the balances rule that order out, the two change places.
+ */
+function inOrder(txns) {
+  const rows = [...txns];
+  for (let i = 1; i < rows.length; i++) {
+    const [load, debit, older] = rows.slice(i - 1, i + 2);
+    const fall = debit.balanceAfter - balanceBefore(load);
+    const isImpossible =
+      fall < 0 || (fall > 0 && balanceBefore(debit) > older?.balanceAfter);
+    const isOurDebit = debit.own && debit.kind === 'PAYMENT';
+    if (isOurDebit && load.kind === 'RECHARGE' && !load.own && isImpossible) {
+      rows.splice(i - 1, 2, debit, load);
+      i = Math.max(0, i - 2); // the debit may have to pass another load
+    }
+  }
+  return rows;
 }
 
 /** Cuts records, given oldest first, into reads that end at each dated transaction. */
@@ -142,7 +167,8 @@ function readsOf(money, taps, last) {
 
 /** The stored form of a version 1 result. */
 export function fromVersion1(result, now) {
-  const { txns, rides, revision, readAt = null, ...card } = result;
+  const { txns: listed, rides, revision, readAt = null, ...card } = result;
+  const txns = inOrder(listed);
   const { money, taps } = recordsOf(
     { txns, rides },
     readAt ?? new Date(now).toISOString(),
@@ -151,11 +177,15 @@ export function fromVersion1(result, now) {
 
   // Our writes since the last read were listed without moving the cursor.
   const firstRead = money.findIndex(
-    record => !own.has(record) || record.key === card.cursor.money,
+    record =>
+      !own.has(record) ||
+      record.key === card.cursor.money ||
+      record.at < taps[0]?.at,
   );
   const pending = money.splice(0, firstRead < 0 ? money.length : firstRead);
   const last = {
     counter: card.cursor?.counter ?? null,
+    ...(card.purse !== 'PREPAID' && { endsUncheckedPast: true }),
     ...(pending.length > 0
       ? { balance: money[0]?.balanceAfter ?? balanceBefore(pending.at(-1)) }
       : { balance: card.balance ?? null, at: readAt }),

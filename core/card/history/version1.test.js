@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { restoreCard } from '../../simulator/index.js';
 import { journeysOf, spendingByMonth } from '../index.js';
-import { booked, movements, read, scan, seoul } from '../testing/cards.js';
+import { booked, movements, NOW, read, scan, seoul } from '../testing/cards.js';
 import { openHistory } from './history.js';
 
 const fixture = JSON.parse(
@@ -102,4 +102,48 @@ test('it merges with a history of the same card from another phone', async () =>
       assert.deepEqual(spendingByMonth(result), spendingByMonth(continued));
     }
   }
+});
+
+test('a load that was listed after our later debit makes no false hole', () => {
+  const { old } = released('hanpay');
+  const txns = [
+    {
+      id: 'A'.repeat(16),
+      kind: 'RECHARGE',
+      amount: 5000,
+      balanceAfter: 10_000,
+      at: null,
+    },
+    {
+      id: 'B'.repeat(16),
+      kind: 'PAYMENT',
+      amount: 2000,
+      balanceAfter: 8000,
+      at: seoul('01-05 09:00'),
+      own: true,
+    },
+    ...old.txns,
+  ];
+  const cursor = { ...old.cursor, money: txns[1].id };
+  assert.deepEqual(
+    openHistory({ ...old, txns, cursor, balance: 8000 }).holes,
+    [],
+  );
+});
+
+test("a post-pay card's months are not exact, as no balance shows what was missed", () => {
+  const { old } = released('busan');
+  const txns = old.txns
+    .slice(0, -1)
+    .map(txn => ({ ...txn, balanceAfter: null }));
+  const { months } = spendingByMonth(
+    openHistory({ ...old, txns, purse: 'POSTPAID', balance: null }, NOW),
+  );
+  assert.deepEqual(
+    months.map(({ total, complete }) => [total, complete]),
+    [
+      [1800, false],
+      [1600, false],
+    ],
+  );
 });
