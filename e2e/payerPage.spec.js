@@ -218,9 +218,9 @@ for (const [locale, width] of [
     await send(page, { residentPrefix: '9001011' }).then(() => check('CODE'));
     await press(page, w.paying.cancel).then(() => check('request'));
     await choose(page, 'MOBILE_PAY').then(() => check('pay'));
-    await press(page, w.pay.button(formatWon(7000, locale))).then(() =>
-      check('APPROVAL'),
-    );
+    await press(page, w.pay.button(formatWon(7000, locale)));
+    await page.waitForURL('**/approvals/*');
+    await page.goBack().then(() => check('APPROVAL'));
     await press(page, w.paying.cancel);
     await choose(page, 'CREDIT_CARD');
     await send(page, { number: '4242' }).then(() => check('pay'));
@@ -245,6 +245,6 @@ for (const [locale, width] of [
     await openAsPayer(page, sandbox, lapsed).then(() => check('closed'));
     await page.context().clearCookies();
     await openAsPayer(page, sandbox, request).then(() => check('receipt'));
-    await expect(title(page)).toHaveText(w.receipt.refunded.title);
+    await expect(title(page)).toHaveText(w.receipt.REFUNDED.title);
   });
 }
