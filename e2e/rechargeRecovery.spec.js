@@ -130,7 +130,7 @@ test('a paid recharge is refunded on cancelling, or after 24 hours', async ({
     /₩5,000.+Ready to load/s,
   ]);
   const month = phone.app.getByTestId('month');
-  await expect(month).toContainText('Paid ₩6,000');
+  await expect(month).toContainText('Spent ₩6,000');
   await phone.expectAccessible();
 
   await rows.first().click();
@@ -141,7 +141,7 @@ test('a paid recharge is refunded on cancelling, or after 24 hours', async ({
   );
   expect(await charges()).toEqual(['PAID 5000', 'REFUNDED 1000']);
   await button(phone, 'Done').click();
-  await expect(month).toContainText('Paid ₩5,000');
+  await expect(month).toContainText('Spent ₩5,000');
 
   await sandbox.advance(24 * 3600 + 1);
   await phone.back();
@@ -198,6 +198,8 @@ test('an approval left waiting is taken up from Home after a restart', async ({
     /Waiting for your approval · ₩5,000.+Mobile payment/s,
   ]);
   await moneyBanner(phone).click();
+  await phone.back();
+  await moneyBanner(phone).click();
   await expect(button(phone, 'Open the provider’s page')).toBeVisible();
   await button(phone, 'Cancel payment').click();
   await answerDialog(phone, 'Cancel payment');
@@ -219,4 +221,28 @@ test('a card filled elsewhere after paying offers a refund', async ({
 
   await expect(receipt(phone)).toContainText('The money went back');
   expect(await charges()).toEqual(['REFUNDED 5000']);
+});
+
+test('a damaged journal is told on Home, and payments work again', async ({
+  phone,
+  sandbox,
+}) => {
+  const { card } = await paidUnanswered(phone, sandbox);
+  await phone.close();
+  await phone.page.evaluate(() => {
+    const key = Object.keys(localStorage).find(name => /journal:/.test(name));
+    localStorage[key] = localStorage[key].slice(0, 30);
+  });
+  await phone.setNetwork(true);
+  await phone.restart();
+
+  const notice = phone.app.getByTestId('storage-notice');
+  await expect(notice).toContainText('Some saved data is damaged');
+  await expect(moneyBanner(phone)).toContainText('₩5,000 is waiting');
+  await notice.click();
+  await button(phone, 'Recharge').click();
+  await enterAmount(phone, 1000);
+  await payByTestCard(phone);
+
+  await expectLoads(phone, card, 9000);
 });

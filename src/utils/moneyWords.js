@@ -96,7 +96,7 @@ export function useMoneyWords(item) {
   const { t } = useTranslation();
   const saved = useSelector(state => selectCard(state, item.card?.number));
   const who = useOtherName(item);
-  const { kind, role, refund, refusal, method, payment, name } = item;
+  const { kind, role, refund, refusal, method, name } = item;
   const topic = topicOf(item, useSelector(selectOnline));
   const card = item.card && labelOf(item, saved);
   const say = part =>
@@ -108,9 +108,14 @@ export function useMoneyWords(item) {
 
   let notes = [say('note')];
   if (refund && ['REFUNDING', 'REFUNDED', 'IN_REVIEW'].includes(topic)) {
-    notes = kind === 'ORDER' ? notes : refundNote(t, item);
+    notes = refundNote(t, item);
   } else if (refusal && ['FAILED', 'REFUNDED'].includes(topic)) {
-    notes = [errorText(refusal)];
+    // Only this refusal's message does not say where the money went.
+    const isSoldOut = topic === 'REFUNDED' && refusal.code === 'SOLD_OUT';
+    notes = [
+      errorText(refusal),
+      isSoldOut && t('recharge.refund.asReward.REFUNDED'),
+    ];
   }
 
   return {
@@ -123,11 +128,6 @@ export function useMoneyWords(item) {
     note: notes.filter(Boolean).join(' '),
     card,
     who,
-    method:
-      method &&
-      role !== 'REQUESTER' &&
-      [t(`rules.methods.${method}`), payment?.label]
-        .filter(Boolean)
-        .join(' · '),
+    method: method && role !== 'REQUESTER' && t(`rules.methods.${method}`),
   };
 }

@@ -13,7 +13,7 @@ import Notice from '../Notice';
 /** The one thing to do about an Item: its label's key, and the route with its params. */
 function nextStep(item, asksForCard) {
   const { id, kind, stage, refund, outdated } = item;
-  if (stage === 'FAILED') {
+  if (stage === 'FAILED' && item.unseen) {
     return ['common.ok'];
   }
   if (isPlaceholder(item)) {

@@ -253,7 +253,7 @@ export default {
   list: {
     title: 'Recharge history',
     roles: { PAYER: 'For someone else', REQUESTER: 'Paid for you' },
-    paid: 'Paid {{amount, won}}',
+    paid: 'Spent {{amount, won}}',
     received: 'Received {{amount, won}}',
     empty: {
       title: 'No recharges yet',

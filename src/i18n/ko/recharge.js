@@ -252,7 +252,7 @@ export default {
   list: {
     title: '충전 내역',
     roles: { PAYER: '대신 결제', REQUESTER: '받은 충전' },
-    paid: '결제 {{amount, won}}',
+    paid: '쓴 금액 {{amount, won}}',
     received: '받은 충전 {{amount, won}}',
     empty: {
       title: '아직 충전 내역이 없어요',

@@ -47,12 +47,13 @@ function Banner({ item }) {
   const open = useMoneyAction();
   const { id, stage, key, unseen } = item;
 
-  // Showing that a payment went through is enough. News of an end waits for a tap.
+  // Showing that a payment or a load went through is enough. Other news waits for a tap.
   useFocusEffect(
     useCallback(() => {
       if (stage && key && !unseen) {
         dispatch(acknowledge(id));
       }
+      return () => stage === 'LOADED' && dispatch(acknowledge(id));
     }, [dispatch, id, stage, key, unseen]),
   );
   return <MoneyNotice item={item} open={open} testID="money-banner" />;

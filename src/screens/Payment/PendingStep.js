@@ -31,7 +31,7 @@ function topicOf({ stage, payment, unanswered }, busy) {
 }
 
 /** A payment that is open: it wants a code or an approval, or is being checked. */
-export default function PendingStep({ title, progress }) {
+export default function PendingStep({ title, progress, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useSelector(selectOnline);
@@ -59,7 +59,8 @@ export default function PendingStep({ title, progress }) {
     return sure && progress.cancel();
   }
   const goHome = () => navigation.popTo('Home');
-  const goBack = needsUser && online ? askToCancel : goHome;
+  // The form behind this step is no use until the payment has been given up.
+  const goBack = onBack ?? (needsUser && online ? askToCancel : goHome);
   useBackStep(goBack);
 
   const footer = needsUser ? (

@@ -17,9 +17,10 @@ export default function FinishPayment({ navigation, route }) {
     onPaid: paid => awaitsCard(paid) && navigation.replace('Load', { id }),
   });
   const title = t('recharge.paying.title');
+  const goBack = () => navigation.goBack();
 
   if (progress.pending) {
-    return <PendingStep title={title} progress={progress} />;
+    return <PendingStep title={title} progress={progress} onBack={goBack} />;
   }
   return (
     <Screen needsNetwork title={title}>
@@ -31,7 +32,7 @@ export default function FinishPayment({ navigation, route }) {
         />
       )}
       {item && !awaitsCard(item) && (
-        <RechargeReceipt id={id} onClose={() => navigation.goBack()} />
+        <RechargeReceipt id={id} onClose={goBack} />
       )}
     </Screen>
   );

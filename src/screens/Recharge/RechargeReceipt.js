@@ -37,7 +37,7 @@ function rowsOf(t, recharge, { topic, card, method, who }, business) {
       'paidBy',
       role === 'REQUESTER' && (who ?? t('recharge.rows.someoneElse')),
     ),
-    row('method', method),
+    row('method', [method, payment?.label].filter(Boolean).join(' · ')),
     row('reward', iPaid && rewardPart > 0 && won(-rewardPart)),
     row('charged', iPaid && wonIfKnown(recharge.charged)),
     row('remainder', !refund && wonIfKnown(payment?.certificateRemainder)),

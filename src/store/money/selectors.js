@@ -151,25 +151,30 @@ export const selectOpenRecharges = openOfKind('RECHARGE');
 export const selectOpenRequests = openOfKind('REQUEST');
 export const selectOpenOrders = openOfKind('ORDER');
 
-/** Money that has not come to rest, what needs the user first, then news of what has. */
+// A code or an approval lapses in minutes, and a load in hours.
+function urgencyOf(item) {
+  if (item.stage === 'NEEDS_USER') {
+    return 2;
+  }
+  return awaitsCard(item) || item.refund?.canTakeAsReward ? 1 : 0;
+}
+
+/** Money that has not come to rest, most urgent first, then news of what has. */
 export const selectNotices = createSelector(
   selectOpen,
   selectItems,
-  (open, items) => {
-    const needsUser = item => item.stage === 'NEEDS_USER' || awaitsCard(item);
-    const moving = open.filter(({ kind }) => kind !== 'REQUEST');
-    return [
-      ...moving.filter(needsUser),
-      ...moving.filter(item => !needsUser(item)),
-      ...items.filter(({ unseen }) => unseen).reverse(),
-    ];
-  },
+  (open, items) => [
+    ...open
+      .filter(({ kind }) => kind !== 'REQUEST')
+      .sort((a, b) => urgencyOf(b) - urgencyOf(a)),
+    ...items.filter(({ unseen }) => unseen).reverse(),
+  ],
 );
 
+const total = items => items.reduce((sum, { amount = 0 }) => sum + amount, 0);
+
 const totalAt = (items, ...stages) =>
-  items
-    .filter(({ stage }) => stages.includes(stage))
-    .reduce((sum, { amount = 0 }) => sum + amount, 0);
+  total(items.filter(({ stage }) => stages.includes(stage)));
 
 /**
  * The won on their way to a card, beyond its saved balance. The next hold loads
@@ -188,10 +193,11 @@ export const selectIncoming = createSelector(
     const isReady = item => item.stage === 'READY' && !item.unanswered;
     // A new payment gives up a code or an approval that this phone left waiting.
     const isAbandoned = item => item.stage === 'NEEDS_USER' && item.key;
-    const sum = items => items.reduce((won, { amount }) => won + amount, 0);
     return {
-      ready: sum(coming.filter(isReady)),
-      unsure: sum(coming.filter(item => !isReady(item) && !isAbandoned(item))),
+      ready: total(coming.filter(isReady)),
+      unsure: total(
+        coming.filter(item => !isReady(item) && !isAbandoned(item)),
+      ),
     };
   },
 );

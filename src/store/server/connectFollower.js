@@ -9,8 +9,8 @@ import { selectProfile, selectSessionExpired } from './session';
 
 const userIdOf = state => selectProfile(state)?.id;
 
-const usesRewardCash = ({ rewardPart, payWith, refund }) =>
-  rewardPart > 0 || [payWith, refund?.route].includes('REWARD_CASH');
+const mayMoveRewardCash = ({ rewardPart, payWith, stage }) =>
+  rewardPart > 0 || payWith === 'REWARD_CASH' || stage === 'REFUNDED';
 
 /** Ties the follower to the rest of the store: the session, saved cards and lists. */
 export function connectFollower(dependencies, store) {
@@ -69,7 +69,7 @@ export function connectFollower(dependencies, store) {
         const kinds = [...new Set(moved.map(({ kind }) => kind))];
         dispatch(serverApi.util.invalidateTags(kinds));
       }
-      if (heard.match(action) && moved.some(usesRewardCash)) {
+      if (heard.match(action) && moved.some(mayMoveRewardCash)) {
         await dispatch(fetchAccount()).catch(() => {});
       }
     },
