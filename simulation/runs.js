@@ -17,7 +17,10 @@ export async function runSeeds({ workers, onTrace, onResult, ...plan }) {
   }
   async function work() {
     const file = new URL('./worker.js', import.meta.url);
-    const worker = new Worker(file, { workerData }).on('message', receive);
+    // A run makes much short-lived garbage.
+    const resourceLimits = { maxYoungGenerationSizeMb: 192 };
+    const worker = new Worker(file, { workerData, resourceLimits });
+    worker.on('message', receive);
     const [code] = await once(worker, 'exit');
     if (code !== 0) {
       throw new Error(`A worker ended with code ${code}`);
