@@ -29,7 +29,7 @@ export default function ReviewSheet({ draft, onSent, onClose }) {
   const payer = useContact(draft.payerPhone);
   const [{ sending, problem }, setProgress] = useState({});
   const { card, amount, message, displayName } = draft;
-  const sender = [displayName, profile && formatPhone(profile.phone)];
+  const sender = [profile && formatPhone(profile.phone), displayName];
   const left = usePayersQuery().data?.find(
     one => one.phone === draft.payerPhone && one.card.number === card.number,
   )?.allowance?.left;
