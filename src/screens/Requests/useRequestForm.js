@@ -40,16 +40,17 @@ export default function useRequestForm(params, sent) {
   const store = useStore();
   const cards = useSelector(selectCards).filter(isRechargeable);
   const cardOf = number => cards.find(card => card.number === number);
-  const { control, handleSubmit, resetField, formState } = useKeptForm({
-    mode: 'onTouched',
-    defaultValues: {
-      payerPhone: params.payerPhone ? formatPhone(params.payerPhone) : '',
-      number: params.number ?? '',
-      amount: amountAsTyped(params.amount ?? USUAL_AMOUNT),
-      message: params.message ?? '',
-      displayName: profile?.displayName ?? '',
-    },
-  });
+  const { control, handleSubmit, getFieldState, resetField, formState } =
+    useKeptForm({
+      mode: 'onTouched',
+      defaultValues: {
+        payerPhone: params.payerPhone ? formatPhone(params.payerPhone) : '',
+        number: params.number ?? '',
+        amount: amountAsTyped(params.amount ?? USUAL_AMOUNT),
+        message: params.message ?? '',
+        displayName: profile?.displayName ?? '',
+      },
+    });
 
   const fitsOn = card => text => {
     const amount = parseRechargeAmount(text);
@@ -99,12 +100,11 @@ export default function useRequestForm(params, sent) {
   const payerPhone = tryRule(parsePhone, fields.payerPhone.value).value;
   const usualName =
     nameUsedWith(sent, payerPhone) ?? profile?.displayName ?? '';
-  const hasTypedName = Boolean(formState.dirtyFields.displayName);
   useEffect(() => {
-    if (!hasTypedName) {
+    if (!getFieldState('displayName').isDirty) {
       resetField('displayName', { defaultValue: usualName });
     }
-  }, [resetField, hasTypedName, usualName]);
+  }, [getFieldState, resetField, usualName]);
 
   const draftOf = values => ({
     payerPhone: parsePhone(values.payerPhone),
