@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { createCallers, overHttp } from '../../server/testing/callers.js';
+import { newDataDir } from '../../server/testing/pglite.js';
 import { spawnServer } from '../../server/testing/serverProcess.js';
 import { previewDir } from './buildPreview.js';
 
 async function startServer(env) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'transit-e2e-'));
+  const dataDir = await newDataDir();
   const server = await spawnServer(
     { DATA_DIR: dataDir, PREVIEW_DIR: previewDir, ...env },
     ['demo'],
