@@ -31,7 +31,7 @@ async function untilBlocked(count, isOver = () => false) {
  */
 async function raceAtTheWorstMoment(request, rival) {
   const calls = await server.ctx.transaction(async trx => {
-    await sql`lock table quotas`.execute(trx);
+    await sql`lock table payments in exclusive mode`.execute(trx);
     const first = request();
     await untilBlocked(1);
     let isOver = false;
