@@ -11,7 +11,11 @@ const ADULT = { under14: false };
 const CHILD = { under14: true };
 
 const rowsOf = (table, user) =>
-  server.ctx.db.selectFrom(table).selectAll().where('userId', '=', user.id).execute();
+  server.ctx.db
+    .selectFrom(table)
+    .selectAll()
+    .where('userId', '=', user.id)
+    .execute();
 const consentOf = async user => (await user.get('/account')).profile.consent;
 
 async function signInAgain({ phone }, consent) {
@@ -89,7 +93,8 @@ describe('a child', () => {
 
   it('cannot be their own guardian, or text strangers without end', async () => {
     const child = await server.signIn({ consent: CHILD });
-    const name = async phone => (await child.post('/account/guardian', { phone })).code;
+    const name = async phone =>
+      (await child.post('/account/guardian', { phone })).code;
     assert.equal(await name(child.phone), 'GUARDIAN_IS_SELF');
     for (let asked = 0; asked < 5; asked++) {
       assert.equal(await name(server.newPhone()), undefined);
@@ -103,8 +108,14 @@ describe('a guardian', () => {
     const child = await server.signIn({ consent: CHILD });
     const guardian = await askGuardian(child);
     const form = guardian.page;
-    assert.equal((await child.get('/account/guardian')).guardianPhone, guardian.phone);
-    assert.match((await guardian.submit('agree', { name: ' ' })).text, /Enter your name/);
+    assert.equal(
+      (await child.get('/account/guardian')).guardianPhone,
+      guardian.phone,
+    );
+    assert.match(
+      (await guardian.submit('agree', { name: ' ' })).text,
+      /Enter your name/,
+    );
     assert.equal(await consentOf(child), 'GUARDIAN_NEEDED');
 
     await guardian.submit('agree', { name: '<b>보호자</b>' });

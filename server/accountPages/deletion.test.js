@@ -23,11 +23,17 @@ describe('the deletion page', () => {
     await beginLoad(user, card, await recharge(user, card));
     const browser = await openAs(user.phone);
     const form = browser.page;
-    assert.match(form.text, /whether ₩10,000 went through.*₩700.*₩3,000 is paid and not loaded/);
+    assert.match(
+      form.text,
+      /whether ₩10,000 went through.*₩700.*₩3,000 is paid and not loaded/,
+    );
     assert.equal((await user.send('GET', '/account')).statusCode, 200);
 
     for (let taps = 0; taps < 2; taps++) {
-      assert.match((await browser.submit('confirm', {}, form)).text, /Your account is deleted/);
+      assert.match(
+        (await browser.submit('confirm', {}, form)).text,
+        /Your account is deleted/,
+      );
     }
     assert.equal((await user.get('/account')).code, 'ACCOUNT_DELETED');
   });

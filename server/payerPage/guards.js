@@ -86,7 +86,11 @@ export const formRoute = (app, name, fields, handler) =>
   app.post(
     `${app.site.path}/${name}`,
     {
-      schema: { hide: true, params: app.site.params, body: fields ?? s.nothing },
+      schema: {
+        hide: true,
+        params: app.site.params,
+        body: fields ?? s.nothing,
+      },
       preValidation: app.csrfProtection,
     },
     handler,

@@ -75,7 +75,11 @@ export function createCallers(deliver, firstSerial = 0) {
   async function signIn({ phone = newPhone(), rewardCash, consent } = {}) {
     await call('POST', '/auth/otp', { phone });
     const code = await lastCode(phone);
-    const { body } = await call('POST', '/auth/verify', { phone, code, consent });
+    const { body } = await call('POST', '/auth/verify', {
+      phone,
+      code,
+      consent,
+    });
     if (rewardCash) {
       await call('POST', '/sandbox/rewards', { phone, amount: rewardCash });
     }

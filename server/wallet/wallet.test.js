@@ -32,9 +32,9 @@ const many = (count, fields) =>
 const sync = (user, ...edits) => user.post('/wallet/sync', { edits });
 
 describe('syncing a wallet', () => {
-  it('keeps a barcode exactly, and reads a typed date', async () => {
+  it('keeps a QR code exactly, and reads a typed date', async () => {
     const user = await server.signIn();
-    const fields = { barcode: ' "a\\b" ', name: 'Half \ud83c' };
+    const fields = { format: 'QR', barcode: ' "a\\b" ', name: 'Half \ud83c' };
     const edit = adding({ ...fields, expiry: '2031/7/9' });
     await sync(user, edit);
     assert.deepEqual((await sync(user)).items, [
