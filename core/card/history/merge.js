@@ -1,5 +1,6 @@
 import { hashedKey, moneyKeys } from '../keys.js';
 import { openHistory, withRows } from './history.js';
+import { interleave } from './interleave.js';
 import { placeOwnWrites } from './ownWrites.js';
 import { recordCount, tapsOf } from './reads.js';
 
@@ -100,19 +101,6 @@ function isEarlier(one, other) {
     : counters[0] < counters[1];
 }
 
-/** Oldest first. Each list keeps its own order. */
-function interleave(ours, theirs) {
-  const reads = [];
-  let next = 0;
-  for (const our of ours) {
-    while (next < theirs.length && isEarlier(theirs[next], our)) {
-      reads.push(theirs[next++]);
-    }
-    reads.push(our);
-  }
-  return reads.concat(theirs.slice(next)).map(({ read }) => read);
-}
-
 const signatureOf = read =>
   [read.at, read.counter, read.balance, recordCount(read)].join();
 
@@ -125,7 +113,8 @@ function mergeReads(ours, theirs) {
   const all = interleave(
     timeline(ours),
     timeline(theirs).filter(({ read }) => isNew(read)),
-  );
+    isEarlier,
+  ).map(({ read }) => read);
   const sift = createSieve(all);
   const merged = [];
   for (const read of all) {
