@@ -7,7 +7,7 @@ import ProductPicture from './ProductPicture';
 
 export default function ProductTile({ product, onPress, style }) {
   const { t } = useTranslation();
-  const { brand, name, soldOut } = product;
+  const { brand, name, category, soldOut } = product;
   const price = soldOut ? t('shop.soldOut') : won(product.price);
   return (
     <Touchable
@@ -19,7 +19,7 @@ export default function ProductTile({ product, onPress, style }) {
       <ProductPicture product={product} />
       <View style={styles.words}>
         <Text variant="caption" color={colors.goldText}>
-          {brand}
+          {t(`shop.categories.${category}`)}
         </Text>
         <Text variant="strong" color={colors.navy}>
           {name}
