@@ -13,8 +13,8 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import Share from 'react-native-share';
 import { codedError } from './codedError';
+import { openShareSheet } from './share';
 
 // The share library can hand other apps a file only from the cache folder.
 const outbox = () => `${CachesDirectoryPath}/outbox`;
@@ -39,7 +39,7 @@ async function writeToOutbox({ name, text }) {
 /** Offers `file`, {name, type, text}, to other apps. */
 export async function shareFile(file) {
   const url = await writeToOutbox(file);
-  await Share.open({ url, type: file.type, failOnCancel: false });
+  await openShareSheet({ url, type: file.type });
 }
 
 /** Asks where to keep `file`. Resolves to whether it was saved. */

@@ -1,5 +1,5 @@
 import { codedError } from './codedError';
-import { phone } from './previewPhone';
+import { openShareSheet } from './share';
 
 // The browser's downloads stand for the phone's files and for the app shared to.
 function download({ name, type, text }) {
@@ -11,7 +11,7 @@ function download({ name, type, text }) {
 export const clearSharedFiles = async () => {};
 
 export async function shareFile(file) {
-  phone.record('share', file.name);
+  await openShareSheet({ url: file.name });
   download(file);
 }
 

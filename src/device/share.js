@@ -1,5 +1,7 @@
 import Share from 'react-native-share';
 
-export async function shareText(text) {
-  await Share.open({ message: text, failOnCancel: false });
+export async function openShareSheet(content) {
+  await Share.open({ ...content, failOnCancel: false });
 }
+
+export const shareText = message => openShareSheet({ message });

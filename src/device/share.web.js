@@ -1,3 +1,6 @@
 import { phone } from './previewPhone';
 
-export const shareText = async text => phone.record('share', text);
+export const openShareSheet = async ({ message, url }) =>
+  phone.record('share', message ?? url);
+
+export const shareText = message => openShareSheet({ message });
