@@ -16,6 +16,8 @@ const HARMLESS = [
   /^node_modules\/(uuid|react-hook-form)\/.*: randomUUID$/,
   // Only in fetchBaseQuery, which the app does not use.
   /^node_modules\/@reduxjs\/toolkit\/.*rtk-query.*: AbortSignal\.abort$/,
+  // Only in its url, grapheme and word checks, which the app does not use.
+  /^node_modules\/valibot\/.*: (URL\.canParse|Intl\.Segmenter)$/,
   // Only in bytesToUtf8, which hashing does not call.
   /^node_modules\/@noble\/hashes\/.*utils\.js: TextDecoder$/,
 ];

@@ -63,5 +63,6 @@ export const assertHolds = (list, wanted, where) =>
     `Missing from ${where}`,
   );
 
-export const appSchemes = () => usedInApp(/['"`](?!https?:)([a-z]+):\/\//g);
+export const appSchemes = () =>
+  usedInApp(/['"`](?!https?:|file:)([a-z]+):\/\//g);
 export const shortcutIcons = () => usedInApp(/icon: '(shortcut_\w+)'/g);

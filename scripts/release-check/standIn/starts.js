@@ -6,7 +6,7 @@ const SLOW_CALL = /^(Networking\.sendRequest|RNKeychain)/;
 const CARD_COMMAND = 'NfcManager.transceive';
 export const MOST_MODULES_BEFORE_COMMAND = 750;
 
-/** Storage that holds these slices, as redux-persist writes them. */
+/** Storage that holds these slices in their first format, as redux-persist writes them. */
 const diskWith = slices =>
   new Map(
     Object.entries(slices).map(([name, state]) => [
@@ -28,7 +28,7 @@ function signedInDisk() {
   };
   return diskWith({
     settings: { onboarded: true },
-    session: { profile },
+    session: { profile, waiting: { recharges: [], orders: [] } },
     wallet: { copies: { [profile.id]: { items: [coupon], edits: [] } } },
   });
 }
