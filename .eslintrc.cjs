@@ -1,5 +1,4 @@
-const from = (target, sources, except) =>
-  sources.map(source => ({ target, from: source, except }));
+const siblingZones = require('./scripts/importOrder.cjs');
 
 const nativeLibraries = [
   '@dr.pogodin/*',
@@ -53,20 +52,15 @@ module.exports = {
       'error',
       {
         zones: [
-          ...from('./core', ['./src', './server', './preview']),
-          ...from('./server', ['./src', './preview']),
-          ...from('./src', ['./server', './core/simulator', './preview']),
-          ...from(
-            ['./src/api', './src/device'],
-            ['./src/flows', './src/store', './src/components', './src/screens'],
-          ),
-          ...from('./src/flows', ['./src/device', './src/store']),
-          ...from(
-            ['./src/flows', './src/store'],
-            ['./src/components', './src/screens'],
-          ),
-          ...from('./src/components', ['./src/screens']),
-          ...from('./src/screens', ['./src/api']),
+          ...siblingZones,
+          { target: './core', from: ['./src', './server', './preview'] },
+          { target: './server', from: ['./src', './preview'] },
+          {
+            target: './src',
+            from: ['./server', './core/simulator', './preview'],
+          },
+          { target: './src/flows', from: './src/device' },
+          { target: './src/screens', from: './src/api' },
         ],
       },
     ],
