@@ -13,4 +13,4 @@ export const radius = {
 
 export const TOUCH_TARGET = 48;
 
-export const motion = { quick: 180, calm: 260 };
+export const motion = { calm: 260 };
