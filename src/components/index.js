@@ -6,6 +6,7 @@ export { default as AdRewarded } from './AdRewarded';
 export { default as AmountPanel, amountAsTyped } from './AmountPanel';
 export { default as BandedCard } from './BandedCard';
 export { default as Button } from './Button';
+export { default as Caption } from './Caption';
 export { default as CardChooser } from './CardChooser';
 export { default as CardFace } from './CardFace';
 export { default as Chips } from './Chips';

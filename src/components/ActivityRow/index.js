@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants';
 import useLargeText from '../../utils/useLargeText';
+import Caption from '../Caption';
 import IconWell from '../IconWell';
 import Panel from '../Panel';
 import Text from '../Text';
@@ -52,14 +53,6 @@ export default function ActivityRow({
   );
 }
 
-function Caption({ children }) {
-  return children ? (
-    <Text variant="caption" color={colors.textSoft} style={styles.caption}>
-      {children}
-    </Text>
-  ) : null;
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   lines: { flex: 1, gap: 2 },
@@ -71,5 +64,4 @@ const styles = StyleSheet.create({
   },
   stack: { alignItems: 'flex-start' },
   title: { flex: 1 },
-  caption: { maxWidth: '100%' },
 });

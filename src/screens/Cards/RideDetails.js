@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { seoulTime } from '../../../core/rules/index.js';
-import { IconWell, StatusBadge, Text } from '../../components';
+import { Caption, IconWell, StatusBadge, Text } from '../../components';
 import { colors, space } from '../../constants';
 import { lineColors } from '../../constants/lineColors';
 import { won } from '../../i18n';
@@ -91,14 +91,6 @@ function Stop({ ride, end, stop }) {
       </View>
     </View>
   );
-}
-
-function Caption({ children }) {
-  return children ? (
-    <Text variant="caption" color={colors.textSoft} style={styles.words}>
-      {children}
-    </Text>
-  ) : null;
 }
 
 const styles = StyleSheet.create({
