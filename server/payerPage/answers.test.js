@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { HOUR, PAYMENT_METHODS, SECOND } from '../../core/rules/index.js';
-import { ask, beginLoad, times } from '../testing/steps.js';
+import {
+  HOUR,
+  MINUTE,
+  PAYMENT_METHODS,
+  SECOND,
+} from '../../core/rules/index.js';
+import { ask, beginLoad, replace, times } from '../testing/steps.js';
 import { serverForThisFile, testDetails } from '../testing/testServer.js';
 import { openedRequest } from './testing/browser.js';
 
@@ -22,6 +27,15 @@ it("puts a stranger's number first, and warns about the name that they chose", a
     browser.page.text,
     /From 010-[\d-]+ Gave their name as “ 우리 딸 ” Anyone can choose a name/,
   );
+});
+
+it('does not close with "nothing was charged" when the gateway cannot tell', async t => {
+  const { reload, requester, id } = await tried('ACCOUNT_TRANSFER');
+  const { gateway } = server.ctx.providers;
+  replace(t, gateway, 'lookup', async () => ({ outcome: 'UNKNOWN' }));
+  await server.advance(5 * MINUTE);
+  await requester.post(`/requests/${id}/withdraw`);
+  assert.match((await reload()).text, /If anything was charged/);
 });
 
 describe('paying', () => {

@@ -52,7 +52,11 @@ async function payersPage(ctx, visit, request, choice, form) {
     );
   }
   if (request.stage === 'FAILED') {
-    return { view: 'closed', charge: earlierCharge(visit.w, request) };
+    const isUnsure = request.payment?.refusal?.code === 'PAYMENT_REVERSED';
+    return {
+      view: 'closed',
+      charge: isUnsure ? lastRefusal(request) : earlierCharge(visit.w, request),
+    };
   }
   if (choice.ask === 'decline') {
     return { view: 'decline', query: { ask: 'decline' } };

@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 import { MINUTE, parseOneTimeCode, SECOND } from '../../core/rules/index.js';
 import { backoff, leasedJob } from '../db/leases.js';
 import { updateById } from '../db/queries.js';
+import { refundedMeansCharged } from '../providers/gateway/declarations.js';
 import { noteDecline } from './declines.js';
 import {
   chargeOrder,
@@ -127,7 +128,32 @@ async function endCancelled(ctx, trx, locked, payment, { outcome, reason }) {
     return markFailed(ctx, trx, locked, payment, 'PAYMENT_REVERSED');
   }
   await markPaidInVain(ctx, trx, locked, payment);
-  return outcome !== 'REFUSED' && markRefunded(ctx, trx, locked);
+  return outcome !== 'REFUNDING' && markRefunded(ctx, trx, locked);
+}
+
+/**
+ * Resolves to what became of a closed order's money, as a look-up's answer or
+ * REFUNDING. A refund also closes an unpaid order, so it does not show a charge.
+ */
+async function closeOrder(ctx, payment) {
+  // Only where a later look-up cannot tell: one of an open window may take the money.
+  const before =
+    !refundedMeansCharged(ctx.providers.gateway) &&
+    (await lookUpOrder(ctx, payment));
+  const { outcome } = await refundOrder(ctx, payment);
+  if (outcome === 'REFUSED' || before.outcome === 'PAID') {
+    return { outcome: outcome === 'REFUNDED' ? outcome : 'REFUNDING' };
+  }
+  if (outcome === 'UNKNOWN') {
+    return { outcome, unanswered: true };
+  }
+  if (before.outcome === 'DECLINED') {
+    return before;
+  }
+  const answer = await lookUpOrder(ctx, payment);
+  return before && answer.outcome === 'REFUNDED'
+    ? { outcome: 'UNKNOWN' }
+    : answer;
 }
 
 /**
@@ -135,15 +161,7 @@ async function endCancelled(ctx, trx, locked, payment, { outcome, reason }) {
  * There is no way back to a load from here: the gateway may be refunding it.
  */
 export async function finishCancelling(ctx, cancelling, alsoCommit) {
-  const closing = await refundOrder(ctx, cancelling);
-  if (closing.outcome === 'UNKNOWN') {
-    return false;
-  }
-  // A refund also closes an unpaid order, so only a look-up says whether it was charged.
-  const answer =
-    closing.outcome === 'REFUSED'
-      ? closing
-      : await lookUpOrder(ctx, cancelling);
+  const answer = await closeOrder(ctx, cancelling);
   if (answer.unanswered) {
     return false;
   }

@@ -74,11 +74,14 @@ async function giveUp(ctx, paymentId) {
 }
 
 // A refund sends its own text.
-async function tellIfNotCharged(ctx, trx, { rechargeId }) {
+async function tellIfNotCharged(ctx, trx, { id, rechargeId }) {
   const { payer, recharge } = await lockRecharge(trx, rechargeId);
   if (recharge.status === 'FAILED') {
     const { amount } = recharge;
-    await queueText(ctx, trx, payer, 'reviewNotCharged', { amount });
+    const { refusal } = await findById(trx, 'payments', id);
+    const text =
+      refusal === 'PAYMENT_REVERSED' ? 'reviewReversed' : 'reviewNotCharged';
+    await queueText(ctx, trx, payer, text, { amount });
   }
 }
 

@@ -35,6 +35,8 @@ export const en = {
       '[Transit Card Balance] We checked your {{amount, won}} recharge. It was loaded onto your card.',
     reviewNotCharged:
       '[Transit Card Balance] We checked the payment for your {{amount, won}} recharge. Nothing was charged.',
+    reviewReversed:
+      '[Transit Card Balance] We cancelled the payment for your {{amount, won}} recharge. If anything was charged, it has been returned.',
   },
 };
 
@@ -71,5 +73,7 @@ export const ko = {
       '[교통카드 잔액] 확인해 보니 {{amount, won}}이 카드에 충전됐어요.',
     reviewNotCharged:
       '[교통카드 잔액] 확인해 보니 {{amount, won}} 충전은 결제되지 않았어요.',
+    reviewReversed:
+      '[교통카드 잔액] {{amount, won}} 충전 결제를 취소했어요. 결제된 금액이 있었다면 모두 환불됐어요.',
   },
 };

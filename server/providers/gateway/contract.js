@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { after, MINUTE } from '../../../core/rules/index.js';
-import { checkGatewayAdapter, declarationOf } from './declarations.js';
+import {
+  checkGatewayAdapter,
+  declarationOf,
+  refundedMeansCharged,
+} from './declarations.js';
 
 const AMOUNT = 5000;
 
@@ -59,6 +63,13 @@ function openOrder(bench, { method, details }) {
         ? order.confirm({ returned: await order.visitWindow(extra) })
         : order.charge(extra),
 
+    async closeUnpaid() {
+      assert.equal(await order.refund(), 'REFUNDED');
+      if (refundedMeansCharged(gateway)) {
+        assert.notEqual(await outcomeOf(order.lookup()), 'REFUNDED');
+      }
+    },
+
     /** Checks an answer's outcome, and then the won that the gateway's books hold. */
     expect: async (asking, outcome, taken) =>
       assert.deepEqual(
@@ -93,7 +104,7 @@ function describeCharges(check) {
   });
 
   check('closes an unseen order on refund', 'approved', async order => {
-    assert.equal(await order.refund(), 'REFUNDED');
+    await order.closeUnpaid();
     await order.expect(order.pay(), 'DECLINED', 0);
   });
 }
@@ -107,7 +118,7 @@ function describeCodes(check) {
 
   check('closes a waiting order on refund', async (order, bench) => {
     await order.charge();
-    assert.equal(await order.refund(), 'REFUNDED');
+    await order.closeUnpaid();
     const code = await bench.textedCode();
     await order.expect(order.confirm({ code }), 'DECLINED', 0);
   });

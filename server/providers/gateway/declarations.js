@@ -17,6 +17,9 @@ export function declarationOf({ methods }, method) {
   return { isOffered, entry, canSave };
 }
 
+/** Without `methods`, a look-up may say REFUNDED of an order that was closed unpaid. */
+export const refundedMeansCharged = ({ methods }) => Boolean(methods);
+
 /** A `methods` declaration of every method, saving all that can be saved. */
 export const everyMethodBy = entry =>
   Object.fromEntries(
