@@ -105,4 +105,18 @@ describe("phone billing at a month's end", () => {
     }
     assert.deepEqual(seen, [undefined, 'BILLING_MONTH_END', undefined]);
   });
+
+  it('is refunded when the sandbox clock leaps over midnight', async () => {
+    await goTo('2027-05-31T20:00');
+    const user = await server.signIn();
+    const { payment } = await pay(user, billing);
+    await user.post(`/payments/${payment.id}/confirm`, {
+      code: await server.lastCode(testDetails(billing.method).phone),
+    });
+    const { body } = await server.advance(DAY);
+    assert.deepEqual(
+      [await server.booked(payment.id), body.now],
+      ['REFUNDED 10000', new Date('2027-06-01T20:00+09:00').toISOString()],
+    );
+  });
 });
