@@ -10,10 +10,14 @@ import { en } from '../text/payments.js';
 const server = serverForThisFile({}, { inWindow: true });
 const visit = url => server.app.inject(url);
 
-async function begin(method = 'CREDIT_CARD', details = testDetails(method)) {
+async function begin({
+  method = 'CREDIT_CARD',
+  details = testDetails(method),
+  save,
+} = {}) {
   const user = await server.signIn();
   const card = server.newCard();
-  const made = await recharge(user, card, { method, details: {} });
+  const made = await recharge(user, card, { method, details: {}, save });
   const { payment } = made;
   return {
     ...{ user, card, made, payment },
@@ -27,12 +31,11 @@ async function begin(method = 'CREDIT_CARD', details = testDetails(method)) {
   };
 }
 
-/** Passes the adapter's confirm calls through `around` until the test ends. */
-async function aroundConfirm(t, around) {
+/** Passes the adapter's calls to `path` through `around` until the test ends. */
+async function aroundCall(t, path, around) {
   const { providers } = server.ctx;
   const { adapter } = await openWindowGateway(server.ctx, {
-    around: (send, { url }) =>
-      url.endsWith('/confirm') ? around(send) : send(),
+    around: (send, { url }) => (url.endsWith(path) ? around(send) : send()),
   });
   providers.gateway = adapter;
   t.after(() => (providers.gateway = server.window.adapter));
@@ -43,7 +46,7 @@ describe('the window', () => {
   for (const { method, outcome, details } of rows) {
     if (outcome === 'PAID' || outcome in en.refusals) {
       it(`gives ${outcome} for ${method}`, async () => {
-        const { user, payment, finish } = await begin(method, details);
+        const { user, payment, finish } = await begin({ method, details });
         await visit(await finish());
         const { status, refusal } = await user.get(`/payments/${payment.id}`);
         assert.equal(refusal?.code ?? status, outcome);
@@ -165,6 +168,46 @@ describe('a return', () => {
   });
 });
 
+describe('a lost return from a window that saves the card', () => {
+  async function saveAndGetLost() {
+    const { user, payment, finish, state } = await begin({ save: true });
+    async function stateWithKey() {
+      const { items } = await user.get('/saved-methods');
+      const { body: keys } = await server.call('GET', '/sandbox/billing-keys');
+      const key = keys.find(({ orderId }) => orderId === payment.id);
+      return [...(await state()), items.length, key?.status];
+    }
+    return { back: await finish(), finish, state: stateWithKey };
+  }
+  const PAID_AND_SAVED = ['READY', 'PAID 10000', 1, 'ACTIVE'];
+
+  it('pays and saves once when the window is opened again', async () => {
+    const { back, finish, state } = await saveAndGetLost();
+    await server.advance(MINUTE);
+    assert.deepEqual(await state(), ['NEEDS_USER', undefined, 0, undefined]);
+    await Promise.all([visit(await finish()), visit(back)]);
+    assert.deepEqual(await state(), PAID_AND_SAVED);
+  });
+
+  it('times out with no charge and no key, even if it turns up later', async () => {
+    const { back, state } = await saveAndGetLost();
+    await server.advance(10 * MINUTE);
+    await visit(back);
+    assert.deepEqual(await state(), ['FAILED', undefined, 0, undefined]);
+  });
+
+  it("is finished by the sweeper if only the key's reply was lost", async t => {
+    await aroundCall(t, '/issue', send =>
+      send().then(() => assert.fail('hung up')),
+    );
+    const { back, state } = await saveAndGetLost();
+    await visit(back);
+    assert.deepEqual(await state(), ['CHECKING', undefined, 0, 'ACTIVE']);
+    await server.advance(MINUTE);
+    assert.deepEqual(await state(), PAID_AND_SAVED);
+  });
+});
+
 it('refuses a webhook whose body was changed', async () => {
   const [signed, other] = await times(2, () => begin());
   await Promise.all([signed.finish(), other.finish()]);
@@ -179,7 +222,9 @@ it('refuses a webhook whose body was changed', async () => {
 
 describe('a cancel', () => {
   it("after the confirm's reply is lost is a refund", async t => {
-    await aroundConfirm(t, send => send().then(() => assert.fail('hung up')));
+    await aroundCall(t, '/confirm', send =>
+      send().then(() => assert.fail('hung up')),
+    );
     const { finish, cancel, state } = await begin();
     assert.match((await visit(await finish())).body, /checking your payment/);
     await cancel();
@@ -188,7 +233,7 @@ describe('a cancel', () => {
 
   it('waits for a confirm that may still be on its way', async t => {
     let arrive;
-    await aroundConfirm(t, async send => {
+    await aroundCall(t, '/confirm', async send => {
       arrive = send;
       assert.fail('timed out');
     });
