@@ -64,6 +64,7 @@ const MEANINGS = {
   cancelledByPayer: refunded(row => row.refund_by === 'PAYER'),
   refundRefused: recharge((facts, row) => row.refund_reason && !facts.isBack),
   reviewNotCharged: recharge(facts => !facts.wasPaid),
+  reviewReversed: recharge(facts => facts.isBack),
   gift: itsCode,
   voucher: itsCode,
   orderNotCharged: order(facts => !facts.wasPaid),
