@@ -10,6 +10,7 @@ import accountRoutes from './accounts/routes.js';
 import { authenticate } from './auth/authenticate.js';
 import { networkOf } from './auth/network.js';
 import signInRoutes from './auth/routes.js';
+import { ignoreTypeOfEmptyBody } from './http/emptyBody.js';
 import { limitNesting } from './http/nesting.js';
 import { warnOfUntrustedProxy } from './http/proxy.js';
 import { sendRefusal } from './http/refusals.js';
@@ -109,6 +110,7 @@ export async function buildApp(ctx) {
   });
   app.addHook('onRequest', warnOfUntrustedProxy());
   app.addHook('onRequest', app.rateLimit());
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('preValidation', limitNesting);
 
   app.get(
