@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY, MINUTE } from '../../core/rules/index.js';
+import { familyOn } from '../payees/testing/family.js';
 import { newBrowser } from '../payerPage/testing/browser.js';
 import { SAMPLE_SERVICE_SETTINGS } from '../testing/callers.js';
 import { ask, load, recharge } from '../testing/steps.js';
@@ -91,6 +92,12 @@ describe('a child', () => {
     assert.match(page.text, /guardian must agree first/);
   });
 
+  it('can block a stranger who asks them for money', async () => {
+    const child = await server.signIn({ consent: CHILD });
+    const { id } = await ask(await server.signIn(), child, server.newCard());
+    assert.equal((await child.post(`/requests/${id}/block`)).blocked, true);
+  });
+
   it('cannot be their own guardian, or text strangers without end', async () => {
     const child = await server.signIn({ consent: CHILD });
     const name = async phone =>
@@ -142,6 +149,17 @@ describe('a guardian', () => {
     assert.match((await guardian.submit('refuse')).text, /no consent from you/);
     assert.equal((await recharge(child, card)).code, 'GUARDIAN_NEEDED');
     assert.equal((await load(child, card, paid)).status, 'LOADED');
+  });
+
+  it('stops the allowances that the child pays, by withdrawing', async () => {
+    const child = await server.signIn({ consent: CHILD });
+    const guardian = await askGuardian(child);
+    await guardian.submit('agree', { name: '보호자' });
+    const { allow, request } = await familyOn(server, { parent: child });
+    await allow(30000);
+
+    await guardian.submit('refuse');
+    assert.equal((await request(1000)).stage, 'UNPAID');
   });
 
   it('has a link that ends with a newer one, a refusal, five days or a deletion, and their number with it', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { MINUTE } from '../../core/rules/index.js';
 import { newBrowser } from '../payerPage/testing/browser.js';
-import { beginLoad, recharge } from '../testing/steps.js';
+import { beginLoad, recharge, replace } from '../testing/steps.js';
 import { serverForThisFile } from '../testing/testServer.js';
 
 const server = serverForThisFile();
@@ -36,6 +36,26 @@ describe('the deletion page', () => {
       );
     }
     assert.equal((await user.get('/account')).code, 'ACCOUNT_DELETED');
+  });
+
+  it('warns of a paid voucher with no code yet, which is texted when it comes', async t => {
+    const user = await server.signIn({ rewardCash: 1500 });
+    const down = replace(t, server.ctx.providers.supplier, 'issue', () =>
+      assert.fail(),
+    );
+    await user.post('/vouchers', {
+      productId: 'gimbap',
+      payWith: 'REWARD_CASH',
+    });
+    assert.equal((await user.get('/account/stakes')).issuing, 1500);
+    const browser = await openAs(user.phone);
+    assert.match(browser.page.text, /paid ₩1,500 for vouchers .* no code yet/);
+
+    await browser.submit('confirm');
+    down.mock.restore();
+    await server.advance(MINUTE);
+    assert.match((await server.texts(user.phone))[0], /you bought: .* Code \d/);
+    assert.ok(!(await server.dump()).includes(user.phone.slice(3)));
   });
 
   it('makes no account for a number that has none', async () => {

@@ -11,6 +11,7 @@ import { currentAgreement } from '../auth/consent.js';
 import { updateById } from '../db/queries.js';
 import { orNotFound } from '../http/refusals.js';
 import { cancelTexts, queueText } from '../messages/outbox.js';
+import { clearAllowances } from '../payees/allowances.js';
 import { spendQuota, spendTextAbroad } from '../quotas.js';
 import { findUserByPhone, lockCaller, lockUsers } from '../users/users.js';
 
@@ -141,5 +142,7 @@ export const refuseAsGuardian = (ctx, token) =>
     await forgetGuardian(trx, child.id);
     if (agreedAt) {
       await updateById(trx, 'users', child.id, { consent: 'GUARDIAN_NEEDED' });
+      // An allowance would go on paying with no call from the child.
+      await clearAllowances(trx, { payerId: child.id });
     }
   });

@@ -1,7 +1,7 @@
 import { Refusal } from '../../core/rules/index.js';
 import { requireSession } from './sessions.js';
 
-// Until a guardian agrees, a child may read, leave, and settle money that has already moved.
+// Until a guardian agrees, a child may read, say no, leave, and settle money that has already moved.
 const OPEN_TO_A_CHILD = [
   'consent',
   'guardian',
@@ -15,6 +15,7 @@ const OPEN_TO_A_CHILD = [
   'refund-as-reward',
   'withdraw',
   'decline',
+  'block',
 ];
 
 const needsGuardian = ({ user, method, routeOptions }) =>

@@ -4,6 +4,7 @@ import {
   parseMonthlyLimit,
   Refusal,
 } from '../../core/rules/index.js';
+import { hasBlocked } from '../blocks/blocks.js';
 import { findById } from '../db/queries.js';
 import { allowanceChoice } from '../payments/choice.js';
 import { spendQuota } from '../quotas.js';
@@ -35,7 +36,10 @@ export async function clearAllowances(trx, columns) {
 export const setAllowance = (ctx, caller, id, body) =>
   ctx.transaction(async trx => {
     const monthlyLimit = parseMonthlyLimit(body.monthlyLimit);
-    const { payee } = await lockPayee(trx, id, caller, isPayer);
+    const { payee, payer, owner } = await lockPayee(trx, id, caller, isPayer);
+    if (await hasBlocked(ctx, trx, payer, owner.phone)) {
+      throw new Refusal('PAYEE_BLOCKED');
+    }
     const { savedMethodId, revision = payee.revision } = body;
     const wanted = { id, monthlyLimit, savedMethodId };
     if (!onlyLowers(await findById(trx, 'allowances', id), wanted)) {

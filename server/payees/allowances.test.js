@@ -162,6 +162,26 @@ describe('an allowance', () => {
     assert.equal(await left(), undefined);
   });
 
+  it('cannot be set for a blocked number', async () => {
+    const { parent, first, allow, request } = await allowed(30000);
+    await parent.post(`/requests/${first.id}/block`);
+    assert.equal((await allow(30000)).code, 'PAYEE_BLOCKED');
+    assert.equal((await request(1000)).code, 'PAYER_UNAVAILABLE');
+  });
+
+  it('is stopped by a client that names JSON on a call with no body', async () => {
+    const { parent, url, left } = await allowed(30000);
+    await server.app.inject({
+      method: 'DELETE',
+      url: `${url}/allowance`,
+      headers: {
+        authorization: `Bearer ${parent.token}`,
+        'content-type': 'application/json',
+      },
+    });
+    assert.equal(await left(), undefined);
+  });
+
   const ENDINGS = {
     'a stop': ({ parent, url }) => parent.send('DELETE', `${url}/allowance`),
     'its method': ({ parent, savedMethodId }) =>

@@ -24,6 +24,7 @@ export const en = {
     REQUEST_BEING_PAID: 'This request is being paid right now.',
     REQUEST_EXPIRED: 'This request has expired.',
     REQUEST_CLOSED: 'This request is no longer open.',
+    PAYEE_BLOCKED: 'You blocked this number. Unblock it in Settings first.',
     ALLOWANCE_USES: 'An allowance pays {{limit}} times a day.',
     ALLOWANCE_CHANGED:
       'This allowance was changed meanwhile. Check it, and save again.',
@@ -75,6 +76,7 @@ export const ko = {
     REQUEST_BEING_PAID: '지금 결제가 진행 중인 요청이에요.',
     REQUEST_EXPIRED: '만료된 요청이에요.',
     REQUEST_CLOSED: '이미 끝난 요청이에요.',
+    PAYEE_BLOCKED: '차단한 번호예요. 먼저 설정에서 차단을 해제해 주세요.',
     ALLOWANCE_USES: '용돈은 하루 {{limit}}번까지 쓸 수 있어요.',
     ALLOWANCE_CHANGED:
       '그사이 용돈 설정이 바뀌었어요. 확인하고 다시 저장해 주세요.',
