@@ -18,6 +18,10 @@ import Text from '../Text';
 /** 10000 → "10,000", as an amount stands in a field. */
 export const amountAsTyped = amount => won(amount).replace(/[₩원]/, '');
 
+const Unit = props => (
+  <Text aria-hidden variant="title" color={colors.gold} {...props} />
+);
+
 /** Presets and a typed amount. `value` and `onChange` carry the text as typed. */
 export default function AmountPanel({
   title,
@@ -32,6 +36,7 @@ export default function AmountPanel({
   const label = title ?? t('payment.amount.title');
   const largeText = useLargeText();
   const amount = tryRule(parseWon, value).value;
+  const [prefix, suffix] = won(0).split('0');
 
   // Tidied only afterwards: rewriting it mid-entry would move the caret.
   function leave() {
@@ -45,9 +50,7 @@ export default function AmountPanel({
     <View style={styles.panel}>
       <BandedCard dark icon="cash-plus" title={label}>
         <View style={[styles.well, error && styles.invalid]}>
-          <Text aria-hidden variant="title" color={colors.gold}>
-            ₩
-          </Text>
+          {prefix ? <Unit>{prefix}</Unit> : null}
           <TextInput
             selectTextOnFocus
             aria-label={label}
@@ -62,8 +65,9 @@ export default function AmountPanel({
             value={String(value ?? '')}
             onChangeText={onChange}
             onBlur={leave}
-            style={styles.input}
+            style={[styles.input, suffix ? styles.beforeUnit : null]}
           />
+          {suffix ? <Unit>{suffix}</Unit> : null}
         </View>
         {/* Above the chips, where the keyboard does not cover it. */}
         {error ? (
@@ -109,6 +113,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  beforeUnit: { textAlign: 'right' },
   error: {
     padding: 10,
     borderRadius: radius.well,
