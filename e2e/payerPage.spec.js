@@ -1,5 +1,6 @@
 import { formatWon } from '../core/rules/index.js';
 import words from '../server/payerPage/text/index.js';
+import { otherThan } from '../server/testing/callers.js';
 import { TEST_CARD } from './testing/account.js';
 import { button } from './testing/cardScreens.js';
 import {
@@ -138,6 +139,25 @@ test('fits the card form on one screen, groups what is typed, and can go Back af
 
   await page.goBack();
   await expect(title(page)).toHaveText('Paid');
+});
+
+test('shows the request on going Back after a mistyped code', async ({
+  sandbox,
+  newBrowser,
+  newRequest,
+}) => {
+  const page = await newBrowser();
+  const { link, payerPhone } = await newRequest();
+  await sandbox.messages(payerPhone);
+  await page.goto(link);
+  await send(page, { phone: payerPhone });
+  const code = await sandbox.lastCode(payerPhone);
+  await send(page, { code: otherThan(code) });
+  await expect(page.getByText('That code is not right')).toBeVisible();
+  await send(page, { code });
+
+  await page.goBack();
+  await expect(title(page)).toHaveText('Pay for a recharge');
 });
 
 test('moves on by itself when a slow gateway answers', async ({
