@@ -78,7 +78,7 @@ test('a request after a torn load is not confirmed yet, until the next tap', asy
 
   await expect(requestPage(phone)).toContainText('Not confirmed yet');
   await expect(requestPage(phone)).not.toContainText('Refunded if');
-  await button(phone, 'Hold the card again').click();
+  await button(phone, 'Hold card again').click();
   await tapWhenAsked(phone, card);
   await button(phone, 'Done').click();
   await expect(requestPage(phone)).toContainText('The money is on your card');

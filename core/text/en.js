@@ -141,16 +141,13 @@ export default {
   },
   requestStatuses: {
     SENT: 'Waiting',
-    PAID: 'Paid',
     DECLINED: 'Declined',
     EXPIRED: 'Expired',
-    LOADED: 'Loaded',
   },
   requestReasons: {
     DECLINED: 'The payer declined this request.',
     TIMED_OUT: 'It was not paid within 72 hours.',
     WITHDRAWN: 'The requester withdrew this request.',
-    REFUNDED: 'The payer was refunded.',
     ACCOUNT_DELETED: 'The payer deleted their account.',
   },
 };

@@ -3,7 +3,7 @@ export default {
     REQUIRED: '필수 항목이에요.',
     TEXT_TOO_LONG: '{{limit}}자 이내로 입력해 주세요.',
     DIGITS_ONLY: '숫자만 입력해 주세요.',
-    WRONG_LENGTH: '{{expected}}자리가 필요해요. 지금은 {{typed}}자리예요.',
+    WRONG_LENGTH: '{{expected}}자리로 입력해 주세요. 지금은 {{typed}}자리예요.',
     NO_SUCH_DATE: '없는 날짜예요. 월과 일을 확인해 주세요.',
     DATE_YEAR_FIRST: '2030-03-01처럼 연도부터 입력해 주세요.',
     BIRTH_DATE_FORMAT:
@@ -53,7 +53,7 @@ export default {
     UNLOCK: '지문이나 얼굴, 화면 잠금 비밀번호로 확인하고 결제해요.',
   },
   minimum: {
-    why: '{{method}} 결제는 {{min, won}}부터 할 수 있어요.',
+    why: '{{method}} 최소 금액은 {{min, won}}이에요.',
     use: '적립금 {{reward, won}}만 쓰기',
     useNone: '적립금 쓰지 않기',
   },
@@ -142,16 +142,13 @@ export default {
   },
   requestStatuses: {
     SENT: '대기 중',
-    PAID: '결제 완료',
     DECLINED: '거절됨',
     EXPIRED: '만료됨',
-    LOADED: '충전 완료',
   },
   requestReasons: {
     DECLINED: '결제할 분이 요청을 거절했어요.',
     TIMED_OUT: '72시간 안에 결제되지 않았어요.',
     WITHDRAWN: '요청한 분이 취소했어요.',
-    REFUNDED: '결제한 분께 환불했어요.',
     ACCOUNT_DELETED: '결제할 분이 탈퇴했어요.',
   },
 };

@@ -146,7 +146,10 @@ describe('a guardian', () => {
     const card = server.newCard();
     const paid = await recharge(child, card);
 
-    assert.match((await guardian.submit('refuse')).text, /no consent from you/);
+    assert.match(
+      (await guardian.submit('refuse')).text,
+      /not have your consent/,
+    );
     assert.equal((await recharge(child, card)).code, 'GUARDIAN_NEEDED');
     assert.equal((await load(child, card, paid)).status, 'LOADED');
   });

@@ -67,7 +67,7 @@ export const deletion = site(
     header: '회원 탈퇴',
     entry: {
       title: '탈퇴할 계정을 확인할게요',
-      text: '교통카드 잔액에 가입한 번호를 인증해 주세요. 사라지는 내용을 확인한 뒤에 탈퇴할 수 있어요.',
+      text: '‘교통카드 잔액’에 가입한 번호를 인증해 주세요. 사라지는 내용을 확인한 뒤에 탈퇴할 수 있어요.',
       band: '가입한 번호',
       send: '인증번호 받기',
       verify: '다음',
@@ -111,7 +111,7 @@ export const guardian = site(
       title: 'May your child have an account?',
       text: 'With a Transit Card Balance account they can recharge a transit card, ask you to pay for it, and buy vouchers. Under 14, that needs your consent. Agreeing costs nothing.',
       agreement:
-        "By agreeing you say that you are this child's parent or legal guardian, and accept for them:",
+        "By agreeing you confirm that you are this child's parent or legal guardian, and accept for them:",
       agree: 'Agree',
       refuse: 'Do not agree',
     },
@@ -122,7 +122,7 @@ export const guardian = site(
       refuse: 'Withdraw my consent',
     },
     refused: {
-      title: 'Your child has no consent from you',
+      title: 'Your child does not have your consent',
       text: 'They cannot recharge, ask or buy until a guardian agrees. They can still check a card.',
     },
     ended: {
@@ -136,7 +136,7 @@ export const guardian = site(
     guardianName: '보호자 이름',
     asked: {
       title: '자녀의 가입에 동의하시나요?',
-      text: '교통카드 잔액에 가입하면 교통카드 충전, 충전 요청, 교환권 구매를 할 수 있어요. 만 14세 미만은 보호자 동의가 필요하고, 동의만으로는 결제되지 않아요.',
+      text: '‘교통카드 잔액’에 가입하면 교통카드 충전, 충전 요청, 교환권 구매를 할 수 있어요. 만 14세 미만은 보호자 동의가 필요하고, 동의만으로는 결제되지 않아요.',
       agreement: '자녀의 법정대리인으로서 아래 내용에 동의해요.',
       agree: '동의하기',
       refuse: '동의하지 않기',

@@ -16,7 +16,7 @@ export const statusCodes = {
 
 export const en = {
   refusals: {
-    SIGNED_OUT: 'Sign in again to go on.',
+    SIGNED_OUT: 'Sign in again to continue.',
     ACCOUNT_DELETED: 'This account was deleted.',
     NO_ACCOUNT: 'This number has no account, so there is nothing to delete.',
     CODE_TOO_SOON:

@@ -17,12 +17,13 @@ export const en = {
       READY: 'Your payment went through',
       REFUNDING: 'This payment is being refunded',
       REFUNDED: 'This payment was refunded',
-      IN_REVIEW: 'Our support team is checking this payment',
+      IN_REVIEW: 'Support is checking this payment',
     },
   },
   refusals: {
     METHOD_DISABLED: 'Not available at the moment.',
-    HAPPY_MONEY_SUSPENDED: 'These certificates are unusable since July 2024.',
+    HAPPY_MONEY_SUSPENDED:
+      'These certificates have been unusable since July 2024.',
     NO_REWARD_CASH: 'You have no reward cash yet.',
     BANK_DOWNTIME: 'Banks are closed from {{from}} to {{until}}, Seoul time.',
     BELOW_MINIMUM: 'For charges of {{min, won}} or more.',
@@ -47,7 +48,8 @@ export const en = {
       'The payment was cancelled. If anything was charged, it has been returned.',
     NOT_TEST_DETAILS:
       'This test server takes only its test payment details. Nothing was charged.',
-    CREDIT_MINIMUM: 'Cards take ₩1,000 or more. Use less reward cash.',
+    CREDIT_MINIMUM:
+      'A card payment must be ₩1,000 or more. Use less reward cash.',
     CREDIT_LIMIT: 'This card is over its limit. Try another card or method.',
     CREDIT_EXPIRED: 'This card has expired. Check the date or use another.',
     CREDIT_EXPIRED_saved:
@@ -73,7 +75,8 @@ export const en = {
     PASSWORD_WRONG: 'The password is wrong. Too many wrong tries will lock it.',
     PASSWORD_LOCKED:
       'Locked after too many wrong passwords. Ask its issuer to unlock it, or try another method.',
-    ACCOUNT_FUNDS: 'The account has too little money. Try another account.',
+    ACCOUNT_FUNDS:
+      'There is not enough money in the account. Try another account.',
     ACCOUNT_LIMIT:
       "This would pass the account's daily limit. Try tomorrow, or another method.",
     CERTIFICATE_INVALID: 'No certificate has this number. Check it again.',
@@ -89,7 +92,7 @@ export const ko = {
   window: {
     brand: '교통카드 잔액',
     back: '앱으로 돌아가기',
-    continue: '앱으로 돌아가서 이어서 진행해 주세요.',
+    continue: '앱으로 돌아가 계속 진행해 주세요.',
     problem: '결제 페이지를 열지 못했어요',
     stages: {
       NEEDS_USER: '결제가 아직 끝나지 않았어요',

@@ -35,7 +35,7 @@ export const en = {
     reminder:
       '[Transit Card Balance] {{requester}} is still waiting for a {{amount, won}} transit card recharge. {{link}}',
     allowanceFailed:
-      '[Transit Card Balance] Your saved method did not pay the {{amount, won}} that {{requester}} asked for. You can pay it here. {{link}}',
+      '[Transit Card Balance] We could not charge your saved method for the {{amount, won}} that {{requester}} asked for. You can pay it here. {{link}}',
     requestDeclined:
       '[Transit Card Balance] Your {{amount, won}} request was declined.',
     youDeclined:
@@ -49,9 +49,9 @@ export const en = {
     requestPaid: `[Transit Card Balance] Your {{amount, won}} request was paid. Hold your card to your phone by ${DEADLINE} KST to load it.`,
     youPaid: `[Transit Card Balance] You paid {{amount, won}} for {{who}}. If it is not loaded by ${DEADLINE} KST, you get it back. {{link}}`,
     rechargeSent: `[Transit Card Balance] {{payer}} sent {{amount, won}} for your card ending {{card}}. Hold it to your phone by ${DEADLINE} KST to load it.`,
-    allowanceUsed: `[Transit Card Balance] Your allowance paid {{amount, won}} for {{who}}. That left {{left, won}} for ${MONTH}.`,
+    allowanceUsed: `[Transit Card Balance] The allowance you set paid {{amount, won}} for {{who}}. That left {{left, won}} for ${MONTH}.`,
     allowanceLastUsed:
-      '[Transit Card Balance] Your allowance paid {{amount, won}} for {{who}}. That payment began before the allowance ended.',
+      '[Transit Card Balance] The allowance you set paid {{amount, won}} for {{who}}. That payment began before the allowance ended.',
     loadedForThem:
       '[Transit Card Balance] The {{amount, won}} you paid for {{who}} was loaded on the card ending {{card}}.',
     notLoadedInTime:

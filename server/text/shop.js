@@ -9,7 +9,7 @@ export const en = {
     ORDER_NOT_ISSUED:
       'The supplier could not issue the voucher. Its price was added to your reward cash.',
     ORDER_REPAID:
-      'The supplier could not issue the voucher, so support repaid you directly.',
+      'The supplier could not issue the voucher, so Support repaid you directly.',
     TOO_MANY_ORDERS:
       'You have {{limit}} unpaid orders. Finish one, or try again in 15 minutes.',
     SHOP_UNAVAILABLE: 'The supplier is not answering. Try again in a moment.',

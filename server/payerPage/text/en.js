@@ -79,7 +79,7 @@ export default {
     },
     IN_REVIEW: {
       title: 'We are looking into it',
-      text: 'The provider has not said whether you were charged, so our staff are checking. If you were, you get it back.',
+      text: 'The provider has not said whether you were charged, so Support is checking. If you were, you get it back.',
     },
     CHECKING: {
       title: 'Checking your payment',
@@ -122,7 +122,7 @@ export default {
     IN_REVIEW: {
       title: 'We are looking into it',
       status: 'In review',
-      note: 'Our staff are checking this payment. It will be either on the card or returned to you.',
+      note: 'Support is checking this payment. It will be either on the card or returned to you.',
     },
     LOADED: {
       title: 'It arrived',
@@ -137,8 +137,8 @@ export default {
       NOT_LOADED: 'It was not loaded in time.',
       CANCELLED: 'The recharge was cancelled.',
       NOT_CONFIRMED: 'The payment was confirmed too late.',
-      ACCOUNT_DELETED: 'An account was deleted before it was loaded.',
-      OPERATOR: 'Our staff stopped the recharge.',
+      ACCOUNT_DELETED: 'They deleted their account before it was loaded.',
+      OPERATOR: 'Support stopped the recharge.',
     },
     cancelledBy: {
       PAYER: 'You cancelled the recharge.',
@@ -146,17 +146,17 @@ export default {
     },
     routes: {
       REFUNDING: 'We text you when the refund is confirmed.',
-      IN_REVIEW: 'The refund is held up, and our staff are seeing to it.',
+      IN_REVIEW: 'The refund is held up, and Support is handling it.',
       METHOD: 'The money went back the way you paid.',
       REWARD_CASH: 'The money came back as reward cash.',
-      OUTSIDE: 'Our staff repaid you directly.',
+      OUTSIDE: 'Support repaid you directly.',
     },
   },
   earlierCharge: {
     REFUNDING: 'Your earlier payment was charged, and is being refunded.',
     REFUNDED: 'Your earlier payment was charged, and has been refunded.',
     IN_REVIEW:
-      'Your earlier payment was charged. Our staff are seeing to its refund.',
+      'Your earlier payment was charged. Support is handling its refund.',
   },
   problems: {
     title: 'That did not work',
@@ -164,7 +164,7 @@ export default {
     again: 'Back to the request',
     stale: {
       title: 'This page is out of date',
-      text: 'It was open too long, or cookies are off, so the form was not accepted. Open the request again to go on.',
+      text: 'It was open too long, or cookies are off, so the form was not accepted. Open the request again to continue.',
     },
     badLink: {
       title: 'This link is not complete',

@@ -63,7 +63,7 @@ export default {
   },
   pay: {
     button: amount => `${amount} 결제하기`,
-    withReward: amount => `적립금 ${amount} 결제하기`,
+    withReward: amount => `적립금으로 ${amount} 결제하기`,
     another: '변경',
   },
   paying: {
@@ -78,8 +78,8 @@ export default {
       button: '결제사 화면으로 이동',
     },
     IN_REVIEW: {
-      title: '담당자가 확인하고 있어요',
-      text: '결제사에서 결과를 받지 못해 담당자가 확인하고 있어요. 결제됐다면 환불해 드려요.',
+      title: '고객센터에서 확인하고 있어요',
+      text: '결제사에서 결과를 받지 못했어요. 결제됐다면 환불해 드려요.',
     },
     CHECKING: {
       title: '결제를 확인하고 있어요',
@@ -120,8 +120,8 @@ export default {
       note: '이미 충전됐을 수도 있어요. 요청한 분이 카드를 한 번 더 대면 알 수 있어요.',
     },
     IN_REVIEW: {
-      title: '담당자가 확인하고 있어요',
-      status: '담당자 확인 중',
+      title: '고객센터에서 확인하고 있어요',
+      status: '고객센터 확인 중',
       note: '자동으로 처리하지 못했어요. 카드에 충전되지 않았다면 환불해 드려요.',
     },
     LOADED: {
@@ -137,8 +137,8 @@ export default {
       NOT_LOADED: '기한 안에 카드에 충전되지 않았어요.',
       CANCELLED: '충전이 취소됐어요.',
       NOT_CONFIRMED: '결제 확인이 너무 늦어졌어요.',
-      ACCOUNT_DELETED: '충전하기 전에 회원 탈퇴가 있었어요.',
-      OPERATOR: '담당자가 충전을 취소했어요.',
+      ACCOUNT_DELETED: '충전하기 전에 요청한 분이 탈퇴했어요.',
+      OPERATOR: '고객센터에서 충전을 취소했어요.',
     },
     cancelledBy: {
       PAYER: '충전을 취소하셨어요.',
@@ -146,16 +146,16 @@ export default {
     },
     routes: {
       REFUNDING: '환불이 끝나면 문자로 알려 드려요.',
-      IN_REVIEW: '환불이 늦어져 담당자가 처리하고 있어요.',
+      IN_REVIEW: '환불이 늦어져 고객센터에서 처리하고 있어요.',
       METHOD: '결제하신 수단으로 돌려드렸어요.',
       REWARD_CASH: '적립금으로 돌려드렸어요.',
-      OUTSIDE: '담당자가 직접 환불해 드렸어요.',
+      OUTSIDE: '고객센터에서 직접 환불해 드렸어요.',
     },
   },
   earlierCharge: {
     REFUNDING: '앞서 결제된 금액은 환불하고 있어요.',
     REFUNDED: '앞서 결제된 금액은 환불했어요.',
-    IN_REVIEW: '앞서 결제된 금액은 담당자가 환불을 처리하고 있어요.',
+    IN_REVIEW: '앞서 결제된 금액은 고객센터에서 환불을 처리하고 있어요.',
   },
   problems: {
     title: '처리하지 못했어요',

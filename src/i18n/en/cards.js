@@ -3,7 +3,7 @@ export default {
   noBalance: {
     PASS: 'Travel pass, no balance',
     POSTPAID: 'Post-pay card, no balance',
-    PREPAID: 'The card gave no balance',
+    PREPAID: 'Balance not available',
   },
   expired: 'This card expired in {{month}}',
   low: 'Low balance',
@@ -64,7 +64,7 @@ export default {
   month: {
     spentWith: 'Spent with {{card}}',
     incomplete:
-      'Some of this month may not have been seen. These sums are what the card proves.',
+      'Some of this month may not have been seen. These totals count only what the card confirms.',
     fares: 'Fares',
     other: 'Other spending',
     unseen: 'Spent, details not seen',
@@ -85,7 +85,7 @@ export default {
     type: 'Type',
     fareClass: 'Fare class',
     expiry: 'Valid until',
-    usualFare: 'Usual journey',
+    usualFare: 'Usual fare',
   },
   image: {
     share: 'Share as a card image',
@@ -122,8 +122,7 @@ export default {
       'This file is damaged. Nothing was changed. Save a new one on the old phone.',
     BACKUP_NEWER:
       'A newer version of the app saved this file. Nothing was changed. Update the app and try again.',
-    BACKUP_TOO_LARGE:
-      'This file is too large to be saved cards. Nothing was changed.',
+    BACKUP_TOO_LARGE: 'This file is too large to restore. Nothing was changed.',
     FILE_TOO_LARGE: '$t(cards.fileErrors.BACKUP_TOO_LARGE)',
     HISTORY_UNREADABLE:
       'A history on this phone could not be opened. Nothing was changed. Reopen the app and try again.',

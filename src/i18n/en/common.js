@@ -11,7 +11,7 @@ export default {
   openSettings: 'Open settings',
   notNow: 'Not now',
   offline: 'Offline',
-  offlineHint: 'Check your connection to go on.',
+  offlineHint: 'Check your connection to continue.',
   discard: {
     title: 'Discard what you typed?',
     confirmLabel: 'Discard',

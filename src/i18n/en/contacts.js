@@ -7,7 +7,7 @@ export default {
   recent: 'Recent',
   all: 'All contacts',
   savedAs: 'In your contacts: {{name}}',
-  denied: 'Contacts are not allowed, so type the number.',
+  denied: 'Access to contacts is off, so type the number.',
   noTexts: 'Not a mobile',
   labels: { mobile: 'Mobile', home: 'Home', work: 'Work', other: 'Other' },
   none: {

@@ -5,7 +5,7 @@ export default {
   empty: {
     title: 'No one here yet',
     message:
-      'Once you pay someone’s request, you can send them a recharge unasked, or set them an allowance.',
+      'Once you pay someone’s request, you can send them a recharge at any time, or give them an allowance.',
   },
   listFailed: 'The list could not be loaded',
   gone: {

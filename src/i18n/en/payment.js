@@ -1,7 +1,6 @@
 export default {
   amount: { title: 'Amount', presets: 'Usual amounts' },
   card: {
-    title: 'Card',
     change: 'Change card',
     choose: 'Choose a card',
     scan: 'Scan a card',
@@ -48,7 +47,8 @@ export default {
     title: 'Saved payment methods',
     kinds: { CREDIT_CARD: 'Saved card', ACCOUNT_TRANSFER: 'Saved account' },
     expired: 'This card has expired.',
-    elsewhere: 'Saved under another sign-in. Here it can only be removed.',
+    elsewhere:
+      'Saved on another phone or sign-in. Here it can only be removed.',
     safety:
       'The payment provider keeps the numbers; we do not. A method pays only from the phone that saved it, and signing out there removes it.',
     none: {

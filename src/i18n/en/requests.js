@@ -83,7 +83,8 @@ export default {
       },
       UNCONFIRMED: {
         title: 'The load is not confirmed yet',
-        message: 'It may be on their card. Their next tap will tell.',
+        message:
+          'It may be on their card. We will know when they next hold it to their phone.',
       },
       LOADED: {
         title: 'It arrived',
@@ -99,7 +100,7 @@ export default {
   },
   confirming: {
     title: 'On the card, being confirmed',
-    message: 'The payer is told once this phone reaches us.',
+    message: 'We will tell the payer once this phone reconnects.',
   },
   refunds: {
     REQUESTER: {
@@ -156,7 +157,7 @@ export default {
   shareText:
     'Could you pay for a {{amount, won}} recharge of my transit card? {{link}}',
   loadNow: 'Load now',
-  holdAgain: 'Hold the card again',
+  holdAgain: 'Hold card again',
   toPayee: 'Send recharges, or set an allowance',
   outdated: 'Checking',
   askAgain: 'Ask again',

@@ -15,7 +15,6 @@ export default {
     unknownDebit: 'The shop payment is not settled yet',
     unknownDebitHint: 'Hold the card again: it is never charged twice.',
     bought: 'Your shop payment went through',
-    notBought: 'The card was not charged for your shop order',
     seeCard: 'See the card',
   },
   paused: {

@@ -12,7 +12,7 @@ export default {
   vouchers: 'My vouchers',
   rewards: 'Reward cash',
   language: 'Language',
-  followPhone: 'Follow the phone',
+  followPhone: 'Same as phone',
   version: 'Version',
   logs: {
     clear: 'Clear logs',

@@ -40,7 +40,7 @@ export default {
     },
     QR: {
       name: 'QR',
-      hint: 'The number or link that the square holds. It is saved exactly as typed.',
+      hint: 'The number or link in the QR code. It is saved exactly as typed.',
     },
     EAN13: {
       name: 'EAN-13',
@@ -50,7 +50,8 @@ export default {
   delete: {
     action: 'Delete',
     title: 'Delete from your wallet?',
-    message: '“{{name}}” will go from every phone you are signed in on.',
+    message:
+      '“{{name}}” will be removed from every phone you are signed in on.',
     done: 'Deleted from your wallet',
   },
 };

@@ -117,7 +117,7 @@ export default {
     BACKUP_DAMAGED:
       '파일이 손상됐어요. 저장된 카드는 그대로예요. 이전 휴대폰에서 다시 백업해 주세요.',
     BACKUP_NEWER:
-      '더 새로운 버전에서 만든 파일이에요. 저장된 카드는 그대로예요. 앱을 업데이트한 뒤 다시 복원해 주세요.',
+      '최신 버전에서 만든 파일이에요. 저장된 카드는 그대로예요. 앱을 업데이트한 뒤 다시 복원해 주세요.',
     BACKUP_TOO_LARGE:
       '파일이 너무 커서 복원할 수 없어요. 저장된 카드는 그대로예요.',
     FILE_TOO_LARGE: '$t(cards.fileErrors.BACKUP_TOO_LARGE)',

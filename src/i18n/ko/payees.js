@@ -46,8 +46,8 @@ export default {
     terms:
       '이 카드로 오는 {{who}}의 요청은 한도 안에서 바로 결제하고, 그때마다 문자로 알려 드려요. 한도는 매월 1일에 새로 시작해요. 로그아웃하거나 결제 수단을 삭제하면 용돈도 중단돼요.',
     unlock: '매월 {{monthlyLimit, won}}까지 자동 결제',
-    save: '용돈 저장',
-    saved: '용돈을 저장했어요',
+    save: '한도 저장',
+    saved: '용돈 한도를 저장했어요',
   },
   actions: {
     stop: {
@@ -59,7 +59,7 @@ export default {
     },
     remove: {
       label: '목록에서 삭제',
-      title: '{{who}} 님을 삭제할까요?',
+      title: '{{who}}의 카드를 목록에서 삭제할까요?',
       message:
         '용돈이 중단되고, 이 카드로 교통비를 보낼 수 없어요. 요청은 계속 받을 수 있어요.',
       confirm: '삭제하기',
@@ -67,11 +67,11 @@ export default {
     },
     leave: {
       label: '삭제',
-      title: '{{who}} 님을 삭제할까요?',
+      title: '{{who}}에게서 교통비를 그만 받을까요?',
       message:
         '용돈이 중단되고, 이분이 먼저 교통비를 보낼 수 없어요. 요청은 계속 보낼 수 있어요.',
-      confirm: '삭제하기',
-      done: '삭제했어요',
+      confirm: '그만 받기',
+      done: '목록에서 삭제했어요',
     },
   },
 };

@@ -1,11 +1,10 @@
 export default {
   amount: { title: '충전 금액', presets: '자주 쓰는 금액' },
   card: {
-    title: '교통카드',
     change: '카드 바꾸기',
     choose: '카드 선택',
-    scan: '카드 읽기',
-    scanAnother: '다른 카드 읽기',
+    scan: '카드 조회하기',
+    scanAnother: '다른 카드 조회하기',
     none: '충전할 카드를 휴대폰에 대 주세요.',
     readOnly: '이 카드는 잔액 조회만 할 수 있어요.',
   },
@@ -48,7 +47,7 @@ export default {
     title: '저장한 결제 수단',
     kinds: { CREDIT_CARD: '저장한 카드', ACCOUNT_TRANSFER: '저장한 계좌' },
     expired: '유효기간이 지난 카드예요.',
-    elsewhere: '다른 로그인에서 저장했어요. 여기서는 삭제만 할 수 있어요.',
+    elsewhere: '다른 휴대폰이나 이전 로그인에서 저장해서 삭제만 할 수 있어요.',
     safety:
       '카드와 계좌 번호는 결제사에만 보관돼요. 저장한 휴대폰에서만 결제할 수 있고, 그 휴대폰에서 로그아웃하면 삭제돼요.',
     none: {
@@ -59,7 +58,7 @@ export default {
     remove: {
       action: '삭제',
       title: '결제 수단을 삭제할까요?',
-      message: '{{label}}에서 나가는 교통비 용돈도 함께 멈춰요.',
+      message: '{{label}}에서 나가는 교통비 용돈도 함께 중단돼요.',
       done: '삭제했어요',
     },
   },

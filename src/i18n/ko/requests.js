@@ -55,7 +55,7 @@ export default {
       },
       UNCONFIRMED: {
         title: '충전됐는지 아직 확인하지 못했어요',
-        message: '카드를 다시 대면 확인해요. 두 번 충전되지는 않아요.',
+        message: '카드를 다시 대 주세요. 두 번 충전되지 않아요.',
       },
       LOADED: {
         title: '카드에 충전됐어요',
@@ -65,7 +65,7 @@ export default {
       REFUNDED: { title: '결제한 분께 환불했어요' },
       IN_REVIEW: {
         title: '고객센터에서 확인하고 있어요',
-        message: '자동으로 처리하지 못해 담당자가 살펴보고 있어요.',
+        message: '자동으로 처리하지 못했어요. 조금만 기다려 주세요.',
       },
     },
     PAYER: {
@@ -93,7 +93,7 @@ export default {
       REFUNDED: { title: '환불해 드렸어요' },
       IN_REVIEW: {
         title: '고객센터에서 확인하고 있어요',
-        message: '담당자가 살펴보고 있어요. 다시 결제하지 마세요.',
+        message: '자동으로 처리하지 못했어요. 다시 결제하지 마세요.',
       },
     },
   },
@@ -142,7 +142,7 @@ export default {
     LOADED: '카드에 충전 완료',
     REFUNDING: '환불 진행 중',
     REFUNDED: '환불 완료',
-    IN_REVIEW: '담당자 확인 중',
+    IN_REVIEW: '고객센터 확인 중',
     DECLINED: '요청 거절',
     TIMED_OUT: '기간 만료',
     WITHDRAWN: '요청 취소',
@@ -155,7 +155,7 @@ export default {
   share: '링크 공유',
   shareText: '교통카드 {{amount, won}} 충전 부탁해요. {{link}}',
   loadNow: '지금 충전하기',
-  holdAgain: '카드 다시 대기',
+  holdAgain: '카드 다시 대 보기',
   toPayee: '교통비 보내기·용돈 정하기',
   outdated: '확인 중',
   askAgain: '다시 요청하기',
@@ -181,7 +181,7 @@ export default {
     },
   },
   allowanceFailed:
-    '용돈으로 결제하지 못해서, 직접 결제해 주기를 기다리고 있어요.',
+    '용돈으로 결제하지 못했어요. 결제할 분이 직접 결제해야 해요.',
   stranger: {
     unsaved: '내 연락처에 없는 번호예요',
     unchecked: '아는 번호인지 확인해 주세요',
@@ -205,7 +205,7 @@ export default {
   banner: {
     received: {
       one: '{{who}}에게서 {{amount, won}} 충전 요청이 왔어요',
-      many: '내 결제를 기다리는 요청이 {{number}}건 있어요',
+      many: '결제할 요청이 {{number}}건 있어요',
     },
     sent: {
       one: '{{who}}에게 요청한 {{amount, won}}이 아직 결제 전이에요',

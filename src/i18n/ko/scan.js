@@ -8,14 +8,13 @@ export default {
     load: '대기 중인 충전을 찾았어요',
     debit: '끝나지 않은 상품 결제가 있어요',
     keepStill: '마무리할 때까지 카드를 떼지 말아 주세요.',
-    offline: '대기 중인 충전이 있어요',
+    offline: '아직 충전하지 않은 금액이 있어요',
     offlineHint:
       '인터넷에 연결하고 카드를 다시 대 주세요. 결제한 금액은 그대로 있어요.',
     offlineDebit: '확인할 상품 결제가 있어요',
     unknownDebit: '상품 결제를 아직 확인하지 못했어요',
     unknownDebitHint: '카드를 다시 대 주세요. 두 번 결제되지 않아요.',
     bought: '상품 결제가 완료됐어요',
-    notBought: '상품 금액은 결제되지 않았어요',
     seeCard: '카드 보기',
   },
   paused: {

@@ -75,7 +75,7 @@ export default {
     mayBeCharged: '카드에서 결제됐을 수 있어요',
     onlyOnce: '여러 번 대도 한 번만 결제돼요.',
     anotherWay: '다른 방법으로 결제하기',
-    holdAgain: '카드 다시 태그',
+    holdAgain: '카드 다시 대 보기',
     reserving: {
       title: '재고를 확인하고 있어요',
       message: '판매처 응답이 늦어지고 있어요. 아직 결제되지 않았어요.',
