@@ -28,7 +28,7 @@ export const en = {
     refunded_REWARD_CASH:
       '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and has been refunded as reward cash.',
     refunded_OUTSIDE:
-      '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and our support team has refunded it.',
+      '[Transit Card Balance] Your {{amount, won}} recharge was not loaded, and Support has refunded it.',
     refundRefused:
       '[Transit Card Balance] Your {{amount, won}} recharge could not be refunded the way you paid. Take it as reward cash in the app, or contact support.',
     reviewLoaded:

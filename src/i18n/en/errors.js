@@ -8,8 +8,8 @@ export default {
   STORAGE_UNREADABLE:
     'This phone could not open its record of payments, so nothing was sent. Close and reopen the app.',
   NEWER_FORMAT:
-    'A newer version of the app saved this phone’s records. Update the app to go on.',
-  SIGNED_OUT: 'Sign in again to go on.',
+    'A newer version of the app saved this phone’s records. Update the app to continue.',
+  SIGNED_OUT: 'Sign in again to continue.',
   ALREADY_PAID: 'This has been paid already, so nothing more was charged.',
   TOO_LATE_TO_CANCEL:
     'The payment had gone through already. Until it is loaded, you can still cancel it for a refund, from its receipt in Recharge history.',
@@ -21,7 +21,7 @@ export default {
   WRONG_CARD: 'That is a different card. Hold the one ending in {{last4}}.',
   CARD_MOVED: 'The card moved. Hold it again, flat and still.',
   CARD_BUSY: 'This card is being written to. Hold it again.',
-  CARD_REFUSED: 'The card refused. Hold it again.',
+  CARD_REFUSED: 'The card did not accept that. Hold it again.',
   CARD_UNSUPPORTED: 'That is not a transit card that we can read.',
   NFC_TIMEOUT: 'No card was found. Take off a thick case and try again.',
   NFC_EXPIRED:
@@ -31,5 +31,5 @@ export default {
   NFC_UNSUPPORTED: 'This phone cannot read cards.',
   NFC_BUSY: 'Another app is using NFC. Close it and try again.',
   FILE_TOO_LARGE: 'That file is too large to open.',
-  CONTACTS_DENIED: 'Contacts are not allowed. Type the number instead.',
+  CONTACTS_DENIED: 'Access to contacts is off. Type the number instead.',
 };

@@ -72,8 +72,7 @@ export default {
   load: {
     title: 'Load the card',
     paid: '{{amount, won}} is paid for',
-    withOthers:
-      'The same hold loads the other {{amount, won}} that is waiting.',
+    withOthers: 'This also loads the other {{amount, won}} that is waiting.',
     hold: 'Hold card again',
     holdHint: 'Lay {{card}} on the back of the phone and keep it still.',
     writing: 'Loading. Keep the card still',
@@ -85,7 +84,7 @@ export default {
     wrongCard: 'That is a different card',
     wrongCardHint: 'Nothing was written to it. Hold {{card}}.',
     paused: 'Your money is safe',
-    pausedHint: 'Any later check of this card loads it.',
+    pausedHint: 'It loads the next time you check this card.',
     again: 'Hold card again',
     later: 'Load later',
     done: 'You can put the card away',
@@ -145,7 +144,8 @@ export default {
       badge: 'To confirm',
       title: 'The load is not confirmed yet',
       note: 'Your money is safe. Hold the card again: it is never loaded twice.',
-      note_PAYER: 'Your money is safe. Their next tap of the card settles it.',
+      note_PAYER:
+        'Your money is safe. It is settled when they next hold the card to their phone.',
     },
     ON_CARD: {
       badge: 'Confirming',
@@ -158,7 +158,7 @@ export default {
     IN_REVIEW: {
       badge: 'In review',
       title: 'In review',
-      note: 'It could not be settled automatically, so our staff are looking into it. Whatever was charged and not loaded comes back.',
+      note: 'It could not be settled automatically, so Support is looking into it. Whatever was charged and not loaded comes back.',
     },
   },
   orders: {
@@ -189,7 +189,7 @@ export default {
     },
     ISSUING: {
       title: 'Your voucher is on its way',
-      note: '{{name}} is paid for.',
+      note: 'You have paid for {{name}}.',
     },
     ISSUED: { title: 'Your voucher is ready', note: '{{name}}' },
     REFUNDED: {
@@ -198,7 +198,7 @@ export default {
     },
     IN_REVIEW: {
       title: 'In review',
-      note: 'Our staff are looking into your order for {{name}}.',
+      note: 'Support is looking into your order for {{name}}.',
     },
   },
   refund: {
@@ -206,13 +206,13 @@ export default {
       NOT_LOADED: 'It was not loaded in time.',
       NOT_CONFIRMED: 'The payment was confirmed too late.',
       ACCOUNT_DELETED: 'The other person deleted their account.',
-      OPERATOR: 'Our staff decided to refund it.',
+      OPERATOR: 'Support decided to refund it.',
     },
     cancelled: {
       ME: 'You cancelled it.',
       PAYER: 'It was cancelled by the payer.',
       OWNER: 'It was cancelled by the card’s owner.',
-      OPERATOR: 'It was cancelled by our staff.',
+      OPERATOR: 'It was cancelled by Support.',
       UNKNOWN: 'It was cancelled.',
     },
     toMethod: {
@@ -227,11 +227,11 @@ export default {
       REFUNDING: 'The money is coming back as reward cash.',
       REFUNDED: 'The money came back as reward cash.',
     },
-    outside: 'Our staff repaid you directly.',
+    outside: 'Support repaid you directly.',
     rewardPart: '{{amount, won}} of it returns as reward cash.',
     refused:
-      'It could not go back the way you paid. You can take it as reward cash now, or wait for our staff.',
-    inReview: 'The refund is delayed, and our staff are looking into it.',
+      'It could not go back the way you paid. You can take it as reward cash now, or wait for Support.',
+    inReview: 'The refund is delayed, and Support is looking into it.',
   },
   loadNow: 'Load now',
   support: 'Contact support',
@@ -275,5 +275,5 @@ export default {
     more: '{{number}} more',
   },
   journalDamaged:
-    'This phone lost its note of recent payments. Your money is not affected. Look at Recharge history before you pay for the same thing again.',
+    'This phone lost its record of recent payments. Your money is not affected. Look at Recharge history before you pay for the same thing again.',
 };

@@ -85,7 +85,7 @@ export default {
     wrongCardHint: '이 카드에는 충전하지 않았어요. {{card}} 카드를 대 주세요.',
     paused: '결제한 돈은 안전해요',
     pausedHint: '나중에 이 카드를 조회하기만 해도 충전돼요.',
-    again: '카드 다시 태그',
+    again: '카드 다시 대 보기',
     later: '나중에 충전하기',
     done: '카드를 떼도 돼요',
     alsoLoaded: '{{amount, won}}도 함께 충전됐어요',
@@ -155,13 +155,13 @@ export default {
     REFUNDING: { badge: '환불 중', title: '환불하고 있어요', note: '' },
     REFUNDED: { badge: '환불 완료', title: '환불됐어요', note: '' },
     IN_REVIEW: {
-      badge: '담당자 확인 중',
-      title: '담당자가 확인하고 있어요',
+      badge: '고객센터 확인 중',
+      title: '고객센터에서 확인하고 있어요',
       note: '자동으로 처리하지 못했어요. 결제만 되고 충전되지 않은 금액은 돌려드려요.',
     },
   },
   orders: {
-    unnamed: '교환권',
+    unnamed: '상품',
     UNPAID: {
       title: '상품 금액은 결제되지 않았어요',
       note: '{{card}} 카드를 다시 대면 {{name}} 구매가 끝나요.',
@@ -175,7 +175,7 @@ export default {
       note: '{{name}} 주문 상태가 바뀌었어요.',
     },
     FAILED: {
-      title: '{{name}} 구매가 되지 않았어요',
+      title: '{{name}} 구매에 실패했어요',
       note: '돈은 나가지 않았어요.',
     },
     UNCONFIRMED: {
@@ -184,19 +184,19 @@ export default {
     },
     ON_CARD: {
       title: '카드로 결제됐고, 확인 중이에요',
-      note: '확인이 끝나면 {{name}} 교환권이 나와요.',
+      note: '확인이 끝나면 {{name}} 교환권이 발급돼요.',
     },
     ISSUING: {
       title: '교환권을 발급하고 있어요',
       note: '{{name}} 결제는 끝났어요.',
     },
-    ISSUED: { title: '교환권이 나왔어요', note: '{{name}}' },
+    ISSUED: { title: '교환권이 발급됐어요', note: '{{name}}' },
     REFUNDED: {
       title: '{{name}} 주문이 환불됐어요',
       note: '교환권을 발급하지 못했어요.',
     },
     IN_REVIEW: {
-      title: '담당자가 확인하고 있어요',
+      title: '고객센터에서 확인하고 있어요',
       note: '{{name}} 주문을 자동으로 처리하지 못했어요.',
     },
   },
@@ -205,13 +205,13 @@ export default {
       NOT_LOADED: '충전 기한이 지났어요.',
       NOT_CONFIRMED: '결제가 너무 늦게 확인됐어요.',
       ACCOUNT_DELETED: '상대방이 탈퇴했어요.',
-      OPERATOR: '담당자가 환불하기로 했어요.',
+      OPERATOR: '고객센터에서 환불하기로 했어요.',
     },
     cancelled: {
       ME: '직접 취소한 충전이에요.',
       PAYER: '결제한 분이 취소했어요.',
       OWNER: '카드 주인이 취소했어요.',
-      OPERATOR: '담당자가 취소했어요.',
+      OPERATOR: '고객센터에서 취소했어요.',
       UNKNOWN: '취소된 충전이에요.',
     },
     toMethod: {
@@ -226,11 +226,11 @@ export default {
       REFUNDING: '적립금으로 돌려드리고 있어요.',
       REFUNDED: '적립금으로 돌려드렸어요.',
     },
-    outside: '담당자가 따로 돌려드렸어요.',
+    outside: '고객센터에서 직접 환불해 드렸어요.',
     rewardPart: '이 중 {{amount, won}}은 적립금으로 환불돼요.',
     refused:
-      '결제한 수단으로는 환불되지 않았어요. 지금 적립금으로 받거나 담당자 처리를 기다릴 수 있어요.',
-    inReview: '환불이 늦어져 담당자가 확인하고 있어요.',
+      '결제한 수단으로는 환불되지 않았어요. 지금 적립금으로 받거나 고객센터 처리를 기다릴 수 있어요.',
+    inReview: '환불이 늦어져 고객센터에서 확인하고 있어요.',
   },
   loadNow: '지금 충전하기',
   support: '고객센터 문의',
@@ -268,7 +268,7 @@ export default {
       title: '{{amount, won}} 충전을 확인해 주세요',
       message: '결제한 돈은 안전해요. {{card}} 카드를 다시 대 주세요.',
     },
-    other: { PAYER: '{{who}} 님 카드', REQUESTER: '{{who}} 님이 결제' },
+    other: { PAYER: '{{who}}의 카드', REQUESTER: '{{who}}에게 받은 충전' },
     see: '자세히 보기',
     more: '{{number}}건 더 있어요',
   },
