@@ -226,7 +226,9 @@ export async function listOpenRequests(ctx, viewer) {
     .orderBy('requests.seq')
     .limit(OPEN_LIMIT)
     .execute();
-  return presentAll(ctx, viewer, rows);
+  // The account may have been deleted between the two queries.
+  const own = rows.filter(row => isRequester(row, user) || isPayer(row, user));
+  return presentAll(ctx, viewer, own);
 }
 
 export async function hasOpenRequest(ctx, db, requester, cardNumber) {
