@@ -1,5 +1,3 @@
-import { useDispatch } from 'react-redux';
-import { methodUsed } from '../../store/settings';
 import CheckoutForm from './CheckoutForm';
 import PendingStep from './PendingStep';
 import useChoice from './useChoice';
@@ -13,18 +11,8 @@ import usePayment from './usePayment';
  * goes straight to the slide. `saveAtFirst` is for a user who came to save a method.
  */
 export default function Checkout({ pay, onPaid, saveAtFirst, ...page }) {
-  const dispatch = useDispatch();
   const choice = useChoice(page.amount, saveAtFirst);
-  const progress = usePayment({
-    pay,
-    onPaid(recharge) {
-      const { charged, method, payment } = recharge;
-      if (charged > 0) {
-        dispatch(methodUsed({ method, savedId: payment?.savedMethodId }));
-      }
-      onPaid(recharge);
-    },
-  });
+  const progress = usePayment({ pay, onPaid });
   return progress.pending ? (
     <PendingStep title={page.title} progress={progress} />
   ) : (

@@ -10,11 +10,7 @@ import {
   useListPaymentMethodsQuery,
   useListSavedMethodsQuery,
 } from '../../store/server/paymentMethods';
-import {
-  amountUsed,
-  selectLastAmount,
-  selectLastAmountOf,
-} from '../../store/settings';
+import { selectLastAmount, selectLastAmountOf } from '../../store/settings';
 import { cardLabel } from '../../utils/cardWords';
 import Checkout from '../Payment/Checkout';
 import useOrder from '../Payment/useOrder';
@@ -83,10 +79,7 @@ export default function Recharge({ navigation, route: { params } }) {
       ]}
       confirmAtOnce={isRepeat}
       pay={pay}
-      onPaid={recharge => {
-        dispatch(amountUsed({ cardId: card.id, amount }));
-        navigation.replace('Load', { id: recharge.id });
-      }}
+      onPaid={({ id }) => navigation.replace('Load', { id })}
       onBack={() => setOrder(null)}
     />
   );

@@ -1,5 +1,6 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { cardWritten, readHeldCard } from '../cards';
+import { rememberPayments } from '../lastPayment';
 import { createFollower } from '../money/follower.js';
 import { createPolling } from '../money/polling.js';
 import { accountFetched, heard } from '../money/slice.js';
@@ -61,6 +62,7 @@ export function connectFollower(dependencies, store) {
     matcher: isAnyOf(heard, accountFetched),
     async effect(action, { dispatch, getState, getOriginalState }) {
       const before = getOriginalState().money.records;
+      dispatch(rememberPayments(before));
       const moved = Object.values(getState().money.records).filter(
         ({ id, stage }) =>
           before[id] ? before[id].stage !== stage : !action.payload.isList,
