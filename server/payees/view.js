@@ -49,7 +49,7 @@ const selectPayees = (ctx, { user }, own, other) =>
       'label',
       allowanceUsed(ctx, eb),
       sumThisMonth(ctx, paidFor(eb), 'paidAt')
-        .where('status', '<>', 'REFUNDED')
+        .where('refundReason', 'is', null)
         .as('monthTotal'),
       paidFor(eb)
         .select('amount')
