@@ -18,5 +18,7 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testPathIgnorePatterns: ['<rootDir>/src/(api|flows|store/money)/'],
   transformIgnorePatterns: [`node_modules/(?!${shippedUncompiled.join('|')})`],
+  // Each worker would compile React Native again.
+  maxWorkers: 1,
   testTimeout: 60000,
 };

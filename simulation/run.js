@@ -84,7 +84,7 @@ async function resolveCases(world, { withOperator }) {
   }
 }
 
-async function live(world) {
+async function live(world, stories) {
   const { server, cards } = world;
   async function judgeNow(cases) {
     const verdict = await judge({ db: server.outside.db, cards, cases });
@@ -93,7 +93,7 @@ async function live(world) {
   }
 
   world.mutant.alongside?.(world);
-  await tellStories(world);
+  await tellStories(world, stories);
   world.isCalm = true;
   world.trace('CALM');
   await world.wait(LULL);
@@ -122,12 +122,12 @@ async function live(world) {
   return { ...verdict, byAllowance: checkAllowances(world) };
 }
 
-/** One run. Its result depends on the seed and the mutant alone. */
-export async function simulate(host, seed, { mutant, onTrace } = {}) {
+/** One run, of the named `stories` or of random ones. The same arguments give the same result. */
+export async function simulate(host, seed, { mutant, onTrace, stories } = {}) {
   const world = createWorld(seed, { mutant: MUTANTS[mutant], onTrace });
   populate(world, host.serve(world));
   const verdict = await world.clock
-    .run(() => live(world), SERVER)
+    .run(() => live(world, stories), SERVER)
     .catch(error => world.broke('the run ends', error.stack));
   const { actions, faults, problems } = world;
   return {

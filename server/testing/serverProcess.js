@@ -6,6 +6,9 @@ export const CLI = fileURLToPath(
   new URL('../../cli/index.js', import.meta.url),
 );
 
+// Optimising the embedded database's WebAssembly costs more than a test gains from it.
+const NODE_FLAG = '--liftoff-only';
+
 export const UNTHROTTLED = {
   CALLS_PER_MINUTE: 1e9,
   CODES_PER_ADDRESS: 1e9,
@@ -18,7 +21,7 @@ export async function spawnServer(
   args = ['serve', '--sandbox'],
   cli = CLI,
 ) {
-  const child = spawn(process.execPath, [cli, ...args], {
+  const child = spawn(process.execPath, [NODE_FLAG, cli, ...args], {
     env: { HOST: '127.0.0.1', PORT: '0', ...env },
   });
   const exited = once(child, 'close');
@@ -54,7 +57,7 @@ export const runCommand = (env, args, cli = CLI) =>
   new Promise(resolve => {
     execFile(
       process.execPath,
-      [cli, ...args],
+      [NODE_FLAG, cli, ...args],
       { env },
       (error, stdout, stderr) =>
         resolve({ code: error ? error.code : 0, stdout, stderr }),

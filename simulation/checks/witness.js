@@ -21,7 +21,7 @@ export function createWitness(world, phoneName) {
   const now = () => world.clock.now().getTime();
   const firstSentAt = new Map();
   let heard, known, stored, owner, store;
-  let shownState, hasNews, storageCalls, hasStorageFailed;
+  let shownState, hasNews, launch;
 
   const isCurrent = ({ id, heardAt }) =>
     heardAt >= (known.outdatedAt.get(id) ?? 0);
@@ -91,15 +91,15 @@ export function createWitness(world, phoneName) {
       shownState = state;
       hasNews = false;
       judgeScreens(state);
-      if (storageCalls === 0 && !hasStorageFailed) {
+      if (launch.storageCalls === 0 && !launch.hasStorageFailed) {
         stored = structuredClone(known);
       }
     }
   });
 
-  /** A phone whose storage fails may lose any of its copy, but never a payment's key. */
+  /** A phone cannot know what its storage failed to keep, or to give back. */
   function forgetWhatWasStored() {
-    hasStorageFailed = true;
+    launch.hasStorageFailed = true;
     stored = knowNothing();
     if (!store) {
       known = knowNothing();
@@ -114,8 +114,7 @@ export function createWitness(world, phoneName) {
         stored = knowNothing();
       }
       known = structuredClone(stored);
-      storageCalls = 0;
-      hasStorageFailed = false;
+      launch = { storageCalls: 0, hasStorageFailed: false };
     },
     watchStore: opened => (store = opened),
     appClosed: () => (store = undefined),
@@ -124,14 +123,14 @@ export function createWitness(world, phoneName) {
       const watched =
         call =>
         async (...args) => {
-          storageCalls++;
+          launch.storageCalls++;
           try {
             return await call(...args);
           } catch (error) {
             forgetWhatWasStored();
             throw error;
           } finally {
-            storageCalls--;
+            launch.storageCalls--;
             hasNews = true;
           }
         };
@@ -145,6 +144,7 @@ export function createWitness(world, phoneName) {
     callSent({ method, url, headers }) {
       const key = headers['Idempotency-Key'];
       const session = owner;
+      const sender = launch;
       // A repeat of a key may be given the reply that was kept from its first call.
       const askedAt = (key && firstSentAt.get(key)) || now();
       firstSentAt.set(key, askedAt);
@@ -163,9 +163,9 @@ export function createWitness(world, phoneName) {
           const hasHeardSince = heard
             .get(id)
             ?.some(one => one.heardAt > askedAt);
-          for (const knowledge of hasStorageFailed
-            ? [known]
-            : [known, stored]) {
+          const isOnDisk = !sender.hasStorageFailed && !launch.hasStorageFailed;
+          const inMemory = sender === launch ? [known] : [];
+          for (const knowledge of isOnDisk ? [known, stored] : inMemory) {
             if (ACTS.test(url)) {
               outdate(knowledge, id, askedAt);
             } else if (SPENDS.test(url) && !hasHeardSince) {

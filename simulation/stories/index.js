@@ -47,11 +47,11 @@ const WEIGHTS = {
 };
 
 /** Starts stories, most of them while others are under way, and waits for them all. */
-export async function tellStories(world) {
+export async function tellStories(world, chosen = Array(STORIES_PER_RUN)) {
   const { random } = world;
   const told = [];
-  for (let n = 0; n < STORIES_PER_RUN; n++) {
-    const name = random.weighted(WEIGHTS);
+  for (const choice of chosen) {
+    const name = choice ?? random.weighted(WEIGHTS);
     const person = random.pick(world.people);
     world.trace(`STORY ${name}`);
     const story = STORIES[name](world, person, random.pick(person.cards));

@@ -24,9 +24,11 @@ describe.each(['android', 'ios'])('NFC on %s', platform => {
 
   test('reads the same as the reader does straight from the card', async () => {
     card.ride({ fare: 1550 });
-    const expected = await readCard(card.enterField().transceive);
+    const now = new Date();
+    const read = transceive => readCard(transceive, { now });
+    const expected = await read(card.enterField().transceive);
 
-    const { result } = await tap(readCard);
+    const { result } = await tap(read);
 
     expect(result).toEqual(expected);
     expect(result.rides).toHaveLength(1);
