@@ -6,7 +6,7 @@ import {
   TEST_CARD,
   textbox,
 } from './testing/account.js';
-import { answerDialog, button } from './testing/cardScreens.js';
+import { answerDialog, button, closeReceipt } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   expectHoldAgain,
@@ -45,7 +45,7 @@ async function loadWaiting({ phone, card }, balance) {
 
 /** From the receipt of a request just paid: names its requester, and goes Home. */
 async function nameRequester(parent, name) {
-  await button(parent, 'Close').click();
+  await closeReceipt(parent);
   await button(parent, /^Send recharges/).click();
   await button(parent, 'Change name').click();
   await textbox(parent, 'Your name for them').fill(name);
@@ -118,7 +118,7 @@ test('a parent pays for two children, sends to one and gives the other an allowa
     ).toBeVisible();
     expect(await daughter.phone.cardBalance(daughter.card)).toBe(10000);
 
-    await button(parent, 'Close').click();
+    await closeReceipt(parent);
     await expect(shown(parent, 'month-total')).toHaveText('₩10,000');
     await expect(shown(parent, 'recharge-row')).toHaveCount(2);
     await parent.expectAccessible();
@@ -224,7 +224,7 @@ test('a payer with nothing saved sends once to save a card, then sets the allowa
   await phone.openLink(request.link);
   await button(phone, 'Pay ₩10,000').click();
   await payByTestCard(phone);
-  await button(phone, 'Close').click();
+  await closeReceipt(phone);
   await button(phone, /^Send recharges/).click();
   await button(phone, 'Set an allowance').click();
   await expect(button(phone, 'Save allowance')).toBeDisabled();
@@ -232,7 +232,7 @@ test('a payer with nothing saved sends once to save a card, then sets the allowa
   await button(phone, /Pay and save one/).click();
   await button(phone, 'Continue').click();
   await payByTestCard(phone);
-  await button(phone, 'Close').click();
+  await closeReceipt(phone);
   await button(phone, 'Save allowance').click();
   await expect(shown(phone, 'payee')).toContainText(
     new RegExp(`₩50,000 left.+${TEST_CARD.number.slice(-4)}`),

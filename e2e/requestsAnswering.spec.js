@@ -3,7 +3,7 @@ import {
   confirmAndPay,
   payByTestCard,
 } from './testing/account.js';
-import { answerDialog, button } from './testing/cardScreens.js';
+import { answerDialog, button, closeReceipt } from './testing/cardScreens.js';
 import { expect, test as base } from './testing/fixtures.js';
 import { tapWhenAsked } from './testing/recharging.js';
 import {
@@ -117,7 +117,7 @@ test('a paid request that is not loaded in 24 hours is refunded, and both see it
   const charges = await sandbox.watchCharges();
   await button(b, 'Pay ₩10,000').click();
   await payByTestCard(b);
-  await button(b, 'Close').click();
+  await closeReceipt(b);
   await expect(button(a, 'Load now')).toBeEnabled();
 
   await sandbox.advance(24 * 3600 + 60);

@@ -4,7 +4,7 @@ import {
   signIn,
   TEST_CARD,
 } from './testing/account.js';
-import { answerDialog, button } from './testing/cardScreens.js';
+import { answerDialog, button, closeReceipt } from './testing/cardScreens.js';
 import { expect, test } from './testing/fixtures.js';
 import {
   chooseMethod,
@@ -154,7 +154,7 @@ test('once its requester is deleted, a link shows the refund and Settings can un
   await button(phone, 'Pay ₩10,000').click();
   await fillDetails(phone, TEST_CARD);
   await confirmAndPay(phone);
-  await button(phone, 'Close').click();
+  await closeReceipt(phone);
   await block(phone);
   await phone.close();
   await asker.send('DELETE', '/account');

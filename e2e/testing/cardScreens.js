@@ -6,6 +6,13 @@ export const button = ({ app }, name) =>
 export const answerDialog = ({ app }, name) =>
   app.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
 
+// The confirmation sheet has a Close too, and may still be fading out.
+export const closeReceipt = ({ app }) =>
+  app
+    .getByTestId('receipt')
+    .getByRole('button', { name: 'Close', exact: true })
+    .click();
+
 export const cardDetail = ({ app }) => app.getByTestId('card-detail');
 
 /** From Home to the card's detail, through the Check card tile. */
