@@ -65,18 +65,25 @@ function fullCard(options) {
   return card;
 }
 
-for (const [last, type] of [
-  ['TMONEY', 'TMONEY'],
-  ['CASHBEE', 'CASHBEE'],
-  ['CASHBEE', 'TMONEY'],
-  ['TMONEY', 'CASHBEE'],
-]) {
-  test(`the first read of a ${type} after another ${last} keeps its budget`, async () => {
-    const known = [await read(newCard({ type: last, seed: 'other' }))];
-    const card = fullCard({ type });
-    const { result, commands } = await scan(card, { known });
-    assert.ok(commands.length <= recordCount(card) + 6);
-    assert.deepEqual(shownOf(result), shownOf(await read(card)));
+for (const type of ['TMONEY', 'CASHBEE', 'RAILPLUS', 'HANPAY']) {
+  test(`the first read of a ${type} keeps its budget after other cards`, async () => {
+    const young = newCard({ type });
+    young.ride();
+    for (const others of [
+      ['TMONEY'],
+      ['CASHBEE'],
+      ['RAILPLUS'],
+      ['TMONEY', 'YUPAY', 'HIPASS'],
+    ]) {
+      const known = await Promise.all(
+        others.map(other => read(newCard({ type: other, seed: 'other' }))),
+      );
+      for (const card of [young, fullCard({ type })]) {
+        const { result, commands } = await scan(card, { known });
+        assert.ok(commands.length <= recordCount(card) + 6);
+        assert.deepEqual(shownOf(result), shownOf(await read(card)));
+      }
+    }
   });
 }
 

@@ -1,10 +1,19 @@
 import { isBlank, toHex } from './bytes.js';
 import { readRecordCommand } from './commands.js';
 import { cardMoved } from './errors.js';
-import { isSameKey, moneyKeys, tapKey } from './keys.js';
-import { endOf, holds, MONEY_RECORD, TAP_RECORD } from './layouts.js';
+import { counterOf, isLoad, isSameKey, moneyKeys, tapKey } from './keys.js';
+import { endOf, holds, MONEY_RECORD, numberOf, TAP_RECORD } from './layouts.js';
 import { isMoneyRecord, isTapRecord } from './records.js';
 import { exchange, OK } from './transport.js';
+
+/** The card's counter begins here, at an empty purse. */
+function isFirstEver(hex) {
+  const amount = numberOf(hex, MONEY_RECORD.amount);
+  const change = isLoad(hex) ? amount : -amount;
+  return (
+    counterOf(hex) === 1 && numberOf(hex, MONEY_RECORD.balanceAfter) === change
+  );
+}
 
 // `length` is how much of a record is worth asking for twice.
 export const MONEY_LOG = {
@@ -12,6 +21,7 @@ export const MONEY_LOG = {
   length: endOf(MONEY_RECORD.terminal),
   keysOf: moneyKeys,
   isPlausible: hex => isMoneyRecord(hex) || holds(hex, MONEY_RECORD.terminal),
+  isFirstEver,
 };
 export const LOAD_LOG = { ...MONEY_LOG, capacity: 5 };
 export const RIDE_LOG = {
@@ -56,8 +66,10 @@ function openFile(transceive, sfi, length) {
  * The records newer than `head`, newest first and in hex. `head` is the key of the
  * newest record at the last read, null if there was none, and undefined on a first read.
  * `isWhole` says that no record has rolled off the log unread.
+ * With `isThrifty` it spends no command on hearing that a log has ended, if the
+ * log is full or has given the card's first record.
  */
-export async function readLog(transceive, sfi, kind, head) {
+export async function readLog(transceive, sfi, kind, head, isThrifty) {
   const read = openFile(transceive, sfi, kind.length);
   const byKey = new Map();
   const ending = ({ exists = true, isOpen = true, reachedHead = false }) => ({
@@ -95,7 +107,9 @@ export async function readLog(transceive, sfi, kind, head) {
     }
     oddInARow = kind.isPlausible(record) ? 0 : oddInARow + 1;
     const isStillEmpty = head === null && byKey.size === 0;
-    if (isStillEmpty || oddInARow === ODD_RECORDS_THAT_END_A_LOG) {
+    const isLast =
+      isThrifty && (byKey.size === kind.capacity || kind.isFirstEver?.(record));
+    if (isStillEmpty || isLast || oddInARow === ODD_RECORDS_THAT_END_A_LOG) {
       break;
     }
   }

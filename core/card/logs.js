@@ -4,10 +4,13 @@ import { readConfig, select } from './purse.js';
 
 export const USUAL_RIDE_SFI = 3;
 
-async function readMoneyLog(transceive, sfis, head) {
+/** A first read makes up for the commands that wrong guesses at its purse took. */
+const mustBeThrifty = (purse, cursor) => purse.wasMisguessed && !cursor;
+
+async function readMoneyLog(transceive, sfis, head, isThrifty) {
   const logs = [];
   for (const sfi of sfis) {
-    const log = await readLog(transceive, sfi, MONEY_LOG, head);
+    const log = await readLog(transceive, sfi, MONEY_LOG, head, isThrifty);
     if (log.exists) {
       return log;
     }
@@ -21,7 +24,14 @@ async function readMoneyLog(transceive, sfis, head) {
  * the usual file disappoints, which may leave the purse unselected.
  */
 async function readRideLog(transceive, purse, cursor, expectsTaps) {
-  const read = sfi => readLog(transceive, sfi, RIDE_LOG, cursor?.tap);
+  const read = sfi =>
+    readLog(
+      transceive,
+      sfi,
+      RIDE_LOG,
+      cursor?.tap,
+      mustBeThrifty(purse, cursor),
+    );
   const sfiIn = config =>
     (config.aid === purse.aid && config.rideSfi) || USUAL_RIDE_SFI;
   const known = purse.config ? sfiIn(purse.config) : cursor?.rideSfi;
@@ -58,6 +68,7 @@ const unread = (sfi = null, head = null) => ({
  */
 export async function readLogs(transceive, purse, cursor, isBalanceUnchanged) {
   const vouches = log => isBalanceUnchanged && isUnchanged(log);
+  const isThrifty = mustBeThrifty(purse, cursor);
   const hasOnlyTaps = cursor?.tap && !cursor.money;
   let rides =
     hasOnlyTaps && (await readRideLog(transceive, purse, cursor, true));
@@ -66,14 +77,23 @@ export async function readLogs(transceive, purse, cursor, isBalanceUnchanged) {
   const money =
     rides && vouches(rides)
       ? unread(cursor.moneySfi)
-      : await readMoneyLog(transceive, moneySfis, cursor?.money);
+      : await readMoneyLog(transceive, moneySfis, cursor?.money, isThrifty);
 
   const hasTurnedOver = !money.isWhole && money.records.length > 0;
   const loads =
-    purse.loadSfi && (!cursor || hasTurnedOver)
-      ? await readLog(transceive, purse.loadSfi, LOAD_LOG, cursor?.load)
+    purse.loadSfi && (hasTurnedOver || !(cursor || isThrifty))
+      ? await readLog(
+          transceive,
+          purse.loadSfi,
+          LOAD_LOG,
+          cursor?.load,
+          isThrifty,
+        )
       : { records: [], isWhole: false };
 
+  const keepsNoLogs =
+    !money.exists && purse.config?.aid && !purse.config.rideSfi;
+  rides ||= isThrifty && keepsNoLogs && unread(USUAL_RIDE_SFI);
   rides ||= vouches(money)
     ? unread(cursor.rideSfi, cursor.tap)
     : await readRideLog(

@@ -116,7 +116,12 @@ export async function openPurse(transceive, shortcuts, declaredTypes) {
   const guessed =
     shortcuts.length > 0 &&
     (await guessPurse(transceive, shortcuts, declaredTypes));
-  return guessed || findPurse(transceive, declaredTypes);
+  return (
+    guessed || {
+      ...(await findPurse(transceive, declaredTypes)),
+      wasMisguessed: shortcuts.length > 0,
+    }
+  );
 }
 
 /** The way to this card's balance without its config DF; null if only that gives its number. */
