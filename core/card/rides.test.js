@@ -197,9 +197,36 @@ describe('dating money records', () => {
     );
   });
 
-  it('dates a full log by its fares alone when they vary', async () => {
+  it('dates a full log by its fares alone when they vary, but for the oldest', async () => {
     const card = newCard({ type: 'CASHBEE' });
     repeat(25, i => card.ride({ fare: 1210 + 20 * i, alightStop: null }));
+    const result = await read(card);
+    assert.deepEqual(dates(result), [...boardings(result).slice(0, -1), null]);
+  });
+
+  it("gives no ride's time to a purchase among the oldest records of a full log", async () => {
+    const board = card => card.board({ fare: 1160 });
+    const pay = card => card.pay(1160);
+    const alight = card => card.alight();
+    for (const oldest of [[pay], [board, pay], [pay, alight]]) {
+      const card = newCard({ type: 'CASHBEE' });
+      [board, ...oldest].forEach(step => step(card));
+      repeat(20 - oldest.length, i => card.board({ fare: 1210 + 20 * i }));
+      const times = dates(await read(card));
+      const books = card.books().reverse();
+      assert.deepEqual(
+        times.filter((at, i) => at && at !== books[i].at),
+        [],
+      );
+      assert.equal(times.filter(Boolean).length, 20 - oldest.length);
+    }
+  });
+
+  it('dates the oldest fare when the hole before it has no room for another', async () => {
+    const card = newCard();
+    repeat(20, () =>
+      card.ride({ ...BUS, transportCode: 500, alightStop: null }),
+    );
     const result = await read(card);
     assert.deepEqual(dates(result), boardings(result));
   });

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../rules/dates.js';
-import { CLOCK_SKEW } from './reads.js';
+import { modeOf } from '../operators.js';
+import { CLOCK_SKEW, total } from './reads.js';
 
 // A fare is logged twice, as a payment and as a tap, with nothing to tie the two.
 // The logs are aligned like two texts, and a payment is linked to a tap only
@@ -15,9 +16,13 @@ const COST = {
   unpricedTapWithoutPayment: 1,
   tapWithoutPayment: 2, // never seen on a real card
 };
-const ROUND_PRICE = 500;
+const LEAST_FARE = 500;
+const ROUND_PRICE = 50;
 
 const timeOf = record => Date.parse(record.at);
+
+/** A tap counts in tens of won. */
+const asTapped = ({ amount }) => amount - (amount % 10);
 
 /** A payment was made between its dated neighbours. */
 function timeLimits(times) {
@@ -38,8 +43,8 @@ function matchCosts(payments, taps) {
   return (p, t) => {
     const apart = Math.abs(paidAt[p] - tappedAt[t]);
     const { amount } = payments[p];
-    // A tap counts in tens of won, and one that gives no amount fits any.
-    if (![null, amount - (amount % 10)].includes(taps[t].amount)) {
+    // A tap that gives no amount fits any.
+    if (![null, asTapped(payments[p])].includes(taps[t].amount)) {
       return apart === 0 ? COST.sameTime : Infinity;
     }
     if (apart < MINUTE) {
@@ -59,31 +64,38 @@ function matchCosts(payments, taps) {
 
 /**
  * In a log that has turned over, a purchase of exactly one fare leaves the same
- * records as one more ride. Fares that vary rule that out; fares that repeat, or
- * are round prices, do not, and there a purchase counts as just as likely.
+ * records as one more ride. Only an older fare of another amount rules that out.
+ * So for the oldest fare's amount, and for fares that repeat or are round prices,
+ * a purchase counts as just as likely.
  */
 function purchaseCosts(payments, taps) {
-  const fares = taps.map(tap => tap.amount).filter(won => won >= ROUND_PRICE);
+  const amounts = taps.map(tap => tap.amount);
+  const fares = amounts.filter(won => won >= LEAST_FARE);
   const faresRepeat = new Set(fares).size <= fares.length / 2;
+  const paid = payments.map(asTapped);
+  const oldest = paid.findLast(won => amounts.includes(won));
   return (p, t) => {
     const { amount } = payments[p];
     const couldBePrice =
-      amount >= ROUND_PRICE && (faresRepeat || amount % ROUND_PRICE === 0);
-    // The oldest payment, just before a tap-off, is that ride's boarding.
-    const wouldSplitRide =
-      p === payments.length - 1 &&
-      taps[t]?.end === 'BOARD' &&
+      (amount > 0 && paid[p] === oldest) ||
+      (amount >= LEAST_FARE && (faresRepeat || amount % ROUND_PRICE === 0));
+    // If the oldest of its amount were a purchase, it would have been made on the bus.
+    const isOnBus =
+      paid.lastIndexOf(amounts[t]) === p &&
+      taps[t].end === 'BOARD' &&
       taps[t - 1]?.end === 'ALIGHT' &&
-      taps[t - 1].amount < ROUND_PRICE;
-    return couldBePrice && !wouldSplitRide ? 0 : COST.purchase;
+      modeOf(taps[t].transportCode) === 'BUS';
+    return couldBePrice && !isOnBus ? 0 : COST.purchase;
   };
 }
 
-function skipCosts(payments, taps, hasLostPayments) {
+function skipCosts(payments, taps, mostLost) {
   const logsFreeTaps = payments.some(({ amount }) => amount === 0);
+  const faresFrom = t => total(taps.slice(t).map(tap => tap.amount ?? 0));
   return (p, t) => {
     const { amount } = taps[t];
-    const hasRolledOff = hasLostPayments && p === payments.length;
+    const hasRolledOff =
+      mostLost !== null && p === payments.length && faresFrom(t) <= mostLost;
     if (hasRolledOff || (amount === 0 && !logsFreeTaps)) {
       return 0;
     }
@@ -98,16 +110,17 @@ const vouchesFor = (payment, tap) =>
   tap.amount !== null || Math.abs(timeOf(payment) - timeOf(tap)) < MINUTE;
 
 /**
- * Both lists are newest first. Gives:
+ * Both lists are newest first. `mostLost` is the most that the payments which rolled
+ * off the log unread can add up to, and null if none did. Gives:
  * - `tapOf`: payment → its tap, where that is beyond doubt
  * - `doubtful`: the other payments that may be fares
  * - `olderTaps`: the taps from before the oldest payment
  */
-export function linkTaps(payments, taps, hasLostPayments) {
+export function linkTaps(payments, taps, mostLost) {
   const moves = [
     { p: 1, t: 1, cost: matchCosts(payments, taps) },
     { p: 1, t: 0, cost: purchaseCosts(payments, taps) },
-    { p: 0, t: 1, cost: skipCosts(payments, taps, hasLostPayments) },
+    { p: 0, t: 1, cost: skipCosts(payments, taps, mostLost) },
   ];
   const cell = (p, t) => p * (taps.length + 1) + t;
   const last = cell(payments.length, taps.length);
@@ -158,4 +171,17 @@ export function linkTaps(payments, taps, hasLostPayments) {
     }
   });
   return { tapOf, doubtful, olderTaps: taps.slice(firstOlderTap) };
+}
+
+/**
+ * The same for rows of version 1. It kept neither free payments nor the ends of
+ * its reads, so a payment that it could not date cannot be placed now either.
+ */
+export function linkCarriedTaps(payments, taps) {
+  const dated = payments.filter(({ at }) => at);
+  const { tapOf, doubtful } = linkTaps(dated, taps, Infinity);
+  const mayBeFare = ({ at, amount }) =>
+    !at && taps.some(tap => tap.amount >= asTapped({ amount }));
+  payments.filter(mayBeFare).forEach(payment => doubtful.add(payment));
+  return { tapOf, doubtful, olderTaps: [] };
 }

@@ -17,6 +17,7 @@ import { parseMoney, parseTap } from '../records.js';
  * @property {boolean} hasAllMoney No money record was lost since the read before.
  * @property {boolean} hasAllLoads The load log reached back to the read before.
  * @property {object[]} own Our own loads and debits since the read before, with their times.
+ * @property {string} [notAfter] For version 1's last read, whose time was not kept: that of the next.
  * @property {boolean} [endsUncheckedPast] Version 1 ends here, on a card with no balances to show what it missed.
  * @property {boolean} [isPending] No read, but own writes that wait for the next one.
  */
@@ -52,14 +53,23 @@ export const isWellBefore = (one, other) =>
 
 export const total = amounts => amounts.reduce((sum, each) => sum + each, 0);
 
+export const isRaw = record => typeof record === 'string';
+
+export const isCarriedOver = ({ money, taps }) =>
+  !(money.every(isRaw) && taps.every(isRaw));
+
 const parsed = (records, parse) =>
   records
-    .map(record => (typeof record === 'string' ? parse(record) : record))
+    .map(record => (isRaw(record) ? parse(record) : record))
     .filter(Boolean);
 
 export const moneyIn = records => parsed(records, parseMoney);
 
 export const tapsOf = read => parsed(read.taps, hex => parseTap(hex, read.at));
+
+/** Version 1 kept no key for an alighting, so between histories a tap goes by what it says. */
+export const tapName = ({ end, journey, transfers, stop, at }) =>
+  [end, journey, transfers, stop, at].join();
 
 /** The times that these records hold, oldest first. */
 export const timesOf = records =>

@@ -1,8 +1,9 @@
 import { ceilingOf } from '../cardTypes.js';
 import { modeOf } from '../operators.js';
 import { withGaps } from './gaps.js';
-import { linkTaps } from './links.js';
+import { linkCarriedTaps, linkTaps } from './links.js';
 import {
+  isCarriedOver,
   isSameMovement,
   isWellBefore,
   moneyIn,
@@ -57,8 +58,8 @@ function spanOf(read, cardTimes, opening) {
     [opening?.at, opening?.cardTime].find(
       time => time && !isWellBefore(cardTimes[0], time),
     ) ?? null;
-  const isBehind = isWellBefore(read.at, cardTimes.at(-1) ?? from);
-  return { from, to: isBehind ? null : read.at };
+  const to = read.at ?? read.notAfter ?? null;
+  return { from, to: isWellBefore(to, cardTimes.at(-1) ?? from) ? null : to };
 }
 
 /** Gives each entry its time if it has one, and the times that enclose it. */
@@ -128,7 +129,10 @@ export function rowsOfRead(read, card, opening) {
   const payments = money.filter(({ kind, own }) => kind === 'PAYMENT' && !own);
   const oldest = entries.at(-1);
   const hasLostPayments = opening ? oldest?.kind === 'GAP' : !read.hasAllMoney;
-  const links = linkTaps(payments, taps, hasLostPayments);
+  const mostLost = oldest?.exact ? oldest.amount : Infinity;
+  const links = isCarriedOver(read)
+    ? linkCarriedTaps(payments, taps)
+    : linkTaps(payments, taps, hasLostPayments ? mostLost : null);
   const cardTimes = timesOf([...payments, ...taps]);
   const span = spanOf(read, cardTimes, opening);
   enclose(entries, links, span);
@@ -160,6 +164,6 @@ export function rowsOfRead(read, card, opening) {
   const cardTime = cardTimes.at(-1) ?? opening?.cardTime ?? null;
   const balance =
     read.balance ?? money[0]?.balanceAfter ?? opening?.balance ?? null;
-  const closing = { at: span.to, cardTime, balance, seq, reads };
+  const closing = { at: read.at && span.to, cardTime, balance, seq, reads };
   return { txns, rides, holes, sums, closing };
 }
