@@ -107,6 +107,13 @@ export function addRead(card, read, earlier) {
     return { ...earlier, ...card, cursor: earlier.cursor };
   }
   const { reads, opening, closing } = earlier;
+  const last = reads.find(each => !each.isPending);
+  if (last && !last.at && !last.notAfter) {
+    const bounded = reads.map(each =>
+      each === last ? { ...last, notAfter: read.at } : each,
+    );
+    return addRead(card, read, withRows({ ...earlier, reads: bounded }));
+  }
   const overtaken = reads.slice(0, countOvertaken(read, earlier));
   if (overtaken.length > 0) {
     const taps = [read, ...overtaken].flatMap(each => each.taps);

@@ -2,9 +2,8 @@ import { hashedKey, moneyKeys } from '../keys.js';
 import { openHistory, withRows } from './history.js';
 import { interleave } from './interleave.js';
 import { placeOwnWrites } from './ownWrites.js';
-import { recordCount, tapsOf } from './reads.js';
-
-const isRaw = record => typeof record === 'string';
+import { isRaw, recordCount, tapName, tapsOf } from './reads.js';
+import { splitAtVersion1 } from './sharedPast.js';
 
 const upTo = (records, index) =>
   index < 0 ? records : records.slice(0, index);
@@ -19,12 +18,9 @@ function createSieve(reads) {
       ? moneyKeys(records[index], records[index - 1]).map(comparable)
       : [records[index].key];
 
-  // Version 1 kept no key for an alighting, so a tap goes by what it says.
   function describeTap(record, read) {
     const [tap] = tapsOf({ at: read.at, taps: [record] });
-    const name =
-      tap && [tap.end, tap.journey, tap.transfers, tap.stop, tap.at].join();
-    return { name: name ?? record, isUnique: !tap || tap.at };
+    return { name: tap ? tapName(tap) : record, isUnique: !tap || tap.at };
   }
 
   const seen = new Set();
@@ -81,50 +77,45 @@ export function withoutKnownRecords(read, { reads, cursor, closing }) {
   return isStale(sifted, read, closing.balance) ? null : sifted;
 }
 
-/** Oldest first, each with a time to order it by: its own, its last tap's, or that of the read before. */
-function timeline(reads) {
-  let time = '';
-  return reads
-    .filter(read => !read.isPending)
-    .reverse()
-    .map(read => ({
-      read,
-      time: (time = read.at ?? read.taps[0]?.at ?? time),
-    }));
-}
+const oldestFirst = reads => reads.filter(read => !read.isPending).reverse();
 
-/** The card's counter is surer than two phones' clocks. */
+/**
+ * The card's counter is surer than two phones' clocks. It is 0 where no record
+ * was read, and null among the rows of version 1, which come before all others.
+ */
 function isEarlier(one, other) {
-  const counters = [one.read.counter, other.read.counter];
-  return counters.includes(null) || counters[0] === counters[1]
-    ? one.time < other.time
-    : counters[0] < counters[1];
+  const byCounter = one.counter && other.counter && one.counter - other.counter;
+  return byCounter === 0 ? one.at < other.at : byCounter < 0;
 }
 
 const signatureOf = read =>
   [read.at, read.counter, read.balance, recordCount(read)].join();
 
+function isNewTo(reads) {
+  const signatures = new Set(reads.map(signatureOf));
+  return read => !signatures.has(signatureOf(read));
+}
+
 function mergeReads(ours, theirs) {
-  const signatures = new Set(ours.map(signatureOf));
-  const isNew = read => !signatures.has(signatureOf(read));
+  const isNew = isNewTo(ours);
   if (!theirs.some(isNew)) {
     return ours;
   }
   const all = interleave(
-    timeline(ours),
-    timeline(theirs).filter(({ read }) => isNew(read)),
+    oldestFirst(ours),
+    oldestFirst(theirs).filter(isNew),
     isEarlier,
-  ).map(({ read }) => read);
+  );
   const sift = createSieve(all);
   const merged = [];
   for (const read of all) {
     const sifted = sift(read);
     const last = merged.at(-1);
     const isRepeat =
-      !read.endsUncheckedPast &&
       recordCount(sifted) === sifted.own.length &&
       read.balance === last?.balance &&
-      [null, last.at].includes(read.at);
+      read.counter === last.counter &&
+      read.at === last.at;
     if (!isRepeat && !isStale(sifted, read, last?.balance)) {
       merged.push(sifted);
     }
@@ -142,9 +133,14 @@ export function mergeHistories(histories, now) {
   const [latest, ...others] = histories
     .map(history => openHistory(history, now))
     .sort(latestFirst);
-  const reads = others.reduce(
-    (merged, other) => mergeReads(merged, other.reads),
-    latest?.reads,
-  );
-  return reads === latest?.reads ? latest : withRows({ ...latest, reads });
+  const isNew = isNewTo(others.length > 0 ? latest.reads : []);
+  const differing = others.filter(({ reads }) => reads.some(isNew));
+  if (differing.length === 0) {
+    return latest;
+  }
+  const { past, later } = splitAtVersion1([latest, ...differing]);
+  // A version 1 balance with no time and no record has no place among other reads.
+  const timed = later.map(reads => reads.filter(read => read.at));
+  const reads = timed.reduce(mergeReads, past);
+  return reads.length > 0 ? withRows({ ...latest, reads }) : latest;
 }

@@ -71,9 +71,9 @@ function sumsOfStretch(entries, taps, doubtful, span) {
   const pool = fares > 0 && isCredible ? mayHoldFares : [];
   const remainders = pool.length > 0 ? [remainderOf(pool, fares)] : [];
 
-  function sumOfTap({ key, at, amount }) {
+  function sumOfTap({ key, at, amount, paidBy = at }) {
     const isCounted = amount === 0 || (at && isCredible);
-    const when = at ? { from: at, to: at } : span;
+    const when = at ? { from: at, to: paidBy } : span;
     return sumOf(key, 'FARE', isCounted ? amount : null, when);
   }
   const unseenRecharges = entries
@@ -81,12 +81,13 @@ function sumsOfStretch(entries, taps, doubtful, span) {
     .map(gap =>
       sumOf(`load-${gap.key}`, 'RECHARGE', gap.recharged, gap, false),
     );
+  // A sum with no known end goes first, as it may be later than any of the others.
   return [
     ...entries.filter(entry => !pool.includes(entry)).map(sumOfEntry),
     ...taps.map(sumOfTap),
     ...remainders,
     ...unseenRecharges,
-  ];
+  ].sort((a, b) => Boolean(a.to) - Boolean(b.to));
 }
 
 /** One read's sums, newest first. It also tells each gap what the ride log shows of it. */

@@ -1,8 +1,9 @@
-import { DAY } from '../../rules/dates.js';
+import { DAY, seoulMonth } from '../../rules/dates.js';
+import { hashedKey } from '../keys.js';
 import { timeFormOf } from '../operators.js';
 import { isFiller, parseStop } from '../records.js';
 import { busanTime, packedDate, wallClock } from '../times.js';
-import { balanceBefore, EMPTY_READ, pendingReads } from './reads.js';
+import { balanceBefore, EMPTY_READ, pendingReads, timesOf } from './reads.js';
 
 // Version 1 kept rows in place of records, and no reads. Its rows become parsed
 // records again, and each dated transaction stands for a read: it too says what
@@ -38,7 +39,7 @@ function misdated(taps) {
   return dated.filter(tap => !writesBcd.has(tap.transportCode));
 }
 
-/** A ride's taps, newest first, each with the whole fare. */
+/** A ride's taps, newest first. Its first has the whole fare. */
 function tapsOfRide(ride) {
   const { id, fare, ends } = ride;
   const [journey, transfers] = ride.leg.split('.').map(Number);
@@ -54,7 +55,8 @@ function tapsOfRide(ride) {
       journeyFare: ends === 'BOTH' ? fare : null,
       stop: parseStop(stopId.padEnd(8, '0'), { transportCode, end }),
       at,
-      amount: fare,
+      amount: key === id ? fare : fare && 0,
+      ...(key === id && ends === 'BOTH' && { hasWholeFare: true }),
     };
   }
   const alightId = ends === 'BOTH' ? `${id}-off` : id;
@@ -64,64 +66,82 @@ function tapsOfRide(ride) {
   ].filter(({ end }) => ends === end || ends === 'BOTH');
 }
 
+const monthOf = ({ at }) => at && seoulMonth(at);
+
 /** Shares each fare between its two taps, as the payments at their times show. */
-function splitFares(tapsByRide, money) {
-  const payments = money.filter(({ kind, at }) => kind === 'PAYMENT' && at);
+function splitFares(wholeTaps, txns) {
+  const payments = txns.filter(({ kind, at }) => kind === 'PAYMENT' && at);
   const paidAt = new Map([
     // Busan's taps have no seconds.
     ...payments.map(({ at, amount }) => [`${at.slice(0, 16)}:00.000Z`, amount]),
     ...payments.map(({ at, amount }) => [at, amount]),
   ]);
-  for (const [alighting, boarding] of tapsByRide) {
-    const fare = boarding?.amount;
-    if (fare > 0) {
-      const paid =
-        paidAt.get(boarding.at) ?? fare - (paidAt.get(alighting.at) ?? 0);
-      boarding.amount = Math.max(0, Math.min(fare, paid));
-      alighting.amount = fare - boarding.amount;
+  const taps = [...wholeTaps];
+  wholeTaps.forEach(({ hasWholeFare, paidBy, ...boarding }, index) => {
+    const [alighting, fare] = [taps[index - 1], boarding.amount];
+    if (!hasWholeFare || !fare || !alighting) {
+      return;
     }
-  }
+    const paid = paidAt.get(boarding.at) ?? fare - paidAt.get(alighting.at);
+    if (paid >= 0 && paid <= fare) {
+      taps[index] = { ...boarding, amount: paid };
+      taps[index - 1] = { ...alighting, amount: fare - paid };
+    } else if (monthOf(boarding) < monthOf(alighting)) {
+      taps[index] = { ...taps[index], paidBy: alighting.at };
+    }
+  });
+  return taps;
 }
 
-function recordsOf({ txns, rides = [] }, readAt) {
-  const tapsByRide = rides.map(tapsOfRide);
-  const taps = tapsByRide.flat().filter(tap => !isFiller(tap, readAt));
+function repairedRows({ txns, rides = [] }, readAt) {
+  const taps = rides.flatMap(tapsOfRide).filter(tap => !isFiller(tap, readAt));
+  const wrong = new Set(misdated(taps));
+  const rightTimes = new Set(timesOf(taps.filter(tap => !wrong.has(tap))));
   const repaired = new Map();
-  for (const tap of misdated(taps)) {
-    repaired.set(tap.at, busanTime(busanBits(tap), readAt));
-    tap.at = repaired.get(tap.at);
+  for (const tap of wrong) {
+    const at = busanTime(busanBits(tap), readAt);
+    // A payment at a time that is wrong for one tap and right for another could be either's.
+    repaired.set(tap.at, rightTimes.has(tap.at) && at !== tap.at ? null : at);
+    tap.at = at;
   }
-  const money = txns.map(
-    ({ id, kind, amount, balanceAfter = null, at, own }) => ({
-      key: id,
-      kind,
-      amount,
-      balanceAfter,
-      at: !own && repaired.has(at) ? repaired.get(at) : at,
-    }),
+  const money = txns.map(txn =>
+    !txn.own && repaired.has(txn.at)
+      ? { ...txn, at: repaired.get(txn.at) }
+      : txn,
   );
-  splitFares(tapsByRide, money);
   return { money, taps };
 }
 
+const isOurDebit = txn => txn.own && txn.kind === 'PAYMENT';
+
+function cameAfter(debit, load, older) {
+  return load.at
+    ? debit.at > load.at
+    : debit.balanceAfter < balanceBefore(load) ||
+        (debit.balanceAfter > balanceBefore(load) &&
+          balanceBefore(debit) > older?.balanceAfter);
+}
+
 /**
- * Version 1 listed a load from the load log after a debit of ours, even if it came
- * before. Where the balances rule that order out, the two change places.
+ * Version 1 listed a load from the load log after the debits of ours in the same
+ * hole. It goes before those that their times or balances show to be later.
  */
-function inOrder(txns) {
-  const rows = [...txns];
-  for (let i = 1; i < rows.length; i++) {
-    const [load, debit, older] = rows.slice(i - 1, i + 2);
-    const fall = debit.balanceAfter - balanceBefore(load);
-    const isImpossible =
-      fall < 0 || (fall > 0 && balanceBefore(debit) > older?.balanceAfter);
-    const isOurDebit = debit.own && debit.kind === 'PAYMENT';
-    if (isOurDebit && load.kind === 'RECHARGE' && !load.own && isImpossible) {
-      rows.splice(i - 1, 2, debit, load);
-      i = Math.max(0, i - 2); // the debit may have to pass another load
+export function inOrder(txns) {
+  const rows = [];
+  [...txns].reverse().forEach((txn, index, oldestFirst) => {
+    const newer = oldestFirst[index + 1];
+    const leadsToPayment =
+      newer?.kind === 'PAYMENT' && balanceBefore(newer) === txn.balanceAfter;
+    let place = rows.length;
+    if (txn.kind === 'RECHARGE' && !leadsToPayment) {
+      place = rows.findLastIndex(row => !isOurDebit(row)) + 1;
+      while (rows[place] && !cameAfter(rows[place], txn, rows[place - 1])) {
+        place++;
+      }
     }
-  }
-  return rows;
+    rows.splice(place, 0, txn);
+  });
+  return rows.reverse();
 }
 
 /** Cuts records, given oldest first, into reads that end at each dated transaction. */
@@ -165,22 +185,74 @@ function readsOf(money, taps, last) {
   return reads.reverse();
 }
 
+const recordOf = ({ id, kind, amount, balanceAfter = null, at }) => ({
+  key: hashedKey(id),
+  kind,
+  amount,
+  balanceAfter,
+  at,
+});
+
+/** Reads that hold these transactions and taps. The newest also has the fields of `last`. */
+export function readsOfRows(txns, taps, last) {
+  const money = txns.map(recordOf);
+  const own = new Set(money.filter((_, index) => txns[index].own));
+  return readsOf(money.reverse(), splitFares(taps, txns).reverse(), last).map(
+    read => ({
+      ...read,
+      own: read.money.filter(record => own.has(record)),
+    }),
+  );
+}
+
+const JOURNEY_NUMBERS = 99;
+
+const skipsJourneys = taps =>
+  taps
+    .slice(1)
+    .some(
+      (older, index) =>
+        (taps[index].journey - older.journey + JOURNEY_NUMBERS) %
+          JOURNEY_NUMBERS >
+        1,
+    );
+
+/**
+ * Cashbee has no load log, so a hole in which as much was recharged as spent
+ * leaves its balances chained. Only the journey numbers show it.
+ */
+export function withHiddenHoles(reads, { type }) {
+  if (type !== 'CASHBEE') {
+    return reads;
+  }
+  let [balance, taps] = [null, []];
+  function marked(read) {
+    const ends = [
+      ...read.money.slice(1).map(each => each.balanceAfter),
+      balance,
+    ];
+    const chains = read.money.every(
+      (each, i) => balanceBefore(each) === ends[i],
+    );
+    [balance, taps] = [read.balance, [...read.taps, ...taps.slice(0, 1)]];
+    return chains && skipsJourneys(taps)
+      ? { ...read, hasAllMoney: false }
+      : read;
+  }
+  return [...reads].reverse().map(marked).reverse();
+}
+
 /** The stored form of a version 1 result. */
 export function fromVersion1(result, now) {
-  const { txns: listed, rides, revision, readAt = null, ...card } = result;
-  const txns = inOrder(listed);
-  const { money, taps } = recordsOf(
-    { txns, rides },
+  const { txns, rides, revision, readAt = null, ...card } = result;
+  const { money, taps } = repairedRows(
+    { txns: inOrder(txns), rides },
     readAt ?? new Date(now).toISOString(),
   );
-  const own = new Set(money.filter((_, index) => txns[index].own));
 
   // Our writes since the last read were listed without moving the cursor.
   const firstRead = money.findIndex(
-    record =>
-      !own.has(record) ||
-      record.key === card.cursor.money ||
-      record.at < taps[0]?.at,
+    txn => !txn.own || txn.id === card.cursor.money || txn.at < taps[0]?.at,
   );
   const pending = money.splice(0, firstRead < 0 ? money.length : firstRead);
   const last = {
@@ -190,10 +262,6 @@ export function fromVersion1(result, now) {
       ? { balance: money[0]?.balanceAfter ?? balanceBefore(pending.at(-1)) }
       : { balance: card.balance ?? null, at: readAt }),
   };
-  const reads = readsOf(money.reverse(), taps.reverse(), last).map(read => ({
-    ...read,
-    own: read.money.filter(record => own.has(record)),
-  }));
   return {
     ...card,
     readAt,
@@ -201,6 +269,9 @@ export function fromVersion1(result, now) {
     config: null,
     fci: null,
     balanceCommand: null,
-    reads: [...pendingReads(pending), ...reads],
+    reads: [
+      ...pendingReads(pending.map(recordOf)),
+      ...withHiddenHoles(readsOfRows(money, taps, last), card),
+    ],
   };
 }

@@ -3,7 +3,19 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { restoreCard } from '../../simulator/index.js';
 import { journeysOf, spendingByMonth } from '../index.js';
-import { booked, movements, NOW, read, scan, seoul } from '../testing/cards.js';
+import {
+  asVersion1,
+  booked,
+  commute,
+  movements,
+  newCard,
+  NOW,
+  read,
+  readOn,
+  repeat,
+  scan,
+  seoul,
+} from '../testing/cards.js';
 import { openHistory } from './history.js';
 
 const fixture = JSON.parse(
@@ -146,4 +158,108 @@ test("a post-pay card's months are not exact, as no balance shows what was misse
       [1600, false],
     ],
   );
+});
+
+const monthsIn = result =>
+  spendingByMonth(result).months.map(({ total, complete }) => [
+    total,
+    complete,
+  ]);
+
+test('a purchase before a hole takes no time from a ride in the hole', async () => {
+  const card = newCard({ type: 'CASHBEE' });
+  card.ride({ mode: 'BUS', at: seoul('01-30 08:00') });
+  card.pay(1500);
+  const january = await readOn('01-30 20:00', card);
+  card.ride({ mode: 'BUS', at: seoul('02-03 08:00') });
+  card.topUp(1500);
+  repeat(9, () => card.ride({ mode: 'BUS', fare: 1450 }));
+  const old = asVersion1(await readOn('02-20 20:00', card, january));
+
+  const result = await readOn('02-20 21:00', card, old);
+
+  assert.deepEqual(txnFields(result), txnFields(old));
+  assert.deepEqual(monthsIn(result)[0], [1500, false]);
+});
+
+test('an undated last purchase is in a month once the next read encloses it there', async () => {
+  const card = newCard({ type: 'CASHBEE' });
+  card.ride({ at: seoul('01-04 08:00') });
+  card.pay(2300);
+  const old = asVersion1(await readOn('01-05 20:00', card));
+  assert.deepEqual(monthsIn(await readOn('01-09 10:00', card, old)), [
+    [3850, true],
+  ]);
+  assert.deepEqual(monthsIn(await readOn('02-09 10:00', card, old)), [
+    [1550, false],
+  ]);
+});
+
+test('no month is complete that an undated last payment may belong to', async () => {
+  const card = newCard({ type: 'CASHBEE' });
+  const ride = time =>
+    card.ride({ mode: 'BUS', alightStop: null, at: seoul(time) });
+  ride('01-30 08:00');
+  card.pay(1500, seoul('02-01 08:00'));
+  ride('02-02 08:00');
+  const old = asVersion1(await readOn('02-05 20:00', card));
+  assert.deepEqual(monthsIn(old), [
+    [1500, false],
+    [1500, false],
+  ]);
+});
+
+test("a fare that may have been paid on either side of a month's end is in neither", async () => {
+  const card = newCard({ type: 'CASHBEE' });
+  card.ride({ at: seoul('01-31 23:55'), extraFare: 100 });
+  const old = asVersion1(await readOn('02-05 20:00', card));
+  const txns = old.txns.map(txn => ({ ...txn, at: null }));
+  const { months, undated } = spendingByMonth({ ...old, txns });
+  assert.deepEqual([months, undated], [[], 1650]);
+  assert.deepEqual(monthsIn(old), [
+    [1550, true],
+    [100, true],
+  ]);
+});
+
+test('a payment in Seoul is not moved by a Busan tap misread as the same time', () => {
+  const { old } = released('busan');
+  const [txn, ride] = [old.txns[0], old.rides[0]];
+  const inSeoul = {
+    ...ride,
+    id: 'C'.repeat(16),
+    transportCode: 201,
+    boardStop: '201-0000095',
+  };
+  const opened = openHistory(
+    { ...old, txns: [{ ...txn, at: ride.boardAt }], rides: [ride, inSeoul] },
+    NOW,
+  );
+  assert.equal(opened.txns[0].at, null);
+});
+
+test("a Cashbee's hole is marked although a recharge in it equals its fares", async () => {
+  const card = newCard({ type: 'CASHBEE' });
+  card.ride({ mode: 'BUS', at: seoul('01-04 08:00') });
+  const before = await readOn('01-04 09:00', card);
+  card.topUp(30_000);
+  repeat(30, () => card.ride({ mode: 'BUS' }));
+  const old = asVersion1(await readOn('01-20 20:00', card, before));
+  assert.equal(openHistory(old).holes.length, 1);
+  assert.deepEqual(monthsIn(old), [[16_500, false]]);
+});
+
+test('a load that was listed after several of our later debits goes before them all', async () => {
+  const card = newCard();
+  card.topUp(30_000);
+  const debits = ['01-04', '01-05'].map(day => {
+    commute(card, day);
+    card.pay(2000, seoul(`${day} 22:00`));
+    return { ...card.books().pop(), id: day.padEnd(16, '0'), own: true };
+  });
+  repeat(3, day => commute(card, `01-1${day}`));
+  const old = asVersion1(await readOn('01-20 20:00', card));
+  old.txns.splice(-1, 0, ...debits.reverse());
+  const { months, undated } = spendingByMonth(old);
+  assert.equal(months[0].total + undated, 21_500);
 });

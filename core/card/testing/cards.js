@@ -5,6 +5,7 @@ import {
 } from '../../simulator/index.js';
 import { toHex, uintHex } from '../bytes.js';
 import { readCard } from '../index.js';
+import { hashedKey } from '../keys.js';
 
 /** Later than anything that a simulated card does by its own clock. */
 export const NOW = new Date('2027-01-07T03:00:00Z');
@@ -110,4 +111,41 @@ export function commute(card, day) {
     card.ride({ mode: 'BUS', at: seoul(`${day} ${time}`) });
     card.ride({ transfer: true, fare: 50, extraFare: 200 });
   }
+}
+
+/** A result cut down to what version 1 kept: rows with hashed ids, and no reads. */
+export function asVersion1(result) {
+  const { type, capability, number, balance, aid, purse, cursor } = result;
+  const hashed = key => key && hashedKey(key);
+  return {
+    version: 1,
+    type,
+    capability,
+    number,
+    balance,
+    aid,
+    purse,
+    txns: result.txns.map(({ id, kind, amount, balanceAfter, at, seq }) => ({
+      id: hashed(id),
+      kind,
+      amount,
+      balanceAfter,
+      at,
+      seq,
+    })),
+    rides: result.rides.map(
+      ({ journey, transfers, boardFare, alightFare, ...ride }) => ({
+        ...ride,
+        id: hashed(ride.id),
+        leg: `${journey}.${transfers}`,
+      }),
+    ),
+    cursor: {
+      moneySfi: cursor.moneySfi,
+      money: hashed(cursor.money),
+      tap: hashed(cursor.tap),
+      load: hashed(cursor.load),
+      counter: cursor.counter,
+    },
+  };
 }
