@@ -32,13 +32,13 @@ export async function readImageFile(file) {
 }
 
 function parseMonth(input) {
-  const parts = /^(\d{4})[-./]?(0?[1-9]|1[0-2])$/.exec(input.trim());
-  if (!parts) {
+  const match = /^(\d{4})[-./]?(0?[1-9]|1[0-2])$/.exec(input.trim());
+  if (!match) {
     throw new Error(
       `--month takes a year and a month, like 2027-01, not "${input}"`,
     );
   }
-  return `${parts[1]}-${parts[2].padStart(2, '0')}`;
+  return `${match[1]}-${match[2].padStart(2, '0')}`;
 }
 
 export async function printCard(file, options = {}) {

@@ -24,7 +24,7 @@ const USUAL_FILES = { moneySfis: [4], loadSfi: 5 };
 const RAILPLUS_FILES = { moneySfis: [14, 4], loadSfi: null };
 
 /** A row whose `aid` is null is known by its issuer byte alone. */
-export const CARD_TYPES = [
+const CARD_TYPES = [
   {
     type: 'TMONEY',
     aid: AIDS.TMONEY,

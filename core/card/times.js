@@ -27,14 +27,14 @@ function instant(year, month, day, hour, minute, second) {
 
 /** BCD YYYYMMDD as 'YYYY-MM-DD'. */
 export function bcdDate(hex) {
-  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(hex)?.slice(1);
-  return parts && isDate(...parts.map(Number)) ? parts.join('-') : null;
+  const fields = /^(\d{4})(\d\d)(\d\d)$/.exec(hex)?.slice(1);
+  return fields && isDate(...fields.map(Number)) ? fields.join('-') : null;
 }
 
 /** BCD YYYYMMDDhhmmss. */
 export function bcdTime(hex) {
-  const parts = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(hex);
-  return parts && instant(...parts.slice(1).map(Number));
+  const match = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(hex);
+  return match && instant(...match.slice(1).map(Number));
 }
 
 /** 33 bits: year since 2000 (7), month (4), day (5), hour (5), minute (6), second (6). */

@@ -32,37 +32,37 @@ const YEAR_FIRST = /^(\d{4})[\s./년-]+(\d{1,2})[\s./월-]+(\d{1,2})\s*[.일]?$/
 /** Year first only: 03/01/2030 is two different days to different people. */
 export function parseDate(input) {
   const text = plain(input);
-  const parts = YEAR_FIRST.exec(text) ?? /^(20\d\d)(\d\d)(\d\d)$/.exec(text);
-  if (!parts) {
+  const match = YEAR_FIRST.exec(text) ?? /^(20\d\d)(\d\d)(\d\d)$/.exec(text);
+  if (!match) {
     throw new Refusal('DATE_YEAR_FIRST');
   }
-  return calendarDate(parts[1], parts[2], parts[3]);
+  return calendarDate(match[1], match[2], match[3]);
 }
 
 /** YYMMDD, as Korean card companies ask for it. */
 export function parseBirthDate(input) {
   const text = plain(input);
   const digits = withoutSeparators(text);
-  const parts =
+  const match =
     YEAR_FIRST.exec(text) ?? /^((?:19|20)?\d\d)(\d\d)(\d\d)$/.exec(digits);
-  if (!parts) {
+  if (!match) {
     throw new Refusal('BIRTH_DATE_FORMAT');
   }
-  const date = calendarDate(parts[1].padStart(4, '20'), parts[2], parts[3]);
+  const date = calendarDate(match[1].padStart(4, '20'), match[2], match[3]);
   return date.slice(2).replace(/-/g, '');
 }
 
 export function parseCardExpiry(input) {
   const text = plain(input);
-  const parts =
+  const match =
     /^(\d{1,2})[\s./-]+(?:20)?(\d\d)$/.exec(text) ??
     /^(\d\d?)(\d\d)$/.exec(text) ??
     /^(\d\d)20(\d\d)$/.exec(text);
-  if (!parts) {
+  if (!match) {
     throw new Refusal('EXPIRY_FORMAT');
   }
-  if (+parts[1] < 1 || +parts[1] > 12) {
+  if (+match[1] < 1 || +match[1] > 12) {
     throw new Refusal('EXPIRY_MONTH');
   }
-  return `${parts[1].padStart(2, '0')}/${parts[2]}`;
+  return `${match[1].padStart(2, '0')}/${match[2]}`;
 }

@@ -83,7 +83,7 @@ export function answerQuestion(state, session, question) {
   session.pending = null;
   const wanted = question.slice(16 * 2);
   const logs = hasLoadLog(state) ? [MONEY_LOG, LOAD_LOG] : [MONEY_LOG];
-  const found = logs
+  const logged = logs
     .flatMap(log => recordsOf(state, log))
     .find(
       record =>
@@ -91,7 +91,7 @@ export function answerQuestion(state, session, question) {
         wanted,
     );
   const body =
-    (found ? `01${field(found, 2, 4)}` : '0000000000') +
+    (logged ? `01${field(logged, 2, 4)}` : '0000000000') +
     uintHex(completeFrom(state, MONEY_LOG), 4) +
     uintHex(hasLoadLog(state) ? completeFrom(state, LOAD_LOG) : NO_LOG, 4);
   return `${body}${signAnswer({

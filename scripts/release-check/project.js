@@ -44,11 +44,11 @@ const appSource = readdirSync(join(ROOT, 'src'), { recursive: true })
 
 /** Each distinct first group of `pattern` in the phone's source. Finding none is an error. */
 export function usedInApp(pattern) {
-  const found = [...appSource.matchAll(pattern)].map(match => match[1]);
-  if (found.length === 0) {
+  const values = [...appSource.matchAll(pattern)].map(match => match[1]);
+  if (values.length === 0) {
     throw new Error(`Nothing in src/ matches ${pattern} any more`);
   }
-  return [...new Set(found)];
+  return [...new Set(values)];
 }
 
 export function assertNone(offenders, what) {

@@ -11,7 +11,7 @@ export const folder = name => fileURLToPath(new URL(name, import.meta.url));
 const eta = new Eta({ views: folder('..'), cache: true });
 
 /** The site's page. `query` never holds a phone number or a payment detail. */
-export function addressOf({ params, server: { site } }, query = {}) {
+function addressOf({ params, server: { site } }, query = {}) {
   const given = Object.entries(query).filter(([, value]) => value);
   const search = given.length ? `?${new URLSearchParams(given)}` : '';
   const path = site.path.replace(':id', encodeURIComponent(params.id ?? ''));

@@ -41,7 +41,7 @@ export default async function walletRoutes(app, { ctx }) {
     },
     async ({ user, body }) => {
       const items = await syncWallet(ctx, user, body.edits);
-      return { items: items.map(found => ({ ...found, userId: user.id })) };
+      return { items: items.map(stored => ({ ...stored, userId: user.id })) };
     },
   );
 }

@@ -11,7 +11,7 @@ let unwritten = [];
 let storageAllowed = false;
 let diskWork = Promise.resolve();
 
-function inTurn(task) {
+function enqueue(task) {
   const result = diskWork.then(task);
   diskWork = result.catch(() => {});
   return result;
@@ -29,7 +29,7 @@ async function flush() {
 function write(entry) {
   const text = `${new Date().toISOString()} ${entry.slice(0, LINE_LENGTH)}`;
   unwritten = [...unwritten, { text }].slice(-LINES_IN_MEMORY);
-  inTurn(flush);
+  enqueue(flush);
 }
 
 // An object could be a payment form or a profile, so only plain values pass.
@@ -53,14 +53,14 @@ export function logError(error, where = 'app') {
 /** Until this is called with true, the log is kept in memory only. */
 export function setLogStorage(allowed) {
   storageAllowed = allowed;
-  inTurn(flush);
+  enqueue(flush);
 }
 
-export const logFiles = () => inTurn(listLogFiles);
+export const logFiles = () => enqueue(listLogFiles);
 
 export function clearLogs() {
   unwritten = [];
-  return inTurn(deleteLogFiles);
+  return enqueue(deleteLogFiles);
 }
 
 export const startCrashReports = () => catchUnhandledErrors(logError);

@@ -73,7 +73,7 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
   const session = createSession();
   const cancel = () => session.stop('NFC_CANCELLED');
   const timer = setTimeout(() => session.stop('NFC_TIMEOUT'), CARD_WAIT_MS);
-  const turn = owner.acquire();
+  const acquired = owner.acquire();
   let failure;
   signal?.addEventListener('abort', cancel);
   if (signal?.aborted) {
@@ -81,7 +81,7 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
   }
 
   try {
-    await session.step(() => turn);
+    await session.step(() => acquired);
     await connect(session, { prompt, presented });
     clearTimeout(timer);
     return await work(command =>
@@ -104,6 +104,6 @@ export async function withCard(work, { signal, prompt, presented } = {}) {
     clearTimeout(timer);
     signal?.removeEventListener('abort', cancel);
     cancel();
-    turn.then(unlock => release({ failure }).finally(unlock));
+    acquired.then(unlock => release({ failure }).finally(unlock));
   }
 }

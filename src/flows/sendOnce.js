@@ -19,12 +19,12 @@ export async function sendOnce(client, { key, send, fetchSubject }) {
     // The first call may yet arrive, so a refusal of a later one settles nothing.
     throw Object.assign(error, { unanswered: true });
   };
-  const found = await client.lookUpKey({ id: key }).catch(unknown);
-  if (found.state === 'REFUSED') {
-    throw refused(found.refusal);
+  const call = await client.lookUpKey({ id: key }).catch(unknown);
+  if (call.state === 'REFUSED') {
+    throw refused(call.refusal);
   }
-  return found.subjectId
-    ? fetchSubject(found.subjectId).catch(unknown)
+  return call.subjectId
+    ? fetchSubject(call.subjectId).catch(unknown)
     : send(key).catch(unknown);
 }
 

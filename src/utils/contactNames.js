@@ -27,12 +27,12 @@ export const spellOut = name => [...name].map(spell).join('');
  */
 export function namePattern(query) {
   const letters = [...disassemble(fold(query))];
-  const parts = letters.map((letter, index) => {
+  const patterns = letters.map((letter, index) => {
     const next = letters[index + 1];
     const standsAlone =
       canBeChoseong(letter) && !(next && canBeJungseong(next));
     const literal = letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
     return standsAlone ? literal + REST_OF_SYLLABLE : literal;
   });
-  return new RegExp(` ${parts.join(' ?')}`);
+  return new RegExp(` ${patterns.join(' ?')}`);
 }

@@ -51,7 +51,7 @@ export default memo(function Results({ query, recent, onPick }) {
 });
 
 function rowsFor(book, recent, query) {
-  const found = book.search(query);
+  const matches = book.search(query);
   const rowOf = ({ name, number }) => ({
     id: `number ${number}`,
     name: book.nameOf(number) ?? name,
@@ -62,13 +62,13 @@ function rowsFor(book, recent, query) {
 
   if (query.trim()) {
     const { value: number } = tryRule(parsePhone, query);
-    return number && found.length === 0 ? [rowOf({ number })] : found;
+    return number && matches.length === 0 ? [rowOf({ number })] : matches;
   }
   return recent.length === 0
-    ? found
+    ? matches
     : [
         ...section('contacts.recent', recent.map(rowOf)),
-        ...section('contacts.all', found),
+        ...section('contacts.all', matches),
       ];
 }
 

@@ -19,8 +19,11 @@ export default function Scan({ navigation, route }) {
     }
     // Any screen further down may hold a half-filled form, so it stays.
     const beneath = navigation.getState().routes.slice(-2)[0];
-    const show = beneath.name === 'CardDetail' ? 'popTo' : 'replace';
-    navigation[show]('CardDetail', { number });
+    if (beneath.name === 'CardDetail') {
+      navigation.popTo('CardDetail', { number });
+    } else {
+      navigation.replace('CardDetail', { number });
+    }
   }
   const scan = useScan({
     active: useIsFocused(),
