@@ -51,7 +51,7 @@ export function packedTime(hex) {
   );
 }
 
-/** The first 16 of those bits, for a `wallClock`. */
+/** A `wallClock`'s date in 16 bits: year from 2000 (7), month (4), day (5). */
 export const packedDate = clock =>
   ((clock.getUTCFullYear() - 2000) << 9) |
   ((clock.getUTCMonth() + 1) << 5) |

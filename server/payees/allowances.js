@@ -13,7 +13,8 @@ import { findAllowance, findPayeeOf } from '../transitions/payees.js';
 import { isPayer, lockPayee } from './lock.js';
 import { openPaymentFor } from './payFor.js';
 
-// Each use texts the payer and calls the gateway, and a refund gives the money back.
+// A day's cap. Each use costs a text and a gateway call, and the monthly limit
+// does not bound those, since a refund restores it.
 const USES = { name: 'ALLOWANCE_USES', limit: 20 };
 
 // A call that arrives late names an older revision, and so cannot undo a stop.

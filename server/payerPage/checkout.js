@@ -16,7 +16,7 @@ export const offerOf = (ctx, user, method, { amount, charged } = {}) =>
     row => row.method === method,
   );
 
-/** One that reward cash has left too little for is offered with the amount that works. */
+/** A method that reward cash has left under its minimum is offered with less reward cash. */
 function methodRow({ t }, { method, refusal, minimum }, { amount, charged }) {
   const reward = rewardWithinMinimum(amount, charged, minimum);
   const canMend = refusal?.code === 'BELOW_MINIMUM' && reward !== null;

@@ -20,7 +20,8 @@ import { markPaid } from './settle.js';
 import { launchUrlOf } from './windowLinks.js';
 
 const TIME_TO_FINISH = { CODE: 3 * MINUTE, APPROVAL: 10 * MINUTE };
-// Three seconds in all, which leaves the gateway its share of the app's fifteen.
+// A try waits 3 s for room under the decline limit. The app gives up on a call
+// after 15 s, and the gateway needs the rest.
 const QUEUE = { retries: 12, pauseMs: 250 };
 
 /** Splits the amount between reward cash and the method, or refuses. */
@@ -75,7 +76,7 @@ export async function openPayment(ctx, trx, locked, choice) {
   const payer = stillSignedUp(locked.payer);
   const price = priceOf(ctx, payer, recharge.amount, choice);
   const way = wayToPay(ctx, payer, price.method, choice);
-  // Someone else's requests must not lock the payer out.
+  // An allowance's declines are not counted, or a payee could lock the payer out.
   if (price.charged > 0 && !choice.byAllowance) {
     await countTry(ctx, trx, payer, choice.paymentId);
   }

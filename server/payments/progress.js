@@ -136,7 +136,8 @@ async function endCancelled(ctx, trx, locked, payment, { outcome, reason }) {
  * REFUNDING. A refund also closes an unpaid order, so it does not show a charge.
  */
 async function closeOrder(ctx, payment) {
-  // Only where a later look-up cannot tell: one of an open window may take the money.
+  // Looked up first only if a look-up after closing cannot tell whether it was
+  // charged. With a window adapter, looking up an open order may charge it.
   const before =
     !refundedMeansCharged(ctx.providers.gateway) &&
     (await lookUpOrder(ctx, payment));

@@ -74,7 +74,7 @@ export default function useArrivals(onboarded) {
     const stops = [
       onUrl(linkArrived),
       onCardPresented(cardArrived),
-      // Or the end of onboarding would ask for that card again.
+      // Forgets the card that opened the app, or the end of onboarding would ask for it again.
       navigationRef.addListener('ready', () => keep({ scan: null })),
     ];
     return () => stops.forEach(stop => stop());

@@ -90,7 +90,7 @@ export function statementCsv(history, options = {}) {
     ...months.flatMap(each => totalRows(spending, each, words, now)),
   ];
 
-  // Spaced and joined to the nickname, neither is taken for a number or a date.
+  // Spaced and joined to the nickname, so that Excel reads neither as a number or a date.
   const number = history.number.match(/.{4}/g).join(' ');
   const card = nickname ? `${nickname} (${number})` : number;
   const cells = ({ notes, ...fields }) => {

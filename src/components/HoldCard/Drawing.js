@@ -3,8 +3,8 @@ import { colors, gradients, radius, tones } from '../../constants';
 import CardFace from '../CardFace';
 import Gradient from '../Gradient';
 import Icon from '../Icon';
-// Metro loads a named import on first use. A card that is already on the phone
-// is so read without waiting for Reanimated.
+// Metro loads a named import on first use, so a card that is already on the
+// phone is read without waiting for Reanimated, which Approach needs.
 import { Approach } from './Approach';
 import { AWAY, HELD } from './poses';
 

@@ -21,7 +21,7 @@ export default function Banners() {
 export function PhoneRefusedNotice() {
   const { t } = useTranslation();
   const refused = useSelector(state => selectRefused(state, 'phone'));
-  // With no NFC, NfcNotice tells of both.
+  // On a phone with no NFC, NfcNotice also tells of the refused permission.
   const canRead = useSelector(selectNfc) !== 'UNSUPPORTED';
   return (
     refused &&

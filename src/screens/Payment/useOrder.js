@@ -7,7 +7,7 @@ import {
 import { isRechargeable, selectCard } from '../../store/cards';
 import { selectIncoming } from '../../store/money/index.js';
 
-// A write that may have reached the card takes up room, and is left out of the promise.
+// A write that may have reached the card takes up room, but is left out of `newBalance`.
 function orderOf(card, typed, { ready, unsure }) {
   const amount = parseRechargeAmount(typed);
   const { lastBalance: balance, maxBalance } = card;
