@@ -57,7 +57,7 @@ export const answering = (prefix, reply) => ({
   script: command => (toHex(command).startsWith(prefix) ? reply : undefined),
 });
 
-export function tapRecord({
+function tapRecord({
   end = '00',
   transfers = 0,
   journey = 1,
