@@ -42,7 +42,7 @@ export const CHANCES = {
 };
 
 /** Faults that a story stages, counted once it has reached the state that they need. */
-export const STAGED = [
+const STAGED = [
   'unsettled write left for a day',
   'rides after an unsettled write',
   'shop top-up after an unsettled write',

@@ -23,7 +23,7 @@ export function preparedPool(pglite) {
   function exchange(...requests) {
     const replies = [];
     const sent = Buffer.concat([...requests, serialize.sync()]);
-    // Over before it returns, and the one call that does not also parse and keep the replies.
+    // Not awaited, since it has finished when it returns. PGlite's other calls also parse and keep the replies.
     pglite.execProtocolRawStream(sent, {
       syncToFs: false,
       onRawData: bytes => parser.parse(bytes.slice(), one => replies.push(one)),

@@ -2,9 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-export const CLI = fileURLToPath(
-  new URL('../../cli/index.js', import.meta.url),
-);
+const CLI = fileURLToPath(new URL('../../cli/index.js', import.meta.url));
 
 // Optimising the embedded database's WebAssembly costs more than a test gains from it.
 const NODE_FLAG = '--liftoff-only';

@@ -5,13 +5,11 @@ import { spawnServer } from '../../server/testing/serverProcess.js';
 export async function startFleet(env) {
   const processes = await Promise.all([spawnServer(env), spawnServer(env)]);
   let listening = [...processes];
-  let turn = 0;
   const counts = { calls: 0, cutOff: 0, failed: 0 };
 
   /** Takes and gives what Fastify's `inject` does, over a real socket. */
   async function inject({ url, method, ...options }) {
-    const server = listening[turn++ % listening.length];
-    counts.calls++;
+    const server = listening[counts.calls++ % listening.length];
     try {
       const { statusCode, body } = await request(server.url + url, {
         method: method.toUpperCase(),
