@@ -52,6 +52,8 @@ export function statementsIn(reply) {
     });
 }
 
-/** The id of the recharge or the order whose money a call has moved. */
-export const subjectOf = reply =>
-  (isPayment(reply) ? reply : reply.payment)?.rechargeId ?? reply.id;
+/** The `id` and `stage` of the recharge or the order that a call has acted on. */
+export function subjectOf(reply) {
+  const payment = isPayment(reply) ? reply : reply.payment;
+  return payment ? { id: payment.rechargeId, stage: payment.stage } : reply;
+}

@@ -159,7 +159,8 @@ export function createWitness(world, phoneName) {
           }
           hasTakenEffect = true;
           hasNews = true;
-          const id = subjectOf(JSON.parse(data));
+          const { id, stage } = subjectOf(JSON.parse(data));
+          const tookNothing = stage === 'FAILED' || stage === 'UNPAID';
           const hasHeardSince = heard
             .get(id)
             ?.some(one => one.heardAt > askedAt);
@@ -168,7 +169,7 @@ export function createWitness(world, phoneName) {
           for (const knowledge of isOnDisk ? [known, stored] : inMemory) {
             if (ACTS.test(url)) {
               outdate(knowledge, id, askedAt);
-            } else if (SPENDS.test(url) && !hasHeardSince) {
+            } else if (SPENDS.test(url) && !hasHeardSince && !tookNothing) {
               knowledge.moving.set(id, key);
             }
           }

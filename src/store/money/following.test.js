@@ -303,6 +303,37 @@ describe('a request', () => {
     };
   }
 
+  it('does not wait for an approval that a later payment has replaced', async () => {
+    const { parent, id, pay } = await asked();
+    const { payment } = await pay({ method: 'MOBILE_PAY' });
+    await parent.user.post(`/payments/${payment.id}/cancel`);
+    const declined = {
+      ...byCard,
+      details: { ...byCard.details, pinPrefix: '99' },
+    };
+    await parent.user.post(`/requests/${id}/pay`, declined);
+
+    await parent.phone.run(refreshItem('REQUEST', id));
+    assert.equal(parent.phone.item(id).stage, 'UNPAID');
+  });
+
+  it('shows an unanswered payment beside the refund of an earlier one', async t => {
+    const { parent, pay } = await asked();
+    const first = await pay({ method: 'MOBILE_PAY' });
+    await server.ctx.sandbox.gateway.answer(first.payment.id, true);
+    t.mock.method(server.ctx.providers.gateway, 'refund', () => ({
+      outcome: 'REFUSED',
+    }));
+    await parent.phone.run(cancelPayment(first.id));
+
+    parent.phone.loseReplies(/pay$|keys/);
+    await pay();
+    assert.deepEqual(parent.phone.notices().sort(), [
+      'CHECKING 10000',
+      'REFUNDING 10000',
+    ]);
+  });
+
   it('is the same one when it is sent again after a lost reply', async () => {
     for (const pollsFirst of [false, true]) {
       const { child, ask } = await twoPeople();

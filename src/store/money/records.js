@@ -92,6 +92,14 @@ function keep(state, kind, subject, askedAt) {
   };
 }
 
+/** A reply has shown that this record has moved on, but not where to. */
+export function markOutdated(state, record, askedAt) {
+  if (!record.outdated && record.changedAt <= askedAt) {
+    record.changedAt = ++state.revision;
+    Object.assign(record, { outdated: true, needsFetch: true });
+  }
+}
+
 /**
  * The same, and keeps a request and its recharge in step. `key` ties the record
  * to the journal entry of the call that made it.
@@ -118,6 +126,17 @@ export function takeIn(state, kind, subject, { askedAt, key }) {
       keep(state, 'RECHARGE', recharge, askedAt);
       state.records[recharge.id].createdAt ??= recharge.paidAt ?? entry?.at;
       state.records[recharge.id].needsFetch = true;
+    }
+    // A request has one open payment at a time, so any earlier one has ended.
+    for (const earlier of Object.values(state.records)) {
+      const { id, requestId, payment } = earlier;
+      if (
+        requestId === subject.id &&
+        id !== recharge.id &&
+        payment?.status === 'PENDING'
+      ) {
+        markOutdated(state, earlier, askedAt);
+      }
     }
   }
 

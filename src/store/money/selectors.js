@@ -71,7 +71,7 @@ function withRecharge(request, recharges) {
   const recharge =
     recharges.find(({ id }) => id === request.rechargeId) ??
     recharges.find(({ paidAt, refund }) => paidAt && !refund) ??
-    recharges.find(isBeingPaid);
+    recharges.find(one => isBeingPaid(one) && !one.outdated);
   if (recharge) {
     const { stage, unanswered, proofPending, refund, paidAt } = recharge;
     const payment = recharge.payment ?? null;
@@ -80,7 +80,7 @@ function withRecharge(request, recharges) {
     return { ...request, ...laidOver, ...paid };
   }
   const failed = recharges.find(({ id }) => id === request.payment?.rechargeId);
-  return failed && isBeingPaid(request)
+  return failed && !failed.outdated && isBeingPaid(request)
     ? { ...request, stage: 'UNPAID', payment: failed.payment }
     : request;
 }
@@ -135,11 +135,15 @@ export const selectJournalDamaged = state =>
 // The account can list a payment before its key has been looked up.
 const selectOpen = createSelector(selectItems, items => {
   const open = items.filter(isOpen);
-  const isListed = ({ rechargeId, requestId }) =>
+  const isListed = ({ rechargeId, requestId, createdAt }) =>
     open.some(
       other =>
         other.id === rechargeId ||
-        (requestId && other.requestId === requestId && !isPlaceholder(other)),
+        // An earlier payment of the same request may still be open, as a refund.
+        (requestId &&
+          other.requestId === requestId &&
+          !other.key &&
+          other.createdAt >= createdAt),
     );
   return open.filter(item => !(isPlaceholder(item) && isListed(item)));
 });

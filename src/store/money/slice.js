@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isOpen, takeIn } from './records.js';
+import { isOpen, markOutdated, takeIn } from './records.js';
 
 const NOBODY = {
   userId: null,
@@ -58,10 +58,8 @@ const slice = createSlice({
         }
       }
       for (const record of Object.values(state.records)) {
-        const isGone = isOpen(record) && !listed.has(record.id);
-        if (isGone && !record.outdated && record.changedAt <= askedAt) {
-          record.changedAt = ++state.revision;
-          Object.assign(record, { outdated: true, needsFetch: true });
+        if (isOpen(record) && !listed.has(record.id)) {
+          markOutdated(state, record, askedAt);
         }
       }
     }),
