@@ -5,7 +5,7 @@ const path = require('node:path');
 const ORDER = {
   core: 'simulator card stops rules text',
   server: `accountPages accounts payerPage operator requests shop payees recharges
-    taps payments transitions sandbox auth messages rewards idempotency savedMethods
+    taps sandbox payments transitions auth messages rewards idempotency savedMethods
     providers wallet service stops users http blocks db pages text`,
   src: `navigation screens hooks components utils i18n store flows api device constants`,
   'src/screens': `Home Settings Cards Payees Requests Scan Recharge Shop Payment

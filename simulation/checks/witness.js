@@ -164,6 +164,10 @@ export function createWitness(world, phoneName) {
           const hasHeardSince = heard
             .get(id)
             ?.some(one => one.heardAt > askedAt);
+          if (ACTS.test(url)) {
+            // A call that came too late changed nothing, so what was heard still holds.
+            hear({ id, stage, isHint: true });
+          }
           const isOnDisk = !sender.hasStorageFailed && !launch.hasStorageFailed;
           const inMemory = sender === launch ? [known] : [];
           for (const knowledge of isOnDisk ? [known, stored] : inMemory) {
