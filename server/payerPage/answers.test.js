@@ -84,7 +84,10 @@ describe('paying', () => {
     assert.match(browser.page.text, /Reward cash You have no reward cash yet/);
     const page = await choose('HAPPY_MONEY');
     assert.equal(page.step, 'request');
-    assert.match(page.text, /Happy Money: These certificates are unusable/);
+    assert.match(
+      page.text,
+      /Happy Money: These certificates have been unusable/,
+    );
   });
 
   it('marks every wrong field, and keeps what was typed except secrets', async () => {
@@ -337,7 +340,7 @@ describe('the receipt', () => {
     await requester.send('DELETE', '/account');
     await server.advance(SECOND);
     const { text } = await reload();
-    assert.match(text, /₩10,000 Refunded An account was deleted/);
+    assert.match(text, /₩10,000 Refunded They deleted their account/);
     assert.doesNotMatch(text, /From/);
     assert.deepEqual(await charges(), ['REFUNDED 10000']);
   });
