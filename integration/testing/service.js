@@ -20,6 +20,7 @@ import {
   spawnServer,
   UNTHROTTLED,
 } from '../../server/testing/serverProcess.js';
+import { withoutTimes } from '../../server/testing/testServer.js';
 import { eventually } from './eventually.js';
 import { serveStandIns } from './standIns.js';
 
@@ -111,7 +112,8 @@ export async function openService(options = {}) {
       return entry && `${entry.status} ${entry.amount}`;
     },
 
-    log: () => service.servers.map(server => server.log()).join(''),
+    log: () =>
+      withoutTimes(service.servers.map(server => server.log()).join('')),
     dump: () => dump(db),
     operator: (...args) => runCommand(settings, ['operator', ...args]),
 

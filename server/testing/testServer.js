@@ -24,6 +24,10 @@ export const described = ({ number, type, balance }) => ({
   balance,
 });
 
+/** A log's times can by chance hold the digits of a secret that a test looks for. */
+export const withoutTimes = log =>
+  log.replace(/"(time|responseTime)":[\d.]+/g, '"$1":0');
+
 /** The real server on a real database, with the sandboxes and a clock that stands still. */
 export async function openTestServer(env = {}) {
   const { pool, drop } = await openTestDatabase();
@@ -40,7 +44,7 @@ export async function openTestServer(env = {}) {
   const ctx = await createContext(settings, {
     pool,
     now: () => START,
-    log: createLog('info', { write: line => logged.push(line) }),
+    log: createLog('info', { write: line => logged.push(withoutTimes(line)) }),
   });
   const app = await buildApp(ctx);
   const callers = createCallers(async request => {
