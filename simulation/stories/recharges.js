@@ -1,5 +1,5 @@
 import { HOUR, SECOND, seoulMonth } from '../../core/rules/index.js';
-import { cancelRecharge } from '../../src/store/money/index.js';
+import { cancelRecharge, selectItem } from '../../src/store/money/index.js';
 import { addCard } from '../world/people.js';
 import { MONTH_END } from '../world/world.js';
 import { anyAmount, anyChoice, payRecharge } from './paying.js';
@@ -29,7 +29,12 @@ export const neverTap = oncePaid(world => world.count('paid and never tapped'));
 
 export const cancelWhileTapping = oncePaid((world, person, card, paid) => {
   world.count('cancel meets the tap');
-  const cancel = () => person.otherPhone.run(cancelRecharge(paid.id));
+  const cancel = () =>
+    person.otherPhone.act(async ({ run, select }) => {
+      // A phone that last saw an earlier try fail offers no button to cancel.
+      const isOffered = select(selectItem, paid.id)?.stage !== 'FAILED';
+      return isOffered && run(cancelRecharge(paid.id));
+    });
   return Promise.all([
     world.wait(0, 3 * SECOND).then(cancel),
     load(world, person, card, paid),
