@@ -13,14 +13,15 @@ const slice = createSlice({
   name: 'stops',
   initialState: { pack: null },
   reducers: {
-    packOpened(state, { payload: index }) {
-      state.pack ??= index;
-    },
     packReplaced(state, { payload: index }) {
       state.pack = index;
     },
-    blocksRead(state, { payload: { slot, blocks } }) {
-      if (state.pack.slot === slot) {
+    blocksRead(state, { payload: { index, blocks } }) {
+      state.pack ??= {
+        ...index,
+        blocks: index.blocks.map(block => ({ ...block })),
+      };
+      if (state.pack.slot === index.slot) {
         for (const { position, names } of blocks) {
           state.pack.blocks[position].names = names;
         }
@@ -29,7 +30,7 @@ const slice = createSlice({
   },
 });
 
-const { packOpened, packReplaced, blocksRead } = slice.actions;
+const { packReplaced, blocksRead } = slice.actions;
 export default slice.reducer;
 
 export const selectStopPack = state => state.stops.pack;
@@ -57,11 +58,10 @@ export const loadStops =
         })),
       );
       if (blocks.length > 0) {
-        dispatch(packOpened(index));
-        dispatch(blocksRead({ slot: index.slot, blocks }));
+        dispatch(blocksRead({ index, blocks }));
       }
       if (!index || blocks.some(({ names }) => !names)) {
-        await forgetCheck(storage);
+        forgetCheck(storage).catch(error => logError(error, 'stop names'));
       }
     } catch (error) {
       logError(error, 'stop names');

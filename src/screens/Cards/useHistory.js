@@ -27,9 +27,13 @@ export default function useHistory(number, { whole = false } = {}) {
     }
   }, [dispatch, number, missing, wantsWhole, failed]);
 
+  // Waiting for the names saves drawing every row twice.
+  const { describe, hasRead } = useStops(history?.rides);
+  const isLoading = (whole && missing) || (history && !hasRead);
+
   return {
-    history: whole && missing ? undefined : history,
-    describe: useStops(history?.rides).describe,
+    history: isLoading ? undefined : history,
+    describe,
     failed: failed && missing,
     retry: () => setFailed(false),
     loadOlder: () => setWantsWhole(true),
