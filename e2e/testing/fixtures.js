@@ -55,7 +55,10 @@ export const test = base.extend({
 
   sandbox: [
     async ({ gateway }, provide) => {
-      const sandbox = await startSandbox({ SANDBOX_GATEWAY: gateway });
+      const sandbox = await startSandbox({
+        SANDBOX_GATEWAY: gateway,
+        STOPS_FILE: process.env.STOPS_FILE,
+      });
       await provide(sandbox);
       await sandbox.stop();
     },
