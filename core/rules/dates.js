@@ -14,6 +14,8 @@ const seoulClock = instant => after(new Date(instant), 9 * HOUR).toISOString();
 export const seoulMonth = instant => seoulClock(instant).slice(0, 7);
 export const seoulDay = instant => seoulClock(instant).slice(0, 10);
 export const seoulTime = instant => seoulClock(instant).slice(11, 16);
+export const seoulInstant = (day, time = '00:00:00') =>
+  new Date(`${day}T${time}+09:00`);
 
 function calendarDate(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day));

@@ -4,6 +4,7 @@ import {
   DAY,
   parseDate,
   seoulDay,
+  seoulInstant,
   tryRule,
 } from '../../core/rules/index.js';
 import { compareWithGateway } from './reconcile.js';
@@ -47,7 +48,7 @@ export async function reportDay(ctx, { day: typed = seoulDay(ctx.now()) }) {
   if (!day) {
     throw new Error(`--day takes a date such as 2027-03-02, not "${typed}".`);
   }
-  const from = new Date(`${day}T00:00:00+09:00`);
+  const from = seoulInstant(day);
   const span = { from, until: after(from, DAY) };
   return {
     day,

@@ -1,8 +1,9 @@
 import {
   after,
-  HOUR,
   MINUTE,
   REFUND_AFTER,
+  seoulDay,
+  seoulInstant,
   seoulMonth,
 } from '../../core/rules/index.js';
 
@@ -13,7 +14,7 @@ const TIME_TO_LOAD = 10 * MINUTE;
 
 function endOfMonth(instant) {
   const [year, month] = seoulMonth(instant).split('-');
-  return after(Date.UTC(year, month), -9 * HOUR);
+  return seoulInstant(seoulDay(Date.UTC(year, month)));
 }
 
 export const isTooLateForPhoneBilling = now =>

@@ -4,6 +4,7 @@ import {
   Refusal,
   SECOND,
   seoulDay,
+  seoulInstant,
 } from '../../core/rules/index.js';
 import { lockCaller } from '../users/users.js';
 import { findById, newestFirst, toPage } from '../db/queries.js';
@@ -74,7 +75,7 @@ export const claimAdReward = (ctx, caller, ticket, commit) =>
   });
 
 function secondsToMidnight(now) {
-  const midnight = new Date(`${seoulDay(after(now, DAY))}T00:00+09:00`);
+  const midnight = seoulInstant(seoulDay(after(now, DAY)));
   return Math.ceil((midnight - now) / SECOND);
 }
 

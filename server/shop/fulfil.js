@@ -1,4 +1,10 @@
-import { after, DAY, MINUTE, seoulDay } from '../../core/rules/index.js';
+import {
+  after,
+  DAY,
+  MINUTE,
+  seoulDay,
+  seoulInstant,
+} from '../../core/rules/index.js';
 import { leasedJob } from '../db/leases.js';
 import { findById, insertRow, updateById } from '../db/queries.js';
 import { awaitWithTimeout } from '../payments/progress.js';
@@ -27,7 +33,7 @@ const ifUnchanged = (ctx, { id, status }, change) =>
 async function handOver(ctx, trx, locked, code) {
   const { order } = locked;
   const lastDay = seoulDay(after(ctx.now(), order.validityDays * DAY));
-  const expiresAt = new Date(`${lastDay}T23:59:59+09:00`);
+  const expiresAt = seoulInstant(lastDay, '23:59:59');
   const voucher = await insertRow(trx, 'vouchers', {
     id: order.id,
     code,

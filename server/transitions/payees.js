@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { seoulMonth } from '../../core/rules/index.js';
+import { seoulInstant, seoulMonth } from '../../core/rules/index.js';
 import * as s from '../http/schemas.js';
 
 // A payee is a payer, a person and a card. A recharge has the same three columns.
@@ -45,7 +45,7 @@ export const rechargesOfPayee = eb =>
 export const sumThisMonth = (ctx, recharges, column) =>
   recharges
     .select(sql`coalesce(sum(amount), 0)`.as('sum'))
-    .where(column, '>=', new Date(`${seoulMonth(ctx.now())}-01T00:00+09:00`));
+    .where(column, '>=', seoulInstant(`${seoulMonth(ctx.now())}-01`));
 
 /** A pending payment counts against an allowance, and a finished refund gives it back. */
 export const allowanceUsed = (ctx, eb) =>
